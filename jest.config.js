@@ -1,0 +1,25 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@testing/(.*)$': '<rootDir>/testing/$1',
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,plugins}/**/*.test.ts'],
+      setupFiles: ['<rootDir>/testing/setupProperties.ts'],
+      moduleNameMapper,
+    },
+    {
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/testing/setupScreens.ts'],
+      moduleNameMapper,
+    },
+  ],
+};
