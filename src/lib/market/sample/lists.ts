@@ -1,0 +1,68 @@
+import { snapshot } from '@/lib/market/sample/bundled';
+import { listingFor } from '@/lib/market/sample/listings';
+import { isRugged, logReturnAt } from '@/lib/market/sample/prices';
+import { quoteAt } from '@/lib/market/sample/quotes';
+import { isSecondPool, listedPools } from '@/lib/market/sample/schedule';
+import { HOUR_MS, MINUTE_MS, wrap } from '@/lib/market/sample/time';
+import type { SamplePool } from '@/lib/market/sample/types';
+import type { ChainId, Pool, PoolPage } from '@/types/market';
+
+const { sqrt } = Math;
+
+export const PAGE_SIZE = 20;
+/** Trending is ranked this often, so that rows do not jump about under a thumb. */
+const RANKING_INTERVAL_MS = 10 * MINUTE_MS;
+const TRENDING_WINDOW_MS = 6 * HOUR_MS;
+/** A fall draws less of a crowd than a rise. */
+const FALL_WEIGHT = 0.4;
+
+function rowAt(pool: SamplePool, atMs: number): Pool {
+  const { priceUsd, liquidityUsd, change24h, fetchedAt } = quoteAt(pool, atMs);
+  const { pairedWith } = snapshot.chains[pool.chainId];
+  return {
+    ...listingFor(pool),
+    priceUsd,
+    liquidityUsd,
+    change24h,
+    pairedWith: isSecondPool(pool) ? pairedWith.second : pairedWith.main,
+    pricedAt: fetchedAt,
+    createdAt: new Date(pool.createdAtMs).toISOString(),
+  };
+}
+
+/** Slot order does not depend on prices, so paging never repeats or skips a row. */
+export function allPoolsPage(chainId: ChainId, page: number, atMs: number): PoolPage {
+  if (!Number.isInteger(page) || page < 1) return { pools: [], hasMore: false };
+  const pools = listedPools(chainId, atMs);
+  const end = page * PAGE_SIZE;
+  return {
+    pools: pools.slice(end - PAGE_SIZE, end).map((pool) => rowAt(pool, atMs)),
+    hasMore: end < pools.length,
+  };
+}
+
+/** Unreliable feeds never trend, so a Trending row stays tradable for good. */
+function mayTrend(pool: SamplePool, atMs: number): boolean {
+  const { faultTurn, oddSymbol } = pool.slot;
+  return faultTurn === undefined && !oddSymbol && !isSecondPool(pool) && !isRugged(pool, atMs);
+}
+
+/** The recent move, weighted by the pool's size so that launches do not take every row. */
+function attention(pool: SamplePool, atMs: number): number {
+  const move = logReturnAt(pool, atMs) - logReturnAt(pool, atMs - TRENDING_WINDOW_MS);
+  return (move > 0 ? move : -move * FALL_WEIGHT) * sqrt(sqrt(pool.slot.liquidityUsd ?? 0));
+}
+
+export function trendingPools(chainId: ChainId, atMs: number): SamplePool[] {
+  const rankedAtMs = atMs - wrap(atMs, RANKING_INTERVAL_MS);
+  return listedPools(chainId, atMs)
+    .filter((pool) => mayTrend(pool, atMs))
+    .map((pool) => ({ pool, score: attention(pool, rankedAtMs) }))
+    .sort((a, b) => b.score - a.score || a.pool.slotIndex - b.pool.slotIndex)
+    .slice(0, PAGE_SIZE)
+    .map(({ pool }) => pool);
+}
+
+export function trendingRows(chainId: ChainId, atMs: number): Pool[] {
+  return trendingPools(chainId, atMs).map((pool) => rowAt(pool, atMs));
+}
