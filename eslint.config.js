@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 /** Each layer imports only from those after it. */
-const LAYERS = ['ui', 'hooks', 'stores', 'lib', 'constants', 'types'];
+const LAYERS = ['ui', 'hooks', 'stores', 'lib', 'types'];
 const oneWay = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),

@@ -1,0 +1,15 @@
+export function delay(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
+const SLICE_MS = 30;
+
+/** Await the result in a long loop. It lets the screen draw, as a browser's storage never does. */
+export function createBreather(): () => Promise<void> {
+  let sinceMs = performance.now();
+  return async () => {
+    if (performance.now() - sinceMs < SLICE_MS) return;
+    await delay(0);
+    sinceMs = performance.now();
+  };
+}

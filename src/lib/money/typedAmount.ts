@@ -1,0 +1,98 @@
+import { MAX_AMOUNT_LENGTH, QUANTITY_PLACES } from '@/constants/limits';
+import { cents, fitsCents } from '@/lib/money/cents';
+import { nearestCents, plus } from '@/lib/money/decimal';
+import { done, refused, type Outcome } from '@/types/outcome';
+import type { Cents } from '@/types/primitives';
+
+/** The refusal is the message to show beside the field. */
+export type Typed<Value> = Outcome<Value, string>;
+
+interface Digits {
+  whole: string;
+  fraction: string;
+}
+
+const CURRENCY = /^(?:US)?\$\s*|\s*(?:\$|USD)$/gi;
+const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g;
+const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d{2})+,\d{3}$/;
+/** Such as 1,000: a thousand in English, and one in German. */
+const ONE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
+
+/** Keypads in Arabic and Persian type their own digits and separators. */
+function westernised(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(DIRECTION_MARKS, '')
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/٫/g, '.')
+    .replace(/[٬’]/g, "'")
+    .trim();
+}
+
+function bareNumber(typed: string, unit?: RegExp): Typed<string> {
+  if (typed.length > MAX_AMOUNT_LENGTH) {
+    return refused(`Too long: ${MAX_AMOUNT_LENGTH} characters at most.`);
+  }
+  const plain = westernised(typed);
+  const text = (unit ? plain.replace(unit, '') : plain).replace(/^\+/, '');
+  if (text === '') return refused('Enter an amount.');
+  if (/^[-−–]/.test(text)) return refused('The amount cannot be negative.');
+  if (/\de[+-]?\d/i.test(text))
+    return refused('Write the number out in full, without an exponent.');
+  if (/[^\d.,' ]/.test(text) || !/\d/.test(text)) {
+    return refused('Use digits only, such as 25 or 12.50.');
+  }
+  return done(text);
+}
+
+/** The last point or comma is the decimal mark, unless it repeats and so groups thousands. */
+function digitsOf(text: string): Typed<Digits> {
+  const markAt = Math.max(text.lastIndexOf('.'), text.lastIndexOf(','));
+  const isDecimalMark = markAt >= 0 && text.indexOf(text.charAt(markAt)) === markAt;
+  const whole = isDecimalMark ? text.slice(0, markAt) : text;
+  const fraction = isDecimalMark ? text.slice(markAt + 1) : '';
+  if (!/^\d*$/.test(fraction) || !(/^\d*$/.test(whole) || GROUPED.test(whole))) {
+    return refused('Check the separators: thousands go in groups of three, as in 1,234.56.');
+  }
+  return done({ whole: whole.replace(/\D/g, ''), fraction });
+}
+
+const decimalOf = ({ whole, fraction }: Digits): string => plus(`0${whole}.${fraction}0`, '0');
+
+export function parseUsd(typed: string): Typed<Cents> {
+  const bare = bareNumber(typed, CURRENCY);
+  if (!bare.ok) return bare;
+  // Dollars have no third decimal, so here the comma can only group thousands.
+  const digits = digitsOf(ONE_COMMA_GROUP.test(bare.value) ? `${bare.value}.` : bare.value);
+  if (!digits.ok) return digits;
+  if (digits.value.fraction.length > 2) return refused('Use two decimals at most.');
+  const amount = nearestCents(decimalOf(digits.value));
+  return fitsCents(amount) ? done(cents(Number(amount))) : refused('That amount is too large.');
+}
+
+export function parseQuantity(typed: string): Typed<string> {
+  const bare = bareNumber(typed);
+  if (!bare.ok) return bare;
+  const text = bare.value;
+  if (ONE_COMMA_GROUP.test(text)) {
+    return refused(
+      `${text} is ambiguous. Type ${text.replace(',', '')} or ${text.replace(',', '.')}.`
+    );
+  }
+  const digits = digitsOf(text);
+  if (!digits.ok) return digits;
+  return digits.value.fraction.replace(/0+$/, '').length > QUANTITY_PLACES
+    ? refused(`Use ${QUANTITY_PLACES} decimals at most.`)
+    : done(decimalOf(digits.value));
+}
+
+export function parseCount(
+  typed: string,
+  { min, max }: { min: number; max: number }
+): Typed<number> {
+  const amount = parseUsd(typed);
+  const count = amount.ok ? amount.value / 100 : NaN;
+  return Number.isInteger(count) && count >= min && count <= max
+    ? done(count)
+    : refused(`Enter a whole number from ${min} to ${max}.`);
+}

@@ -1,0 +1,83 @@
+import { MAX_WATCH_ITEMS, STARTING_CASH_CENTS } from '@/constants/limits';
+import { without } from '@/lib/collections';
+import { listingOf, poolKey, tokenKey } from '@/lib/market/identity';
+import { cents } from '@/lib/money/cents';
+import { isoOf } from '@/lib/text/time';
+import type { Book } from '@/types/book';
+import type { Listing, PoolRef } from '@/types/market';
+import { done, refused, type Outcome } from '@/types/outcome';
+
+export function newBook(id: string, nowMs: number): Book {
+  const cash = cents(STARTING_CASH_CENTS);
+  return {
+    portfolio: {
+      id,
+      startingCash: cash,
+      cash,
+      realizedPnl: cents(0),
+      createdAt: isoOf(nowMs),
+      resetCount: 0,
+    },
+    settings: {
+      ageConfirmed: true,
+      packOwned: false,
+      purchaseToken: null,
+      capCents: null,
+      lossPauseOn: false,
+      lossPauseMin: 15,
+      rapidOn: false,
+      rapidCount: 3,
+      rapidWindowMin: 5,
+      rapidPauseMin: 15,
+      pauseUntil: null,
+      pauseReason: null,
+    },
+    positions: {},
+    watchlist: {},
+    counts: { entries: 0, trades: 0, notes: 0 },
+    buyTimesMs: [],
+    pauseLengthMs: 0,
+  };
+}
+
+/** A fresh start that keeps the watchlist, the settings and a running pause. */
+export function resetBook({ portfolio, settings, watchlist, pauseLengthMs }: Book): Book {
+  const fresh = newBook(portfolio.id, Date.parse(portfolio.createdAt));
+  const resetCount = portfolio.resetCount + 1;
+  return {
+    ...fresh,
+    portfolio: { ...fresh.portfolio, resetCount },
+    settings,
+    watchlist,
+    pauseLengthMs,
+  };
+}
+
+/** Changes with every Reset and Erase, so that work begun before one can tell. */
+export const eraOf = ({ portfolio }: Book): string => `${portfolio.id}/${portfolio.resetCount}`;
+
+export function isBalanced({ portfolio, positions }: Book): boolean {
+  const basis = Object.values(positions).reduce((sum, held) => sum + held.costBasis, 0);
+  return portfolio.cash + basis === portfolio.startingCash + portfolio.realizedPnl;
+}
+
+/** The pools whose last known price must never be evicted. */
+export function pinnedPools({ positions, watchlist }: Book): Set<string> {
+  return new Set([...Object.values(positions), ...Object.values(watchlist)].map(poolKey));
+}
+
+export function watched(
+  book: Book,
+  listing: Listing,
+  nowMs: number
+): Outcome<Book, 'watchlist-full'> {
+  const id = tokenKey(listing);
+  if (book.watchlist[id]) return done(book);
+  if (Object.keys(book.watchlist).length >= MAX_WATCH_ITEMS) return refused('watchlist-full');
+  const item = { ...listingOf(listing), id, addedAt: isoOf(nowMs) };
+  return done({ ...book, watchlist: { ...book.watchlist, [id]: item } });
+}
+
+export function unwatched(book: Book, pool: PoolRef): Book {
+  return { ...book, watchlist: without(book.watchlist, tokenKey(pool)) };
+}

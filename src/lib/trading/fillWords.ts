@@ -1,0 +1,18 @@
+import { priceText, quantityText, signedUsdText, usdText } from '@/lib/money/display';
+import { inlineSymbol } from '@/lib/text/symbol';
+import type { Trade } from '@/types/records';
+
+export function fillWords(trade: Trade): { title: string; detail: string } {
+  const tokens = `${quantityText(trade.qty)} ${inlineSymbol(trade.symbol)}`;
+  const at = `at ${priceText(trade.effectivePriceUsd)}`;
+  if (trade.realizedPnlCents === null) {
+    return {
+      title: `Bought ${tokens}`,
+      detail: `${usdText(trade.grossCents)} ${at}, fee ${usdText(trade.feeCents)}`,
+    };
+  }
+  return {
+    title: `Sold ${tokens}`,
+    detail: `${usdText(trade.netCents)} ${at}, realized ${signedUsdText(trade.realizedPnlCents)}`,
+  };
+}

@@ -1,0 +1,177 @@
+import { MAX_POSITIONS, MIN_BUY_CENTS } from '@/constants/limits';
+import { without } from '@/lib/collections';
+import { capRoomCents } from '@/lib/discipline/cap';
+import { checkedNotes } from '@/lib/discipline/notes';
+import { pauseLeftMs, withPauseRules } from '@/lib/discipline/pauses';
+import { listingOf, poolKey, poolRefOf, tokenKey } from '@/lib/market/identity';
+import { cents, fitsCents } from '@/lib/money/cents';
+import { compare, isPositive } from '@/lib/money/decimal';
+import { ageSecOf, type Standing } from '@/lib/quotes/standing';
+import { isoOf } from '@/lib/text/time';
+import {
+  buyFill,
+  movedTooFar,
+  sellFill,
+  stakeAfterBuy,
+  stakeAfterSell,
+  type Fill,
+  type SellFill,
+  type Stake,
+} from '@/lib/trading/pricing';
+import type { Refusal } from '@/lib/trading/refusals';
+import type { Book, Change, TradeEntry } from '@/types/book';
+import type { Listing, PoolRef } from '@/types/market';
+import { done, refused, type Outcome } from '@/types/outcome';
+import type { Cents } from '@/types/primitives';
+import type { NoteText, Side, Trade } from '@/types/records';
+
+export interface BuyOrder {
+  pool: Listing;
+  spendCents: Cents;
+  /** The price that the user saw when they confirmed. */
+  previewPriceUsd: string;
+  notes: NoteText;
+}
+
+export interface SellOrder {
+  pool: PoolRef;
+  qty: string;
+}
+
+/** The world at the moment of a trade. */
+export interface Moment {
+  nowMs: number;
+  quote: Standing;
+  source: string;
+}
+
+export type Traded = Outcome<Change & { entry: TradeEntry }, Refusal>;
+
+function tradeOf(book: Book, side: Side, pool: PoolRef, fill: Fill, moment: Moment): Trade {
+  return {
+    id: `trade-${book.counts.entries}`,
+    side,
+    ...poolRefOf(pool),
+    ...fill,
+    quoteStatus: moment.quote.status,
+    quoteAgeSec: ageSecOf(moment.quote),
+    usedLastKnown: moment.quote.status !== 'RECENT',
+    source: moment.source,
+    createdAt: isoOf(moment.nowMs),
+  };
+}
+
+/** Books a trade's cash, counts and pause, given the positions as they stand after it. */
+function posted(
+  book: Book,
+  positions: Book['positions'],
+  entry: TradeEntry,
+  nowMs: number
+): Traded {
+  const { portfolio, counts } = book;
+  const { trade, note } = entry;
+  const cashChange = trade.side === 'buy' ? -trade.grossCents : trade.netCents;
+  const after = {
+    ...book,
+    positions,
+    portfolio: {
+      ...portfolio,
+      cash: cents(portfolio.cash + cashChange),
+      realizedPnl: cents(portfolio.realizedPnl + (trade.realizedPnlCents ?? 0)),
+    },
+    counts: {
+      entries: counts.entries + 1,
+      trades: counts.trades + 1,
+      notes: counts.notes + (note ? 1 : 0),
+    },
+  };
+  const { book: ruled, pause } = withPauseRules(after, trade, `pause-${counts.entries}`, nowMs);
+  return done({ book: ruled, entry: pause ? { ...entry, pause } : entry });
+}
+
+/** The rules that weigh a buy's size, in the order that their refusals are reported. */
+function sizeRefusal(book: Book, pool: PoolRef, fill: Fill): Refusal | null {
+  const { cash } = book.portfolio;
+  const { capCents } = book.settings;
+  const roomCents = capRoomCents(book, pool);
+  if (fill.grossCents < MIN_BUY_CENTS) return { reason: 'below-minimum' };
+  if (!isPositive(fill.qty)) return { reason: 'zero-tokens' };
+  if (fill.grossCents > cash) return { reason: 'more-than-cash', cashCents: cash };
+  if (!book.positions[tokenKey(pool)] && Object.keys(book.positions).length >= MAX_POSITIONS) {
+    return { reason: 'too-many-positions' };
+  }
+  if (capCents !== null && roomCents !== null && fill.grossCents > roomCents) {
+    return { reason: 'cap-reached', roomCents, capCents };
+  }
+  return null;
+}
+
+export function applyBuy(book: Book, order: BuyOrder, moment: Moment): Traded {
+  const { pool, previewPriceUsd } = order;
+  const { nowMs, quote, source } = moment;
+  const id = tokenKey(pool);
+  const held = book.positions[id];
+
+  if (pauseLeftMs(book, nowMs) > 0) return refused({ reason: 'paused' });
+  if (quote.status !== 'RECENT' || quote.priceUsd === null) {
+    return refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
+  }
+  if (held && poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
+  const fill = buyFill(order.spendCents, quote.priceUsd);
+  const refusal = sizeRefusal(book, pool, fill);
+  if (refusal) return refused(refusal);
+  const notes = book.settings.packOwned ? checkedNotes(order.notes) : null;
+  if (notes && !notes.ok) return refused({ reason: 'notes', problems: notes.refusal });
+  if (movedTooFar(previewPriceUsd, quote.priceUsd)) {
+    return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: quote.priceUsd });
+  }
+
+  const trade = tradeOf(book, 'buy', pool, fill, moment);
+  const { createdAt } = trade;
+  const sequence = book.counts.entries;
+  const position = {
+    ...(held ?? { id, ...listingOf(pool), source, openedAt: createdAt }),
+    ...stakeAfterBuy(held, fill),
+    updatedAt: createdAt,
+    ...(notes && { noteAt: sequence }),
+  };
+  const entry = notes
+    ? { trade, note: { id: `note-${sequence}`, tradeId: trade.id, ...notes.value, createdAt } }
+    : { trade };
+  return posted(book, { ...book.positions, [id]: position }, entry, nowMs);
+}
+
+/** The figures of a sell, for its preview and for the trade alike. */
+export function plannedSell(
+  held: Stake,
+  qty: string,
+  priceUsd: string | null
+): Outcome<SellFill, Refusal> {
+  if (priceUsd === null) return refused({ reason: 'no-price' });
+  if (!isPositive(qty)) return refused({ reason: 'not-positive' });
+  if (compare(qty, held.qty) > 0) return refused({ reason: 'more-than-held', heldQty: held.qty });
+  const fill = sellFill(held, qty, priceUsd);
+  return fill ? done(fill) : refused({ reason: 'too-large' });
+}
+
+export function applySell(book: Book, { pool, qty }: SellOrder, moment: Moment): Traded {
+  const id = tokenKey(pool);
+  const held = book.positions[id];
+  if (!held) return refused({ reason: 'no-position' });
+  if (poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
+  const plan = plannedSell(held, qty, moment.quote.priceUsd);
+  if (!plan.ok) return plan;
+  const fill = plan.value;
+  // Cash plus all cost basis bounds every stored amount, so that sum has to stay exact.
+  const { startingCash, realizedPnl } = book.portfolio;
+  if (!fitsCents(BigInt(startingCash + realizedPnl) + BigInt(fill.realizedPnlCents))) {
+    return refused({ reason: 'too-large' });
+  }
+
+  const trade = tradeOf(book, 'sell', held, fill, moment);
+  const left = stakeAfterSell(held, fill);
+  const positions = isPositive(left.qty)
+    ? { ...book.positions, [id]: { ...held, ...left, updatedAt: trade.createdAt } }
+    : without(book.positions, id);
+  return posted(book, positions, { trade }, moment.nowMs);
+}

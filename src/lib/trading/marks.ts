@@ -1,0 +1,54 @@
+import { nearestCents, times } from '@/lib/money/decimal';
+import { NO_FIGURE, percentText, signedUsdText } from '@/lib/money/display';
+import type { Stake } from '@/lib/trading/pricing';
+import type { Portfolio } from '@/types/records';
+
+/** Marks are never stored, so they are bigints and no price can overflow them. */
+export interface Mark {
+  valueCents: bigint;
+  unrealizedCents: bigint;
+  /** Null for a holding with no cost left. */
+  unrealizedPercent: number | null;
+}
+
+export interface Totals {
+  positionsCents: bigint;
+  unrealizedCents: bigint;
+  equityCents: bigint;
+  /** Positions with no price, which the totals leave out. */
+  unpricedCount: number;
+}
+
+// Rows and totals share each mark, so one new price costs one multiplication.
+const latestMarks = new WeakMap<Stake, { priceUsd: string; mark: Mark }>();
+
+export function markOf(stake: Stake, priceUsd: string | null): Mark | null {
+  if (priceUsd === null) return null;
+  const latest = latestMarks.get(stake);
+  if (latest?.priceUsd === priceUsd) return latest.mark;
+  const valueCents = nearestCents(times(stake.qty, priceUsd));
+  const unrealizedCents = valueCents - BigInt(stake.costBasis);
+  const unrealizedPercent = stake.costBasis
+    ? (Number(unrealizedCents) / stake.costBasis) * 100
+    : null;
+  const mark = { valueCents, unrealizedCents, unrealizedPercent };
+  latestMarks.set(stake, { priceUsd, mark });
+  return mark;
+}
+
+export function totalsOf({ cash }: Portfolio, marks: readonly (Mark | null)[]): Totals {
+  const priced = marks.filter((mark) => mark !== null);
+  const positionsCents = priced.reduce((sum, mark) => sum + mark.valueCents, 0n);
+  return {
+    positionsCents,
+    unrealizedCents: priced.reduce((sum, mark) => sum + mark.unrealizedCents, 0n),
+    equityCents: BigInt(cash) + positionsCents,
+    unpricedCount: marks.length - priced.length,
+  };
+}
+
+export function unrealizedText(mark: Mark | null): string {
+  return mark
+    ? `${signedUsdText(mark.unrealizedCents)} (${percentText(mark.unrealizedPercent)})`
+    : NO_FIGURE;
+}

@@ -1,0 +1,49 @@
+import * as z from 'zod/mini';
+
+import { countSchema } from '@/types/primitives';
+import {
+  capHitSchema,
+  decisionNoteSchema,
+  pauseEventSchema,
+  portfolioSchema,
+  positionSchema,
+  settingsSchema,
+  tradeSchema,
+  watchItemSchema,
+} from '@/types/records';
+
+const tradeEntrySchema = z.object({
+  trade: tradeSchema,
+  note: z.optional(decisionNoteSchema),
+  pause: z.optional(pauseEventSchema),
+});
+export type TradeEntry = z.infer<typeof tradeEntrySchema>;
+
+/** One line of history: a trade with all that it caused, or a buy that the cap refused. */
+export const entrySchema = z.union([tradeEntrySchema, z.object({ capHit: capHitSchema })]);
+export type Entry = z.infer<typeof entrySchema>;
+
+export const isTradeEntry = (entry: Entry): entry is TradeEntry => 'trade' in entry;
+
+/** All that the rules need to decide a trade. Its size does not depend on the history's. */
+export const bookSchema = z.object({
+  portfolio: portfolioSchema,
+  settings: settingsSchema,
+  /** By token key. `noteAt` is the sequence number of the position's latest note. */
+  positions: z.record(z.string(), z.extend(positionSchema, { noteAt: z.optional(countSchema) })),
+  watchlist: z.record(z.string(), watchItemSchema),
+  /** `entries` is also the next entry's sequence number. */
+  counts: z.object({ entries: countSchema, trades: countSchema, notes: countSchema }),
+  /** When the buys that count toward the next rapid-buy pause were made. */
+  buyTimesMs: z.array(z.number()),
+  /** The running pause's full length, which bounds it if the clock is set back. */
+  pauseLengthMs: countSchema,
+});
+export type Book = z.infer<typeof bookSchema>;
+export type Holding = Book['positions'][string];
+
+/** The book after a command, with the line that the command adds to history. */
+export interface Change {
+  book: Book;
+  entry?: Entry;
+}
