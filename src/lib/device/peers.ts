@@ -1,0 +1,3 @@
+import type { Peers } from '@/lib/device/ports';
+
+export const peers: Peers | null = null;

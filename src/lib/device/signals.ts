@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import type { Signals } from '@/lib/device/ports';
+
+// By default NetInfo polls an outside host to judge reachability.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+export const signals: Signals = {
+  onOnline: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  onForeground(listener) {
+    // iOS is "inactive" but still on screen under the app switcher or a share sheet.
+    const report = (state: string): void => listener(state !== 'background');
+    report(AppState.currentState);
+    const subscription = AppState.addEventListener('change', report);
+    return () => subscription.remove();
+  },
+};

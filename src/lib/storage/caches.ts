@@ -1,0 +1,58 @@
+import * as z from 'zod/mini';
+
+import { without } from '@/lib/collections';
+import type { Disk } from '@/lib/device/ports';
+import { usablePrice } from '@/lib/money/decimal';
+import type { HeldQuotes } from '@/lib/quotes/lastKnown';
+import { encoded, jsonOf } from '@/lib/storage/format';
+import { LISTS_KEY, QUOTES_KEY } from '@/lib/storage/keys';
+import { heldQuoteSchema } from '@/types/market';
+
+const cachedListSchema = z.object({ json: z.string(), fetchedAtMs: z.number() });
+export type CachedList = z.infer<typeof cachedListSchema>;
+/** Pool pages, searches and charts, least recently fetched first. */
+export type CachedLists = Record<string, CachedList>;
+
+const MAX_LISTS_LENGTH = 120_000;
+
+const cacheSchema = z.object({ items: z.record(z.string(), z.unknown()) });
+const usableQuoteSchema = heldQuoteSchema.check(
+  z.refine(({ priceUsd }) => usablePrice(priceUsd) !== null)
+);
+
+/** Whatever is damaged is dropped quietly, item by item. */
+async function readCache<Item>(
+  disk: Disk,
+  key: string,
+  schema: z.ZodMiniType<Item>
+): Promise<Record<string, Item>> {
+  const text = await disk.getItem(key).catch(() => null);
+  const items = Object.entries(cacheSchema.safeParse(jsonOf(text)).data?.items ?? {});
+  return Object.fromEntries(
+    items.flatMap(([name, raw]) => {
+      const item = schema.safeParse(raw).data;
+      return item ? [[name, item]] : [];
+    })
+  );
+}
+
+export const readQuotes = (disk: Disk): Promise<HeldQuotes> =>
+  readCache(disk, QUOTES_KEY, usableQuoteSchema);
+
+export const readLists = (disk: Disk): Promise<CachedLists> =>
+  readCache(disk, LISTS_KEY, cachedListSchema);
+
+export const writeQuotes = (disk: Disk, items: HeldQuotes): Promise<void> =>
+  disk.setItem(QUOTES_KEY, encoded({ items }));
+
+export const writeLists = (disk: Disk, items: CachedLists): Promise<void> =>
+  disk.setItem(LISTS_KEY, encoded({ items }));
+
+/** Adds a list, and drops the oldest ones that no longer fit. */
+export function withList(lists: CachedLists, key: string, list: CachedList): CachedLists {
+  let length = 0;
+  const kept = Object.entries({ ...without(lists, key), [key]: list })
+    .reverse()
+    .filter(([name, { json }]) => (length += name.length + json.length + 50) <= MAX_LISTS_LENGTH);
+  return Object.fromEntries(kept.reverse());
+}

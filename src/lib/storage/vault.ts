@@ -1,0 +1,157 @@
+import { assert } from '@/lib/assert';
+import type { Disk } from '@/lib/device/ports';
+import {
+  decodedRoot,
+  encoded,
+  epochOf,
+  PAGE_SIZE,
+  pageCountOf,
+  subjectOf,
+  timeOf,
+  type Root,
+  type RootProblem,
+} from '@/lib/storage/format';
+import {
+  appKeys,
+  LISTS_KEY,
+  pageKey,
+  PAGES_PREFIX,
+  QUOTES_KEY,
+  RESERVE_KEY,
+  ROOT_KEY,
+} from '@/lib/storage/keys';
+import { createRoom, type Claim } from '@/lib/storage/room';
+import { sweepEverything, sweepOldPages } from '@/lib/storage/sweep';
+import { isBalanced, resetBook } from '@/lib/trading/book';
+import { entrySchema, type Book, type Change } from '@/types/book';
+import { settingsSchema } from '@/types/records';
+
+export type Stored =
+  | { phase: 'gate'; root: null; erasingStrays: string[] | null }
+  | { phase: 'ready'; root: Root }
+  | { phase: 'recovery'; root: null; problem: RootProblem };
+
+/**
+ * The record on disk. Each change takes effect in one write of the root, and a method that rejects
+ * has changed nothing. Callers run one method at a time.
+ */
+export interface Vault {
+  /** Writes nothing. An unchanged root is not parsed again, and comes back as the same object. */
+  read(): Promise<Stored>;
+  create(book: Book): Promise<Stored>;
+  commit(root: Root, change: Change, claim: Claim): Promise<Stored>;
+  reset(root: Root): Promise<Stored>;
+  erase(root: Root | null): Promise<Stored>;
+  /** Clears what a Reset or an Erase left behind. Safe to repeat. */
+  tidy(stored: Stored): Promise<Stored>;
+}
+
+const EMPTY = { phase: 'gate', root: null, erasingStrays: null } satisfies Stored;
+const inRecovery = (problem: RootProblem): Stored => ({ phase: 'recovery', root: null, problem });
+
+const nextPageKey = (root: Root): string => pageKey(epochOf(root.book), pageCountOf(root));
+const emptyRoot = (book: Book, strays: string[]): Root => ({
+  book,
+  recent: {},
+  olderUntilMs: null,
+  strays,
+});
+
+function storedFrom(text: string): Stored {
+  const decoded = decodedRoot(text);
+  if (typeof decoded === 'string') return inRecovery(decoded);
+  return 'erasing' in decoded
+    ? { ...EMPTY, erasingStrays: decoded.strays }
+    : { phase: 'ready', root: decoded };
+}
+
+export function createVault(disk: Disk): Vault {
+  const room = createRoom(disk);
+  let latest: { text: string; stored: Stored } | null = null;
+
+  async function writeRoot(root: Root, claim: Claim, first?: () => Promise<void>): Promise<Stored> {
+    const text = encoded(root);
+    await room.withRoom(claim, root.book, async () => {
+      await first?.();
+      await disk.setItem(ROOT_KEY, text);
+    });
+    latest = { text, stored: { phase: 'ready', root } };
+    return latest.stored;
+  }
+
+  async function writePage(root: Root): Promise<void> {
+    // After a failed write, iOS believes that the key is already in its saved index.
+    await disk.multiRemove([nextPageKey(root)]);
+    await disk.setItem(
+      nextPageKey(root),
+      encoded({ olderUntilMs: root.olderUntilMs, entries: root.recent })
+    );
+  }
+
+  return {
+    async read() {
+      try {
+        const text = await disk.getItem(ROOT_KEY);
+        if (latest?.text === text) return latest.stored;
+        room.forgetReserve();
+        latest = text === null ? null : { text, stored: storedFrom(text) };
+        if (latest) return latest.stored;
+        return (await appKeys(disk)).some((key) => key.startsWith(PAGES_PREFIX))
+          ? inRecovery('damaged')
+          : EMPTY;
+      } catch {
+        return inRecovery('unreadable');
+      }
+    },
+
+    create: (book) => writeRoot(emptyRoot(book, []), 'routine', () => sweepEverything(disk, [])),
+
+    async commit(root, { book, entry }, claim) {
+      // What could not be read back must never be written.
+      assert(isBalanced(book), 'cash plus cost basis equals starting cash plus realized P&L');
+      assert(settingsSchema.safeParse(book.settings).success, 'settings are in range');
+      if (!entry) return writeRoot({ ...root, book }, claim);
+      assert(entrySchema.safeParse(entry).success, 'history entries fit the stored format');
+
+      const added = { [subjectOf(entry).id]: entry };
+      const recent = Object.values(root.recent);
+      if (recent.length < PAGE_SIZE)
+        return writeRoot({ ...root, book, recent: { ...root.recent, ...added } }, claim);
+      const olderUntilMs = Math.max(root.olderUntilMs ?? -Infinity, ...recent.map(timeOf));
+      return writeRoot({ ...root, book, recent: added, olderUntilMs }, claim, () =>
+        writePage(root)
+      );
+    },
+
+    reset: (root) =>
+      writeRoot(emptyRoot(resetBook(root.book), [...root.strays, nextPageKey(root)]), 'exit'),
+
+    async erase(root) {
+      const strays = [
+        QUOTES_KEY,
+        LISTS_KEY,
+        RESERVE_KEY,
+        ...(root ? [...root.strays, nextPageKey(root)] : []),
+      ];
+      await room.withRoom('exit', null, () =>
+        disk.setItem(ROOT_KEY, encoded({ erasing: true, strays }))
+      );
+      room.forgetReserve();
+      latest = null;
+      return { ...EMPTY, erasingStrays: strays };
+    },
+
+    async tidy(stored) {
+      if (stored.phase === 'gate' && stored.erasingStrays) {
+        await sweepEverything(disk, stored.erasingStrays);
+        return EMPTY;
+      }
+      if (!stored.root?.strays.length) return stored;
+      await sweepOldPages(disk, stored.root);
+      // The next commit saves this. Until then a launch only repeats the sweep.
+      const swept: Stored = { phase: 'ready', root: { ...stored.root, strays: [] } };
+      latest &&= { text: latest.text, stored: swept };
+      return swept;
+    },
+  };
+}
