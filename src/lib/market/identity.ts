@@ -28,3 +28,10 @@ export function poolRefOf({ chainId, tokenAddress, pairAddress, symbol }: PoolRe
 export function listingOf(record: Listing): Listing {
   return { ...poolRefOf(record), name: record.name };
 }
+
+/** True for a different token with the same symbol. */
+export function sharesSymbol(pool: PoolRef, other: PoolRef): boolean {
+  return (
+    pool.symbol.toLowerCase() === other.symbol.toLowerCase() && tokenKey(pool) !== tokenKey(other)
+  );
+}

@@ -1,0 +1,68 @@
+import * as z from 'zod/mini';
+
+import { MarketError } from '@/lib/market/marketData';
+import { usablePrice } from '@/lib/money/decimal';
+import { clipped } from '@/lib/text/symbol';
+import { isoOf } from '@/lib/text/time';
+import {
+  listingSchema,
+  poolSchema,
+  pricePointSchema,
+  quoteSchema,
+  type Listing,
+  type Pool,
+  type PoolPage,
+  type PricePoint,
+  type Quote,
+} from '@/types/market';
+import { instantSchema } from '@/types/primitives';
+
+const MAX_CAPTION_LENGTH = 100;
+const MAX_ROWS = 500;
+const MAX_FIGURE = 1e18;
+
+// A bad optional field becomes null. Only a row that cannot be identified is dropped.
+const price = z.catch(z.pipe(z.unknown(), z.transform(usablePrice)), null);
+const figureFrom = (min: number): z.ZodMiniType<number | null> =>
+  z.catch(z.nullable(z.number().check(z.gte(min), z.lte(MAX_FIGURE))), null);
+const caption = z.pipe(
+  z.catch(z.string(), ''),
+  z.transform((text) => clipped(text.trim(), MAX_CAPTION_LENGTH).replace(/\s+/g, ' ') || '?')
+);
+const captions = { symbol: caption, name: caption };
+const figures = { priceUsd: price, liquidityUsd: figureFrom(0), change24h: figureFrom(-100) };
+
+const listingReply = z.extend(listingSchema, captions);
+const poolReply = z.extend(poolSchema, {
+  ...captions,
+  ...figures,
+  pairedWith: caption,
+  createdAt: z.catch(z.nullable(instantSchema), null),
+});
+const quoteReply = z.extend(quoteSchema, { ...figures, fdv: figureFrom(0) });
+const pointReply = z.extend(pricePointSchema, { priceUsd: z.pipe(price, z.string()) });
+const pageReply = z.object({ pools: z.unknown(), hasMore: z.boolean() });
+
+function rowsOf<Row>(schema: z.ZodMiniType<Row>, reply: unknown): Row[] {
+  if (!Array.isArray(reply)) throw new MarketError('failed');
+  return reply.slice(0, MAX_ROWS).flatMap((row) => schema.safeParse(row).data ?? []);
+}
+
+export const readPools = (reply: unknown): Pool[] => rowsOf(poolReply, reply);
+
+export const readListings = (reply: unknown): Listing[] => rowsOf(listingReply, reply);
+
+export function readPoolPage(reply: unknown): PoolPage {
+  const page = pageReply.safeParse(reply).data;
+  return { pools: readPools(page?.pools), hasMore: page?.hasMore ?? false };
+}
+
+export function readHistory(reply: unknown): PricePoint[] {
+  return rowsOf(pointReply, reply).sort((a, b) => a.atMs - b.atMs);
+}
+
+/** A price with no readable timestamp is no price. */
+export function readQuote(reply: unknown): Quote {
+  const none = { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null };
+  return quoteReply.safeParse(reply).data ?? { ...none, fetchedAt: isoOf(Date.now()) };
+}

@@ -1,0 +1,5 @@
+import type { MarketData } from '@/lib/market/marketData';
+import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+
+/** The provider that the app runs on. `build:web-test` swaps this module for the stand-in. */
+export const shippedMarket: MarketData = sampleMarket;

@@ -1,0 +1,102 @@
+import * as z from 'zod/mini';
+
+import type { Disk } from '@/lib/device/ports';
+import { poolKey } from '@/lib/market/identity';
+import { faultOf, type MarketFault } from '@/lib/market/marketData';
+import { readLists, withList, writeLists, type CachedLists } from '@/lib/storage/caches';
+import { jsonOf } from '@/lib/storage/format';
+import type { MarketLink } from '@/stores/link';
+import { sameLife, type RecordStore } from '@/stores/record';
+import {
+  listingSchema,
+  poolPageSchema,
+  pricePointSchema,
+  type ChainId,
+  type Listing,
+  type PoolPage,
+  type PoolRef,
+  type PricePoint,
+  type Segment,
+} from '@/types/market';
+
+export interface Fetched<Data> {
+  data: Data;
+  fetchedAtMs: number;
+  /** Set where the data is a saved copy, because the provider failed in this way. */
+  fault: MarketFault | null;
+}
+
+/** Provider data that is read but never traded on. Each falls back on its saved copy. */
+export interface Lists {
+  poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
+  search(text: string): Promise<Fetched<Listing[]>>;
+  /** Null where the provider has no price history. A null span is the pool's whole life. */
+  prices:
+    ((pool: PoolRef, spanMs: number | null, toMs: number) => Promise<Fetched<PricePoint[]>>) | null;
+  forget(): void;
+}
+
+const listingsSchema = z.array(listingSchema);
+const pointsSchema = z.array(pricePointSchema);
+
+export function createLists(
+  disk: Disk,
+  { market, store: link }: MarketLink,
+  record: RecordStore
+): Lists {
+  // Read on first use, so that launch does not wait for it.
+  let cache: Promise<CachedLists> | null = null;
+  const cached = (): Promise<CachedLists> => (cache ??= readLists(disk));
+  const save = record.cacheWriter(async () => writeLists(disk, await cached()));
+
+  async function fetched<Data>(
+    key: string,
+    schema: z.ZodMiniType<Data>,
+    ask: () => Promise<Data>
+  ): Promise<Fetched<Data>> {
+    const isCurrent = sameLife(record);
+    const savedCopy = async (fault: MarketFault): Promise<Fetched<Data> | null> => {
+      const list = isCurrent() ? (await cached())[key] : undefined;
+      const data = list && schema.safeParse(jsonOf(list.json)).data;
+      return list && data ? { data, fetchedAtMs: list.fetchedAtMs, fault } : null;
+    };
+
+    const offlineCopy = link.getState().online ? null : await savedCopy('offline');
+    if (offlineCopy) return offlineCopy;
+    try {
+      const data = await ask();
+      const fetchedAtMs = Date.now();
+      if (isCurrent()) {
+        cache = cached().then((lists) =>
+          withList(lists, key, { json: JSON.stringify(data), fetchedAtMs })
+        );
+        save();
+      }
+      return { data, fetchedAtMs, fault: null };
+    } catch (error) {
+      const copy = await savedCopy(faultOf(error));
+      if (!copy) throw error;
+      return copy;
+    }
+  }
+
+  const { history } = market;
+  return {
+    poolPage: (chain, segment, page) =>
+      fetched(`${chain}:${segment}:${page}`, poolPageSchema, async () =>
+        segment === 'trending'
+          ? { pools: await market.trending(chain), hasMore: false }
+          : market.listPools(chain, segment, page)
+      ),
+    search: (text) => fetched(`search:${text}`, listingsSchema, () => market.search(text)),
+    prices: history
+      ? (pool, spanMs, toMs) =>
+          fetched(`prices:${poolKey(pool)}:${spanMs}`, pointsSchema, () =>
+            history(pool.chainId, pool.pairAddress, spanMs === null ? null : toMs - spanMs, toMs)
+          )
+      : null,
+    forget() {
+      cache = null;
+    },
+  };
+}

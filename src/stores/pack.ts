@@ -1,0 +1,51 @@
+import type { Billing, BillingRefusal, Purchase } from '@/lib/billing/billing';
+import { withPauseSettled } from '@/lib/discipline/pauses';
+import { sameLife, type RecordStore, type Saved, type WriteRefusal } from '@/stores/record';
+import { done, refused, type Outcome } from '@/types/outcome';
+import type { PackRules, Settings } from '@/types/records';
+
+export type Unlocked = Outcome<unknown, { reason: BillingRefusal } | WriteRefusal>;
+
+/** The discipline pack's commands. */
+export interface Pack {
+  notice: string;
+  purchase(): Promise<Unlocked>;
+  restore(): Promise<Unlocked>;
+  saveRules(rules: PackRules): Promise<Saved>;
+  /** Saves the end of a pause, or its new end after the clock was set back. */
+  settlePause(): void;
+}
+
+export function createPack(billing: Billing, record: RecordStore): Pack {
+  let settling = false;
+
+  const saveSettings = (changed: Partial<Settings>): Promise<Saved> =>
+    record.commit('routine', (book) =>
+      done({ book: { ...book, settings: { ...book.settings, ...changed } } })
+    );
+
+  async function unlock(ask: () => Promise<Purchase>): Promise<Unlocked> {
+    const isCurrent = sameLife(record);
+    const purchase = await ask().catch((): Purchase => refused('unreachable'));
+    if (!purchase.ok) return refused({ reason: purchase.refusal });
+    if (!isCurrent()) return refused({ reason: 'withdrawn' });
+    return saveSettings({ packOwned: true, purchaseToken: purchase.value });
+  }
+
+  return {
+    notice: billing.notice,
+    // Someone who erased their data must not be charged twice.
+    purchase: () =>
+      unlock(async () => ((await billing.isOwned()) ? billing.restore() : billing.purchasePack())),
+    restore: () => unlock(() => billing.restore()),
+    saveRules: saveSettings,
+    settlePause() {
+      const book = record.root()?.book;
+      if (settling || !book || withPauseSettled(book, Date.now()) === book) return;
+      settling = true;
+      void record
+        .commit('routine', (latest) => done({ book: withPauseSettled(latest, Date.now()) }))
+        .finally(() => (settling = false));
+    },
+  };
+}

@@ -1,0 +1,130 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { chunksOf } from '@/lib/collections';
+import { createBreather } from '@/lib/delay';
+import type { Disk } from '@/lib/device/ports';
+import { poolKey } from '@/lib/market/identity';
+import { faultOf, type MarketFault } from '@/lib/market/marketData';
+import { afterReply, boundedQuotes, type HeldQuotes } from '@/lib/quotes/lastKnown';
+import { withSample } from '@/lib/quotes/samples';
+import { quoteStanding, type Standing } from '@/lib/quotes/standing';
+import { readQuotes, writeQuotes } from '@/lib/storage/caches';
+import { pinnedPools } from '@/lib/trading/book';
+import type { Clock } from '@/stores/clock';
+import type { MarketLink } from '@/stores/link';
+import { sameLife, type RecordStore } from '@/stores/record';
+import type { PoolRef, PricePoint, Quote } from '@/types/market';
+
+const REQUESTS_AT_ONCE = 25;
+
+export interface QuotesState {
+  held: HeldQuotes;
+  /** The prices seen since launch, by pool key. */
+  samples: Record<string, PricePoint[]>;
+  /** How the latest request failed, if it did. */
+  fault: MarketFault | null;
+}
+
+export interface Quotes {
+  store: StoreApi<QuotesState>;
+  /** Takes in stored quotes that are newer than those in memory. */
+  load(): Promise<void>;
+  /** Asks the provider. Resolves to the fault of a request that failed, or to null. */
+  refresh(pools: readonly PoolRef[]): Promise<MarketFault | null>;
+  fault(): MarketFault | null;
+  standing(pool: PoolRef, nowMs: number): Standing;
+  forget(): void;
+}
+
+interface Answer {
+  key: string;
+  request: number;
+  quote?: Quote;
+  fault: MarketFault | null;
+}
+
+export function createQuotes(
+  disk: Disk,
+  link: MarketLink,
+  record: RecordStore,
+  clock: Clock
+): Quotes {
+  const store = createStore<QuotesState>(() => ({ held: {}, samples: {}, fault: null }));
+  const save = record.cacheWriter(() => writeQuotes(disk, store.getState().held));
+  // Replies can come out of order. The later request wins, for each pool and for the fault.
+  const quotedBy = new Map<string, number>();
+  let faultBy = 0;
+  let requests = 0;
+
+  function ask(pool: PoolRef): Promise<Answer> {
+    const asked = { key: poolKey(pool), request: (requests += 1) };
+    return link.market.quote(pool.chainId, pool.pairAddress).then(
+      (quote) => ({ ...asked, quote, fault: null }),
+      (error: unknown) => ({ ...asked, fault: faultOf(error) })
+    );
+  }
+
+  function takeIn(answers: Answer[]): void {
+    const before = store.getState();
+    const next = { ...before, held: { ...before.held }, samples: { ...before.samples } };
+    for (const { key, request, quote, fault } of answers) {
+      // Being offline is the link's to say, so that it ends the moment the device reconnects.
+      if (request > faultBy && fault !== 'offline') [faultBy, next.fault] = [request, fault];
+      if (!quote || request < (quotedBy.get(key) ?? 0)) continue;
+      quotedBy.set(key, request);
+      const held = afterReply(next.held[key], quote);
+      if (!held) continue;
+      delete next.held[key];
+      next.held[key] = held;
+      next.samples[key] = withSample(next.samples[key], held);
+    }
+    const root = record.root();
+    if (root && answers.some(({ key }) => !before.held[key])) {
+      next.held = boundedQuotes(next.held, pinnedPools(root.book));
+      for (const key of Object.keys(next.samples)) if (!next.held[key]) delete next.samples[key];
+    }
+    clock.tick();
+    store.setState(next);
+  }
+
+  const fault = (): MarketFault | null =>
+    link.store.getState().online ? store.getState().fault : 'offline';
+
+  return {
+    store,
+    fault,
+    standing: (pool, nowMs) => quoteStanding(store.getState().held[poolKey(pool)], fault(), nowMs),
+
+    async load() {
+      const isCurrent = sameLife(record);
+      const stored = await readQuotes(disk);
+      if (!isCurrent()) return;
+      const { held } = store.getState();
+      const newer = Object.entries(stored).filter(([key, { fetchedAt }]) => {
+        const ours = held[key];
+        return !ours || Date.parse(fetchedAt) > Date.parse(ours.fetchedAt);
+      });
+      store.setState({ held: { ...held, ...Object.fromEntries(newer) } });
+    },
+
+    async refresh(pools) {
+      const isCurrent = sameLife(record);
+      const breathe = createBreather();
+      const answers: Answer[] = [];
+      for (const batch of chunksOf(pools, REQUESTS_AT_ONCE)) {
+        if (answers.length > 0) await breathe();
+        const replies = await Promise.all(batch.map(ask));
+        if (!isCurrent()) return null;
+        takeIn(replies);
+        answers.push(...replies);
+      }
+      if (answers.some(({ quote }) => quote)) save();
+      return answers.find((answer) => answer.fault)?.fault ?? null;
+    },
+
+    forget() {
+      quotedBy.clear();
+      store.setState(store.getInitialState());
+    },
+  };
+}

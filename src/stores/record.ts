@@ -1,0 +1,121 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Device } from '@/lib/device/ports';
+import type { Root } from '@/lib/storage/format';
+import { createQueue } from '@/lib/storage/queue';
+import type { Claim } from '@/lib/storage/room';
+import { createVault, type Stored } from '@/lib/storage/vault';
+import { newBook } from '@/lib/trading/book';
+import type { Book, Change } from '@/types/book';
+import { done, refused, type Outcome } from '@/types/outcome';
+
+export type RecordState = Stored | { phase: 'loading'; root: null };
+
+/** `withdrawn`: the record that the command was meant for is gone. */
+export type WriteRefusal = { reason: 'not-saved' } | { reason: 'withdrawn' };
+export type Saved = Outcome<unknown, WriteRefusal>;
+/** Until it is `swept`, the old data is out of reach but still on the disk. */
+export type Wiped = Outcome<{ swept: boolean }, WriteRefusal>;
+
+/** The user's record. Every write passes through one queue, and memory changes only after it. */
+export interface RecordStore {
+  store: StoreApi<RecordState>;
+  root(): Root | null;
+  /** Reads the disk again: at launch, on Retry, and when another tab has written. */
+  load(): Promise<void>;
+  /** Finishes a Reset or an Erase that was cut short. */
+  tidy(): Promise<unknown>;
+  confirmAge(): Promise<Saved>;
+  /** `decide` runs inside the queue, against the book at that moment. */
+  commit<Made extends Change, Refusal>(
+    claim: Claim,
+    decide: (book: Book) => Outcome<Made, Refusal>
+  ): Promise<Outcome<Made, Refusal | WriteRefusal>>;
+  reset(): Promise<Wiped>;
+  erase(): Promise<Wiped>;
+  /** Gives a function that queues one cache write, unless one is waiting or the record is gone. */
+  cacheWriter(write: () => Promise<void>): () => void;
+}
+
+export function createRecordStore({ disk, peers }: Device): RecordStore {
+  const store = createStore<RecordState>(() => ({ phase: 'loading', root: null }));
+  const vault = createVault(disk);
+  const queue = createQueue();
+  const adopt = (stored: Stored): void => store.setState(stored, true);
+  const read = (): Promise<void> => vault.read().then(adopt);
+
+  function inQueue<Result>(task: (state: RecordState) => Promise<Result>): Promise<Result> {
+    const run = (): Promise<Result> => task(store.getState());
+    // Only with peers: on iOS a read can show a write that failed.
+    return queue(peers ? () => peers.inTurn(() => read().then(run)) : run);
+  }
+
+  function saved(write: Promise<Stored>): Promise<Saved> {
+    return write.then(
+      (stored) => done(adopt(stored)),
+      () => refused({ reason: 'not-saved' })
+    );
+  }
+
+  async function sweep(): Promise<boolean> {
+    const state = store.getState();
+    return state.phase === 'loading' || (await saved(vault.tidy(state))).ok;
+  }
+
+  async function wiped(write: Promise<Stored>): Promise<Wiped> {
+    const result = await saved(write);
+    return result.ok ? done({ swept: await sweep() }) : result;
+  }
+
+  const withdrawn = refused({ reason: 'withdrawn' });
+
+  return {
+    store,
+    root: () => store.getState().root,
+    load: () => queue(read),
+    tidy: () => inQueue(sweep),
+
+    confirmAge: () =>
+      inQueue(async (state) => {
+        if (state.phase !== 'gate') return state.root ? done(null) : withdrawn;
+        const book = newBook(`portfolio-${Math.random().toString(36).slice(2)}`, Date.now());
+        return saved(vault.tidy(state).then(() => vault.create(book)));
+      }),
+
+    commit: (claim, decide) =>
+      inQueue(async ({ root }) => {
+        if (!root) return withdrawn;
+        const decision = decide(root.book);
+        if (!decision.ok || decision.value.book === root.book) return decision;
+        const result = await saved(vault.commit(root, decision.value, claim));
+        return result.ok ? decision : result;
+      }),
+
+    reset: () => inQueue(async ({ root }) => (root ? wiped(vault.reset(root)) : withdrawn)),
+
+    erase: () =>
+      inQueue(async ({ phase, root }) => (phase === 'gate' ? withdrawn : wiped(vault.erase(root)))),
+
+    cacheWriter(write) {
+      let waiting = false;
+      return () => {
+        if (waiting) return;
+        waiting = true;
+        void inQueue(async ({ root }) => {
+          waiting = false;
+          // A cache that cannot be saved still serves from memory.
+          if (root) await write().catch(() => undefined);
+        });
+      };
+    },
+  };
+}
+
+/** Identifies one life of the record, from the age gate to Erase. */
+export const lifeOf = ({ root }: RecordState): string | null => root?.book.portfolio.id ?? null;
+
+/** Gives a check that the record of this moment has not since been erased. */
+export function sameLife({ store }: RecordStore): () => boolean {
+  const life = lifeOf(store.getState());
+  return () => life !== null && life === lifeOf(store.getState());
+}

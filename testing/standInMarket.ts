@@ -1,0 +1,124 @@
+import { CHAIN_IDS, CHAINS } from '@/constants/chains';
+import { comparableAddress } from '@/lib/market/identity';
+import { MarketError, type MarketData } from '@/lib/market/marketData';
+import type { ChainId, Pool, Quote } from '@/types/market';
+
+export type Condition = 'ok' | 'slow' | 'unreachable' | 'busy' | 'failing';
+
+export interface StandInMarket extends MarketData {
+  /** Sets every pool's next quotes. `fetchedAt` is `ageSec` before the moment of each call. */
+  setQuote(quote: { priceUsd?: string | null; ageSec?: number }): void;
+  setCondition(condition: Condition): void;
+  setDelay(delayMs: number): void;
+  /** Replaces the listed pools. */
+  setPools(pools: Partial<Pool>[]): void;
+  pools(chain: ChainId): Pool[];
+  calls: Record<string, number>;
+}
+
+const PAGE_SIZE = 3;
+const TOKENS: Partial<Pool>[] = [
+  { symbol: 'FROG', name: 'Pond Frog' },
+  { symbol: 'MOTH', name: 'Lamp Moth' },
+  { symbol: 'FROG', name: 'Other Frog' },
+  { symbol: 'YAK', name: 'Shaved Yak' },
+  { symbol: 'NEWT', name: 'Small Newt' },
+];
+
+export function standInAddress(chainId: ChainId, kind: 'Ab' | 'Cd', index: number): string {
+  const digits = String(index).replace(/0/g, 'E').padStart(6, 'F');
+  const body = `${kind}${digits}`.repeat(5);
+  return CHAINS[chainId].evm ? `0x${body}` : `${body}Sim`;
+}
+
+export function createStandInMarket(): StandInMarket {
+  const state = {
+    priceUsd: '0.5' as string | null,
+    ageSec: 0,
+    condition: 'ok',
+    delayMs: 0,
+    tokens: TOKENS,
+  };
+  const calls: Record<string, number> = {};
+  const pricedAt = (): string => new Date(Date.now() - state.ageSec * 1000).toISOString();
+
+  const pools = (chainId: ChainId): Pool[] =>
+    state.tokens.map((token, index) => ({
+      chainId,
+      tokenAddress: standInAddress(chainId, 'Ab', index + 1),
+      pairAddress: standInAddress(chainId, 'Cd', index + 1),
+      symbol: 'TOKEN',
+      name: 'Token',
+      pairedWith: 'USDC',
+      priceUsd: state.priceUsd,
+      pricedAt: pricedAt(),
+      change24h: 12.5,
+      liquidityUsd: 250_000,
+      createdAt: '2026-12-01T00:00:00.000Z',
+      ...token,
+    }));
+
+  /** The reply is made when the call is, so a delayed one is out of date when it lands. */
+  async function answer<Reply>(call: string, reply: Reply): Promise<Reply> {
+    calls[call] = (calls[call] ?? 0) + 1;
+    const { condition, delayMs } = state;
+    if (condition === 'slow') return new Promise(() => {});
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (condition === 'unreachable' || condition === 'busy') throw new MarketError(condition);
+    if (condition === 'failing') throw new Error('HTTP 500');
+    return reply;
+  }
+
+  const isAddress = (pool: Pool, address: string, typed: string): boolean =>
+    comparableAddress(pool.chainId, address) === comparableAddress(pool.chainId, typed);
+
+  function quoteFor(chain: ChainId, pairAddress: string): Quote {
+    const pool = pools(chain).find((listed) => isAddress(listed, listed.pairAddress, pairAddress));
+    const { priceUsd = null, liquidityUsd = null, change24h = null } = pool ?? {};
+    return {
+      priceUsd,
+      liquidityUsd,
+      change24h,
+      fdv: 5_000_000,
+      fetchedAt: pool?.pricedAt ?? pricedAt(),
+    };
+  }
+
+  return {
+    source: {
+      id: 'stand-in',
+      label: 'Sample data',
+      credits: { discovery: 'Stand-in sample data', quotes: 'Stand-in sample data' },
+    },
+    calls,
+    pools,
+    setQuote: ({ priceUsd = state.priceUsd, ageSec = 0 }) =>
+      void Object.assign(state, { priceUsd, ageSec }),
+    setCondition: (condition) => void Object.assign(state, { condition }),
+    setDelay: (delayMs) => void Object.assign(state, { delayMs }),
+    setPools: (tokens) => void Object.assign(state, { tokens }),
+
+    trending: (chain) => answer('trending', pools(chain)),
+    listPools: (chain, _segment, page) =>
+      answer('listPools', {
+        pools: pools(chain).slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
+        hasMore: page * PAGE_SIZE < state.tokens.length,
+      }),
+    search: (text) =>
+      answer(
+        'search',
+        CHAIN_IDS.flatMap(pools).filter(
+          (pool) =>
+            `${pool.symbol} ${pool.name}`.toLowerCase().includes(text.toLowerCase()) ||
+            isAddress(pool, pool.tokenAddress, text) ||
+            isAddress(pool, pool.pairAddress, text)
+        )
+      ),
+    quote: (chain, pairAddress) => answer('quote', quoteFor(chain, pairAddress)),
+    history(chain, pairAddress, fromMs, toMs) {
+      const { priceUsd } = quoteFor(chain, pairAddress);
+      const times = [fromMs ?? toMs - 30 * 86_400_000, toMs];
+      return answer('history', priceUsd === null ? [] : times.map((atMs) => ({ atMs, priceUsd })));
+    },
+  };
+}
