@@ -1,0 +1,41 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { QUOTE_POLL_MS } from '@/constants/limits';
+import { useSimulator } from '@/hooks/useSimulator';
+import { busyWaitMs } from '@/lib/market/guardMarket';
+import { poolKey } from '@/lib/market/identity';
+import type { PoolRef } from '@/types/market';
+
+export type Refresh = () => Promise<unknown>;
+
+const quotesKey = (name: string): string[] => ['quotes', name];
+
+/** Keeps quotes fresh while the screen shows. Replies land in the store, so this redraws nothing. */
+export function usePolling(name: string, pools: readonly PoolRef[]): Refresh {
+  const { quotes, link } = useSimulator();
+  const { refetch } = useQuery({
+    queryKey: quotesKey(name),
+    queryFn: () => quotes.refresh(pools),
+    subscribed: useIsFocused(),
+    refetchInterval: () =>
+      busyWaitMs(link.store.getState().busySinceMs.quotes, Date.now()) || QUOTE_POLL_MS,
+    // A clock set back would otherwise make the last poll look fresh.
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
+    notifyOnChangeProps: [],
+  });
+  return refetch;
+}
+
+export const usePoolPolling = (pool: PoolRef): Refresh => usePolling(poolKey(pool), [pool]);
+
+export const useIsAsking = (pool: PoolRef): boolean =>
+  useIsFetching({ queryKey: quotesKey(poolKey(pool)) }) > 0;
+
+/** Refreshes every quote that the screen polls. */
+export function useRefreshAll(): Refresh {
+  const client = useQueryClient();
+  return () => client.refetchQueries({ queryKey: ['quotes'], type: 'active' });
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCanBuy } from '@/hooks/useHolding';
+import type { Refresh } from '@/hooks/usePolling';
+import { useHeldQuote } from '@/hooks/useQuote';
+import type { TicketState } from '@/hooks/useTicket';
+import { refusalWords } from '@/lib/trading/refusals';
+import type { PoolRef } from '@/types/market';
+import type { Side } from '@/types/records';
+import { SellNotice } from '@/ui/modals/trade_ticket/components/SellNotice';
+import { styles } from '@/ui/modals/trade_ticket/styles/ConfirmBar.styles';
+import { AppText } from '@/ui/shared/components/AppText';
+import { Button } from '@/ui/shared/components/Button';
+import { BuyNotice } from '@/ui/shared/components/BuyNotice';
+import { Notice } from '@/ui/shared/components/Notice';
+import { layout } from '@/ui/shared/styles/layout';
+import { SIDE_TONES } from '@/ui/shared/styles/palette';
+
+interface Props {
+  pool: PoolRef;
+  side: Side;
+  ticket: TicketState;
+  isVerified: boolean;
+  onRetry: Refresh;
+}
+
+export function ConfirmBar({ pool, side, ticket, isVerified, onRetry }: Props): ReactNode {
+  const canBuy = useCanBuy(pool);
+  const priceUsd = useHeldQuote(pool, (held) => held?.priceUsd ?? null);
+  const isOpen = priceUsd !== null && (side === 'sell' || canBuy);
+  const words = ticket.refusal && refusalWords(ticket.refusal);
+  const GateNotice = side === 'buy' ? BuyNotice : SellNotice;
+  return (
+    <View style={[layout.footer, styles.bar]}>
+      {/* While the gate is shut, the notice under this one gives the cause. */}
+      {words && (
+        <Notice kind="problem" title={words.title} detail={isOpen ? words.detail : undefined} />
+      )}
+      <GateNotice pool={pool} onRetry={onRetry} />
+      {isOpen && !isVerified && (
+        <AppText variant="caption" tone="muted" style={layout.centred}>
+          Tick the box under the contract to confirm.
+        </AppText>
+      )}
+      <Button
+        testID="ticket-confirm"
+        kind={SIDE_TONES[side]}
+        touch="commit"
+        label="Confirm"
+        busy={ticket.isBusy}
+        disabled={!isOpen || !isVerified}
+        onPress={() => priceUsd !== null && ticket.confirm(side, priceUsd)}
+      />
+    </View>
+  );
+}

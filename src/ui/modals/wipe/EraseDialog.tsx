@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+
+import { useWipe } from '@/hooks/useWipe';
+import type { Book } from '@/types/book';
+import { portfolioLines, watchLine, WipeLists } from '@/ui/modals/wipe/components/WipeLists';
+import { Dialog } from '@/ui/shared/components/Dialog';
+import { Field } from '@/ui/shared/components/Field';
+import { Notice } from '@/ui/shared/components/Notice';
+
+const WORD = 'ERASE';
+
+interface Props {
+  /** Null where the record could not be opened, and so cannot be counted. */
+  book: Book | null;
+  onClose(): void;
+}
+
+export function EraseDialog({ book, onClose }: Props): ReactNode {
+  const [text, setText] = useState('');
+  const erase = useWipe('erase');
+  const typed = text.trim();
+  const goes = book
+    ? [...portfolioLines(book), `${watchLine(book)}, your settings and saved prices`]
+    : ['Everything that this app has stored'];
+  return (
+    <Dialog
+      title="Erase all data?"
+      onClose={onClose}
+      action={{
+        label: 'Erase',
+        disabled: typed !== WORD,
+        busy: erase.isRunning,
+        onPress: erase.run,
+      }}
+      pinned={
+        <>
+          {erase.result === false && (
+            <Notice
+              kind="problem"
+              title="Could not erase, so nothing changed"
+              detail="Try again."
+            />
+          )}
+          <Field
+            testID="erase-input"
+            label={`Type ${WORD} to confirm. This cannot be undone.`}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            value={text}
+            onChangeText={setText}
+            error={WORD.startsWith(typed) ? undefined : `Type ${WORD} exactly, in capital letters.`}
+          />
+        </>
+      }
+    >
+      <WipeLists
+        goes={goes}
+        stays={[
+          'A pack purchase, which Restore purchase brings back',
+          'Exports that you saved elsewhere',
+        ]}
+      />
+    </Dialog>
+  );
+}

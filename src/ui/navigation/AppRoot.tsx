@@ -1,0 +1,58 @@
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { SimulatorContext, useSimulator } from '@/hooks/useSimulator';
+import { lifeOf } from '@/stores/record';
+import type { Simulator } from '@/stores/simulator';
+import { AppStack } from '@/ui/navigation/AppStack';
+import { styles } from '@/ui/navigation/styles/AppRoot.styles';
+import { AgeGateScreen } from '@/ui/screens/age_gate/AgeGateScreen';
+import { CrashScreen } from '@/ui/screens/crash/CrashScreen';
+import { RecoveryScreen } from '@/ui/screens/recovery/RecoveryScreen';
+import { ToastHost } from '@/ui/shared/components/ToastHost';
+import { FONT_FILES } from '@/ui/shared/styles/fonts';
+
+void preventAutoHideAsync();
+
+function Stage(): ReactNode {
+  const { store } = useSimulator().record;
+  const phase = useStore(store, (state) => state.phase);
+  const life = useStore(store, lifeOf);
+  if (phase === 'gate') return <AgeGateScreen />;
+  if (phase === 'recovery') return <RecoveryScreen />;
+  // Navigation history and query caches live under this key, and so end with the record.
+  return <AppStack key={life} />;
+}
+
+export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONT_FILES);
+  const isLoading = useStore(simulator.record.store, ({ phase }) => phase === 'loading');
+  const isReady = !isLoading && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void simulator.launch();
+    return simulator.listen();
+  }, [simulator]);
+  useEffect(() => void (isReady && hide()), [isReady]);
+
+  return (
+    <SimulatorContext value={simulator}>
+      <GestureHandlerRootView style={styles.window}>
+        <StatusBar style="light" />
+        <View role="main" style={styles.column}>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>{isReady && <Stage />}</ErrorBoundary>
+            <ToastHost />
+          </SafeAreaProvider>
+        </View>
+      </GestureHandlerRootView>
+    </SimulatorContext>
+  );
+}

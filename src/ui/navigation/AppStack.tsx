@@ -1,0 +1,43 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { useQueryClientSetup } from '@/hooks/useQueryClientSetup';
+import { TradeTicket } from '@/ui/modals/trade_ticket/TradeTicket';
+import { MainTabs } from '@/ui/navigation/MainTabs';
+import type { StackRoutes } from '@/ui/navigation/routes';
+import { TradeListScreen } from '@/ui/screens/history/TradeListScreen';
+import { ProcessSummaryScreen } from '@/ui/screens/process_summary/ProcessSummaryScreen';
+import { TokenDetailScreen } from '@/ui/screens/token_detail/TokenDetailScreen';
+import { TradeDetailScreen } from '@/ui/screens/trade_detail/TradeDetailScreen';
+import { palette } from '@/ui/shared/styles/palette';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: palette.page, primary: palette.mint },
+};
+
+export function AppStack(): ReactNode {
+  return (
+    <QueryClientProvider client={useQueryClientSetup()}>
+      <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Token" component={TokenDetailScreen} />
+          <Stack.Screen name="History" component={TradeListScreen} />
+          <Stack.Screen name="Trade" component={TradeDetailScreen} />
+          <Stack.Screen name="Summary" component={ProcessSummaryScreen} />
+          {/* Full screen, because an iOS page sheet throws off the keyboard's measurements. */}
+          <Stack.Screen
+            name="Ticket"
+            component={TradeTicket}
+            options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </QueryClientProvider>
+  );
+}

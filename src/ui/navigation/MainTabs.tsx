@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import type { TabRoutes } from '@/ui/navigation/routes';
+import { TabStrip } from '@/ui/navigation/TabStrip';
+import { DiscoverScreen } from '@/ui/screens/discover/DiscoverScreen';
+import { PortfolioTab } from '@/ui/screens/portfolio/PortfolioTab';
+import { SearchTab } from '@/ui/screens/search/SearchTab';
+import { SettingsTab } from '@/ui/screens/settings/SettingsTab';
+import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs(): ReactNode {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabStrip {...props} />}
+    >
+      <Tabs.Screen name="Discover" component={DiscoverScreen} />
+      <Tabs.Screen name="Search" component={SearchTab} />
+      <Tabs.Screen name="Portfolio" component={PortfolioTab} />
+      <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
+      <Tabs.Screen name="Settings" component={SettingsTab} />
+    </Tabs.Navigator>
+  );
+}

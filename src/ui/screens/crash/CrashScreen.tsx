@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+
+import { AppText } from '@/ui/shared/components/AppText';
+import { Button } from '@/ui/shared/components/Button';
+import { FullPage } from '@/ui/shared/components/FullPage';
+
+export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  return (
+    <FullPage
+      title="Something went wrong"
+      footer={<Button label="Back to the start" onPress={resetErrorBoundary} />}
+    >
+      <AppText role="alert" variant="prose">
+        This screen could not be drawn. Your portfolio and history are saved, and were not changed.
+      </AppText>
+    </FullPage>
+  );
+}

@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useTradeList } from '@/hooks/useHistory';
+import { inlineSymbol } from '@/lib/text/symbol';
+import type { StackProps } from '@/ui/navigation/routes';
+import { TokenFilter } from '@/ui/screens/history/components/TokenFilter';
+import { TradeRow } from '@/ui/screens/history/components/TradeRow';
+import { DamageNotice } from '@/ui/shared/components/DamageNotice';
+import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
+import { Page } from '@/ui/shared/components/Page';
+import { Placeholder } from '@/ui/shared/components/Placeholder';
+import { RowList } from '@/ui/shared/components/RowList';
+import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { layout } from '@/ui/shared/styles/layout';
+
+export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
+  const [token, setToken] = useState(route.params?.token);
+  const all = useTradeList(undefined);
+  const { entries, damagedPages, hasMore, loadMore } = useTradeList(token);
+
+  return (
+    <Page title="History" isPushed accessory={<SourceTag />}>
+      <TokenFilter
+        first={route.params?.token}
+        entries={all.entries}
+        chosen={token}
+        onChoose={setToken}
+      />
+      {damagedPages > 0 && (
+        <View style={layout.banner}>
+          <DamageNotice pages={damagedPages} />
+        </View>
+      )}
+      {entries ? (
+        <RowList
+          key={token?.tokenAddress}
+          data={entries}
+          keyExtractor={({ trade }) => trade.id}
+          renderItem={({ item }) => <TradeRow entry={item} />}
+          onEndReached={hasMore ? loadMore : undefined}
+          ListFooterComponent={hasMore ? <Placeholder rows={1} /> : null}
+          ListEmptyComponent={
+            <DiscoverPrompt
+              title={token ? `No trades in ${inlineSymbol(token.symbol)}` : 'No trades yet'}
+              detail="Every buy and sell is listed here."
+            />
+          }
+        />
+      ) : (
+        <Placeholder />
+      )}
+    </Page>
+  );
+}

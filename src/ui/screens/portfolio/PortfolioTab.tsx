@@ -1,0 +1,44 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { useBook } from '@/hooks/useLive';
+import { usePolling } from '@/hooks/usePolling';
+import { useTask } from '@/hooks/useTask';
+import { HoldingRow } from '@/ui/screens/portfolio/components/HoldingRow';
+import { PortfolioHead } from '@/ui/screens/portfolio/components/PortfolioHead';
+import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
+import { Page } from '@/ui/shared/components/Page';
+import { RefreshButton } from '@/ui/shared/components/RefreshButton';
+import { RowList } from '@/ui/shared/components/RowList';
+import { SourceTag } from '@/ui/shared/components/SourceTag';
+
+export function PortfolioTab(): ReactNode {
+  const positions = useBook((book) => book.positions);
+  const holdings = useMemo(() => Object.values(positions).reverse(), [positions]);
+  const poll = usePolling('positions', holdings);
+  const refresh = useTask(poll);
+
+  const accessory = (
+    <>
+      <SourceTag />
+      <RefreshButton task={refresh} />
+    </>
+  );
+  return (
+    <Page title="Portfolio" accessory={accessory}>
+      <RowList
+        data={holdings}
+        initialNumToRender={5}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <HoldingRow holding={item} />}
+        refresh={refresh}
+        ListHeaderComponent={<PortfolioHead hasPositions={holdings.length > 0} onRetry={poll} />}
+        ListEmptyComponent={
+          <DiscoverPrompt
+            title="No positions yet"
+            detail="Pick a pool and make your first practice buy."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { gaps } from '@/ui/shared/styles/gaps';
+import { palette } from '@/ui/shared/styles/palette';
+
+export const styles = StyleSheet.create({
+  price: { maxWidth: '100%' },
+  strip: {
+    paddingBottom: gaps.xs,
+    marginBottom: gaps.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+});

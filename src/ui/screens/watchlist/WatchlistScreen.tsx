@@ -1,0 +1,32 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { useBook } from '@/hooks/useLive';
+import { useRefreshAll } from '@/hooks/usePolling';
+import { WatchRow } from '@/ui/screens/watchlist/components/WatchRow';
+import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
+import { Page } from '@/ui/shared/components/Page';
+import { PricesNotice } from '@/ui/shared/components/PricesNotice';
+import { RowList } from '@/ui/shared/components/RowList';
+import { SourceTag } from '@/ui/shared/components/SourceTag';
+
+export function WatchlistScreen(): ReactNode {
+  const watchlist = useBook((book) => book.watchlist);
+  const items = useMemo(() => Object.values(watchlist).reverse(), [watchlist]);
+  const refreshAll = useRefreshAll();
+  return (
+    <Page title="Watchlist" accessory={<SourceTag />}>
+      {items.length > 0 && <PricesNotice onRetry={refreshAll} />}
+      <RowList
+        data={items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <WatchRow item={item} />}
+        ListEmptyComponent={
+          <DiscoverPrompt
+            title="Nothing starred yet"
+            detail="Tap the star on a token to follow its price here."
+          />
+        }
+      />
+    </Page>
+  );
+}

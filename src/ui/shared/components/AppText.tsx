@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { tones } from '@/ui/shared/components/styles/AppText.styles';
+import type { Tone } from '@/ui/shared/styles/palette';
+import { typeScale, type TypeVariant } from '@/ui/shared/styles/typeScale';
+
+export interface AppTextProps extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+}
+
+export function AppText({
+  variant = 'body',
+  tone = 'text',
+  style,
+  ...rest
+}: AppTextProps): ReactNode {
+  return <Text {...rest} style={[typeScale[variant], tones[tone], style]} />;
+}

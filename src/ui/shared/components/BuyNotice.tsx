@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { useIsPaused, usePause } from '@/hooks/useHolding';
+import { useBook } from '@/hooks/useLive';
+import { useIsAsking, type Refresh } from '@/hooks/usePolling';
+import { useQuoteFault, useStanding } from '@/hooks/useQuote';
+import type { QuoteCause } from '@/lib/quotes/standing';
+import { countdownText } from '@/lib/text/time';
+import type { PoolRef } from '@/types/market';
+import { CauseNotice } from '@/ui/shared/components/CauseNotice';
+import { Notice } from '@/ui/shared/components/Notice';
+
+interface Props {
+  pool: PoolRef;
+  onRetry: Refresh;
+}
+
+const NOT_RECENT = 'Quote not recent';
+
+function PauseNotice(): ReactNode {
+  const reason = useBook(({ settings }) => settings.pauseReason);
+  const left = usePause(countdownText);
+  return (
+    <Notice
+      kind="caution"
+      title={`Buying is paused after ${reason === 'loss' ? 'a loss' : 'rapid buying'}`}
+      detail={`${left} left. You can still sell.`}
+    />
+  );
+}
+
+function BlockedNotice({ pool, cause, onRetry }: Props & { cause: QuoteCause }): ReactNode {
+  // An old price is not the feed's fault until the provider has had its say.
+  if (useIsAsking(pool) && (cause === 'lagging' || cause === 'no-price')) {
+    return <Notice kind="caution" title={NOT_RECENT} detail="Asking the provider for a price…" />;
+  }
+  return <CauseNotice title={NOT_RECENT} cause={cause} provider="quotes" onRetry={onRetry} />;
+}
+
+/** Why a buy is blocked, or about to be. Draws nothing when all is well. */
+export function BuyNotice({ pool, onRetry }: Props): ReactNode {
+  const isPaused = useIsPaused();
+  const cause = useStanding(pool, (standing) => standing.cause);
+  const fault = useQuoteFault();
+  if (isPaused) return <PauseNotice />;
+  if (cause) return <BlockedNotice pool={pool} cause={cause} onRetry={onRetry} />;
+  return fault && <CauseNotice cause={fault} provider="quotes" onRetry={onRetry} />;
+}

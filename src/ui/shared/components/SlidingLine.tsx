@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { styles } from '@/ui/shared/components/styles/SlidingLine.styles';
+
+interface Props {
+  index: number;
+  count: number;
+  durationMs: number;
+  edge: 'top' | 'bottom';
+  lineStyle: StyleProp<ViewStyle>;
+}
+
+/** The mint line that slides to the chosen one of several equal slots. */
+export function SlidingLine({ index, count, durationMs, edge, lineStyle }: Props): ReactNode {
+  const slide = useAnimatedStyle(() => ({
+    left: withTiming(`${(index / count) * 100}%`, { duration: durationMs }),
+  }));
+  return (
+    <Animated.View style={[styles.slot, styles[edge], { width: `${100 / count}%` }, slide]}>
+      <View style={[styles.line, lineStyle]} />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { feel, type Touch } from '@/lib/device/haptics';
+import { styles } from '@/ui/shared/components/styles/Tap.styles';
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+  /** What a screen reader says. */
+  label: string;
+  onPress(): void;
+  touch?: Touch;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of everything tappable: a label, a thumb-sized area, a pressed look and a haptic. */
+export function Tap({
+  label,
+  onPress,
+  touch = 'browse',
+  role = 'button',
+  style,
+  ...rest
+}: TapProps): ReactNode {
+  const press = (): void => {
+    feel(touch);
+    onPress();
+  };
+  // In a browser, Pressable answers the space bar only on buttons.
+  const spaceBar = role !== 'button' && {
+    onKeyDown(event: { key?: string; preventDefault(): void }): void {
+      if (event.key !== ' ' || rest.disabled) return;
+      event.preventDefault();
+      press();
+    },
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...spaceBar}
+      role={role}
+      aria-label={label}
+      onPress={press}
+      style={({ pressed }) => [
+        styles.area,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
