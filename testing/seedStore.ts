@@ -1,0 +1,74 @@
+import { chunksOf } from '@/lib/collections';
+import { poolKey } from '@/lib/market/identity';
+import { encoded, PAGE_SIZE, subjectOf, timeOf } from '@/lib/storage/format';
+import { pageKey, QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
+import { newBook, watched } from '@/lib/trading/book';
+import { applyBuy, applySell } from '@/lib/trading/ledger';
+import { portionOf } from '@/lib/trading/pricing';
+import type { Entry } from '@/types/book';
+import type { Listing } from '@/types/market';
+import type { Settings } from '@/types/records';
+
+import { buyOrder, listing, moment, NOW_MS, valueOf } from './orders';
+
+interface Seed {
+  trades: number;
+  /** Traded in turn, and all still held at the end. */
+  pools?: (Listing & { priceUsd?: string | null })[];
+  watch?: Listing[];
+  /** When the last trade was made. */
+  untilMs?: number;
+  gapMs?: number;
+  settings?: Partial<Settings>;
+}
+
+/**
+ * The stored values of a long history, made by the real ledger and laid out in one pass. Rounds of
+ * $2 buys alternate with rounds that sell half.
+ */
+export function seedStore(seed: Seed): Map<string, string> {
+  const { trades, watch = [], untilMs = NOW_MS, gapMs = 600_000, settings } = seed;
+  const pools: NonNullable<Seed['pools']> = seed.pools ?? [listing()];
+  let book = newBook('portfolio-seed', untilMs - trades * gapMs);
+  book = { ...book, settings: { ...book.settings, ...settings } };
+  for (const pool of watch) book = valueOf(watched(book, pool, untilMs));
+
+  const entries: Entry[] = [];
+  const quotes: Record<string, object> = {};
+  for (let index = 0; index < trades; index += 1) {
+    const pool = pools[index % pools.length];
+    const priceUsd = pool.priceUsd ?? '0.5';
+    const at = moment(priceUsd, untilMs - (trades - 1 - index) * gapMs);
+    const sells = Math.floor(index / pools.length) % 2 === 1;
+    const held =
+      sells && Object.values(book.positions).find((p) => p.tokenAddress === pool.tokenAddress);
+    const change = valueOf(
+      held
+        ? applySell(book, { pool, qty: portionOf(held.qty, 50) }, at)
+        : applyBuy(book, buyOrder(200, priceUsd, pool), at)
+    );
+    book = change.book;
+    entries.push(change.entry);
+    const { createdAt: fetchedAt } = change.entry.trade;
+    quotes[poolKey(pool)] = {
+      priceUsd,
+      liquidityUsd: 250_000,
+      fdv: null,
+      change24h: 0,
+      fetchedAt,
+      withdrawn: false,
+    };
+  }
+
+  const values = new Map([[QUOTES_KEY, encoded({ items: quotes })]]);
+  const byId = (page: Entry[] = []) =>
+    Object.fromEntries(page.map((entry) => [subjectOf(entry).id, entry]));
+  const pages = chunksOf(entries, PAGE_SIZE);
+  const recent = byId(pages.pop());
+  let olderUntilMs: number | null = null;
+  pages.forEach((page, index) => {
+    values.set(pageKey(0, index), encoded({ olderUntilMs, entries: byId(page) }));
+    olderUntilMs = timeOf(page[PAGE_SIZE - 1]);
+  });
+  return values.set(ROOT_KEY, encoded({ book, recent, olderUntilMs, strays: [] }));
+}
