@@ -4,7 +4,7 @@ import { findFactorSeeds } from './factorSeeds';
 import { NAME_MATERIAL } from './names';
 import { buildSlots } from './slots';
 
-/** At four days a block, the factor runs for 22 years before it repeats. */
+/** At two days a block, the factor runs for 11 years before it repeats. */
 const FACTOR_BLOCKS = 2048;
 
 function buildChain(seed: number, main: string, second: string): ChainSnapshot {

@@ -1,48 +1,78 @@
-import { blockReturn, FACTOR_BLOCK_TICKS, FACTOR_HOURLY_SD } from '@/lib/market/sample/factorBlock';
+import { FACTOR_BLOCK_TICKS, walkBlock } from '@/lib/market/sample/factorBlock';
 import { itemAt } from '@/lib/market/sample/portableMath';
 import { TICKS_PER_HOUR } from '@/lib/market/sample/time';
-import {
-  absoluteAutocorrelation,
-  autocorrelation,
-  excessKurtosis,
-  mean,
-  standardDeviation,
-} from '@testing/market/statistics';
+import { FORTNIGHT_HOURS } from '@testing/market/calibration';
 
-/** Hourly prices may be read at any minute, so a block is measured from several. */
-const START_TICKS = [0, 2, 1, 3].map((quarter) => (quarter * TICKS_PER_HOUR) / 4);
+import { typicalSeeds } from './factorCandidates';
 
-function hourlyReturns(seed: number, startTick: number): number[] {
-  const levels: number[] = [];
-  for (let tick = startTick; tick <= FACTOR_BLOCK_TICKS; tick += TICKS_PER_HOUR) {
-    levels.push(blockReturn(seed, tick));
-  }
-  return levels.slice(1).map((level, index) => level - itemAt(levels, index));
+const READINGS_PER_HOUR = 20;
+const READING_TICKS = TICKS_PER_HOUR / READINGS_PER_HOUR;
+const FORTNIGHT_READINGS = FORTNIGHT_HOURS * READINGS_PER_HOUR;
+const SHORTLIST_SIZE = 16;
+
+interface Block {
+  seed: number;
+  /** The log return since the block began, at the end of each reading. */
+  levels: number[];
 }
 
-function isTypical(seed: number): boolean {
-  const readings: number[][] = [];
-  for (const startTick of START_TICKS) {
-    const returns = hourlyReturns(seed, startTick);
-    if (Math.abs(autocorrelation(returns)) > 0.1) return false;
-    readings.push(returns);
-  }
-  return (
-    Math.abs(mean(readings.map(standardDeviation)) / FACTOR_HOURLY_SD - 1) < 0.2 &&
-    mean(readings.map(excessKurtosis)) > 4.5 &&
-    mean(readings.map(absoluteAutocorrelation)) > 0.2
+function drawBlock(seed: number): Block {
+  const levels = Array.from(
+    { length: FACTOR_BLOCK_TICKS / READING_TICKS },
+    (_, index) => walkBlock(seed, (index + 1) * READING_TICKS).logReturn
   );
+  return { seed, levels };
+}
+
+function extend(fortnight: number[], block: Block): number[] {
+  const start = itemAt(fortnight, fortnight.length - 1);
+  return fortnight.concat(block.levels.map((level) => start + level));
+}
+
+/** The largest size of lag-1 autocorrelation in hourly returns, over every fortnight in `levels`. */
+function worstAutocorrelation(levels: number[]): number {
+  const returnTo = (at: number): number =>
+    (levels[at] ?? 0) - (levels[at - READINGS_PER_HOUR] ?? levels[at] ?? 0);
+  let worst = 0;
+  for (let first = 0; first < READINGS_PER_HOUR; first++) {
+    let products = 0;
+    let squares = 0;
+    for (let at = first + READINGS_PER_HOUR; at < levels.length; at += READINGS_PER_HOUR) {
+      const entering = returnTo(at);
+      products += entering * returnTo(at - READINGS_PER_HOUR);
+      squares += entering * entering;
+      if (at < FORTNIGHT_READINGS) continue;
+      const leaving = returnTo(at - FORTNIGHT_READINGS);
+      products -= leaving * returnTo(at - FORTNIGHT_READINGS + READINGS_PER_HOUR);
+      squares -= leaving * leaving;
+      worst = Math.max(worst, Math.abs(products / squares));
+    }
+  }
+  return worst;
 }
 
 /**
  * All established pools share the factor, so its sampling noise does not average out across them:
- * one freak fortnight would put the whole tier outside the real coins' range. Only blocks with
- * typical statistics are kept. None of the tests looks at which way a block moves.
+ * one freak fortnight would give the whole tier an autocorrelation that real coins do not show.
+ * Each block is therefore the one of a shortlist that leaves the least. Nothing in the choice
+ * favours a rise or a fall.
  */
 export function findFactorSeeds(count: number): number[] {
+  const candidates = typicalSeeds();
   const seeds: number[] = [];
-  for (let seed = 0; seeds.length < count; seed++) {
-    if (isTypical(seed)) seeds.push(seed);
+  let shortlist: Block[] = [];
+  let fortnight = new Array<number>(FORTNIGHT_READINGS + 1).fill(0);
+  while (seeds.length < count) {
+    while (shortlist.length < SHORTLIST_SIZE) shortlist.push(drawBlock(candidates.next().value));
+    const ranked = shortlist
+      .map((block) => ({ block, worst: worstAutocorrelation(extend(fortnight, block)) }))
+      .sort((a, b) => a.worst - b.worst)
+      .map(({ block }) => block);
+    const best = itemAt(ranked, 0);
+    seeds.push(best.seed);
+    fortnight = extend(fortnight, best).slice(-FORTNIGHT_READINGS - 1);
+    // The worst goes too, or the shortlist would fill with blocks that fit nowhere.
+    shortlist = ranked.slice(1, -1);
   }
   return seeds;
 }

@@ -6,7 +6,7 @@ const words = (text: string): string[] => text.trim().split(/\s+/);
 export const NAME_MATERIAL: NameMaterial = {
   heads: words(`
     Blim Blov Brum Chib Dov Drom Dwib Fev Flim Frob Glim Glub Grib Jiv Jub Klim Kwom Miv Mub Nerp
-    Nuv Plim Plov Quib Ruv Skov Snib Swob Tev Twim Vop Vrim Wib Wum Yib Yov Zeb Zib Zorv Zup
+    Nuv Plim Plov Quib Ruv Skov Snib Swob Tev Twim Vop Vrim Wib Wum Yib Yov Zev Zim Zorv Zup
   `),
   tails: words(`
     ado ani aro azo eko elo emi eru etto ika ilo ino iri ixy obi oku oli omo ori oxa ubi uli umi una
@@ -24,6 +24,6 @@ export const NAME_MATERIAL: NameMaterial = {
     ],
     emoji: ['🦦🫖', '🥟ZUP🥟', '🧑‍🚀🐌', 'WIB🧇'],
     cjk: ['茶壶水獭', 'ぽよラッコ', '몽글수달', '饺子海象'],
-    rtl: ['زوبيلو', 'فليمارو', 'בלימורי', 'זופינו'],
+    rtl: ['بليمونو', 'فليمارو', 'בלימורי', 'זופינו'],
   },
 };

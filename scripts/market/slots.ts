@@ -16,7 +16,7 @@ interface TierRanges {
 const RANGES: Record<Tier, TierRanges> = {
   established: {
     periodDays: [700, 1200],
-    hourlySd: [0.006, 0.012],
+    hourlySd: [0.0065, 0.011],
     priceUsd: [-5, 1],
     liquidityUsd: [6.3, 7.4],
     fdvToLiquidity: [25, 90],
@@ -29,8 +29,8 @@ const RANGES: Record<Tier, TierRanges> = {
     fdvToLiquidity: [10, 30],
   },
   launch: {
-    periodDays: [4, 9],
-    hourlySd: [0.12, 0.19],
+    periodDays: [3.5, 8],
+    hourlySd: [0.13, 0.2],
     priceUsd: [-6.5, -3],
     liquidityUsd: [3.5, 4.8],
     fdvToLiquidity: [3, 9],

@@ -31,9 +31,8 @@ const BASE58: Format = {
   firstDigitFrom: 1,
 };
 
-// An address is hashed noise, but for a run of digits that hold a serial number: the generation,
-// slot and kind. Each of those is added to an earlier noise digit, so the run looks random too.
-const SERIAL_START = 16;
+// An address is hashed noise, but for its last digits, which hold a serial number: the generation,
+// slot and kind. Those are masked by a hash of the noise, so they look random too.
 const SERIAL_DIGITS = 10;
 const SLOT_LIMIT = 1024;
 /** Enough generations, either side of 1970, for any date that JavaScript can hold. */
@@ -50,12 +49,15 @@ export function addressOf(kind: AddressKind, { chainId, slotIndex, generation }:
   const place = slotIndex * 2 + (kind === 'token' ? 1 : 0);
   const seed = hash(hash(snapshot.chains[chainId].seed, -1 - place), generation);
   let serial = (generation + GENERATION_LIMIT) * SLOT_LIMIT * 2 + place;
+  let mask = 0;
   let address = prefix;
   for (let index = 0; index < digitCount; index++) {
     const noise = hash(seed, index);
     let digit = index === 0 ? firstDigitFrom + (noise % 16) : noise % radix;
-    if (index >= SERIAL_START && index < SERIAL_START + SERIAL_DIGITS) {
-      digit = (serial + (hash(seed, index - SERIAL_DIGITS) % radix)) % radix;
+    if (index < digitCount - SERIAL_DIGITS) {
+      mask = hash(mask, digit);
+    } else {
+      digit = (serial + hash(mask, index)) % radix;
       serial = floor(serial / radix);
     }
     const character = alphabet.charAt(digit);
@@ -73,13 +75,16 @@ export function readAddress(
   if (address.length !== prefix.length + digitCount) return null;
   const comparable = comparableAddress(chainId, address);
   const radix = alphabet.length;
-  const digitAt = (index: number): number =>
-    alphabet.indexOf(comparable.charAt(prefix.length + index));
-
-  let serial = 0;
-  for (let index = SERIAL_START + SERIAL_DIGITS - 1; index >= SERIAL_START; index--) {
-    serial = serial * radix + wrap(digitAt(index) - digitAt(index - SERIAL_DIGITS), radix);
-  }
+  const digits = [...comparable.slice(prefix.length)].map((digit) => alphabet.indexOf(digit));
+  const noiseCount = digitCount - SERIAL_DIGITS;
+  const mask = digits.slice(0, noiseCount).reduce((soFar, digit) => hash(soFar, digit), 0);
+  const serial = digits
+    .slice(noiseCount)
+    .reduceRight(
+      (higher, digit, offset) =>
+        higher * radix + wrap(digit - hash(mask, noiseCount + offset), radix),
+      0
+    );
   const kind = serial % 2 === 1 ? 'token' : 'pair';
   const slotIndex = floor(serial / 2) % SLOT_LIMIT;
   const generation = floor(serial / 2 / SLOT_LIMIT) - GENERATION_LIMIT;

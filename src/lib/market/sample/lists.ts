@@ -4,10 +4,8 @@ import { isRugged, logReturnAt } from '@/lib/market/sample/prices';
 import { quoteAt } from '@/lib/market/sample/quotes';
 import { isSecondPool, listedPools } from '@/lib/market/sample/schedule';
 import { HOUR_MS, MINUTE_MS, wrap } from '@/lib/market/sample/time';
-import type { SamplePool } from '@/lib/market/sample/types';
+import type { SamplePool, Tier } from '@/lib/market/sample/types';
 import type { ChainId, Pool, PoolPage } from '@/types/market';
-
-const { sqrt } = Math;
 
 export const PAGE_SIZE = 20;
 /** Trending is ranked this often, so that rows do not jump about under a thumb. */
@@ -15,6 +13,9 @@ const RANKING_INTERVAL_MS = 10 * MINUTE_MS;
 const TRENDING_WINDOW_MS = 6 * HOUR_MS;
 /** A fall draws less of a crowd than a rise. */
 const FALL_WEIGHT = 0.4;
+const MIN_TRENDING_LIQUIDITY_USD = 5000;
+/** A move in a larger pool counts for more, so that launches do not take every row. */
+const TIER_WEIGHT: Record<Tier, number> = { established: 6, small: 2, launch: 1 };
 
 function rowAt(pool: SamplePool, atMs: number): Pool {
   const { priceUsd, liquidityUsd, change24h, fetchedAt } = quoteAt(pool, atMs);
@@ -47,20 +48,24 @@ function mayTrend(pool: SamplePool, atMs: number): boolean {
   return faultTurn === undefined && !oddSymbol && !isSecondPool(pool) && !isRugged(pool, atMs);
 }
 
-/** The recent move, weighted by the pool's size so that launches do not take every row. */
 function attention(pool: SamplePool, atMs: number): number {
   const move = logReturnAt(pool, atMs) - logReturnAt(pool, atMs - TRENDING_WINDOW_MS);
-  return (move > 0 ? move : -move * FALL_WEIGHT) * sqrt(sqrt(pool.slot.liquidityUsd ?? 0));
+  return (move > 0 ? move : -move * FALL_WEIGHT) * TIER_WEIGHT[pool.slot.tier];
 }
 
 export function trendingPools(chainId: ChainId, atMs: number): SamplePool[] {
   const rankedAtMs = atMs - wrap(atMs, RANKING_INTERVAL_MS);
-  return listedPools(chainId, atMs)
+  const ranked = listedPools(chainId, atMs)
     .filter((pool) => mayTrend(pool, atMs))
     .map((pool) => ({ pool, score: attention(pool, rankedAtMs) }))
-    .sort((a, b) => b.score - a.score || a.pool.slotIndex - b.pool.slotIndex)
-    .slice(0, PAGE_SIZE)
-    .map(({ pool }) => pool);
+    .sort((a, b) => b.score - a.score || a.pool.slotIndex - b.pool.slotIndex);
+  const trending: SamplePool[] = [];
+  for (const { pool } of ranked) {
+    const liquidityUsd = quoteAt(pool, rankedAtMs).liquidityUsd ?? 0;
+    if (liquidityUsd >= MIN_TRENDING_LIQUIDITY_USD) trending.push(pool);
+    if (trending.length === PAGE_SIZE) break;
+  }
+  return trending;
 }
 
 export function trendingRows(chainId: ChainId, atMs: number): Pool[] {

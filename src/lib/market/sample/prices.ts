@@ -1,6 +1,6 @@
 import { MAX_PRICE_USD, MIN_PRICE_USD } from '@/constants/limits';
 import { DRAW } from '@/lib/market/sample/draws';
-import { factorReturn } from '@/lib/market/sample/marketFactor';
+import { factorReturn, marketTick } from '@/lib/market/sample/marketFactor';
 import { between, exponential, hash } from '@/lib/market/sample/portableMath';
 import { isSecondPool } from '@/lib/market/sample/schedule';
 import { tickOf, TICKS_PER_DAY } from '@/lib/market/sample/time';
@@ -29,7 +29,7 @@ export function rugReturn(pool: SamplePool, atMs: number): number {
   return isRugged(pool, atMs) ? -between(pool.tokenSeed, DRAW.rugDepth, 3.3, 6.2) : 0;
 }
 
-/** The token's log return since its pool was created; zero before then. */
+/** The token's log return on its opening quote, which is its price on any earlier date. */
 export function logReturnAt(pool: SamplePool, atMs: number): number {
   const { tokenSeed, slot } = pool;
   const tick = tickOf(atMs);
@@ -37,14 +37,16 @@ export function logReturnAt(pool: SamplePool, atMs: number): number {
   const primeTick = debutTick + DEBUT_TICKS;
   const fadingTick = tickOf(pool.endsAtMs);
   const dormantTick = fadingTick + FADING_TICKS;
+  const isEstablished = slot.tier === 'established';
+  const ownTick = isEstablished ? marketTick(tick) : tick;
   const stage = (draw: number, hourlySd: number, fromTick: number, toTick: number): number =>
-    walk(hash(tokenSeed, draw), hourlySd, toTick - fromTick, tick - fromTick);
+    walk(hash(tokenSeed, draw), hourlySd, toTick - fromTick, ownTick - fromTick).logReturn;
   return (
     stage(DRAW.debutWalk, slot.hourlySd * DEBUT_SD_RATIO, debutTick, primeTick) +
     stage(DRAW.primeWalk, slot.hourlySd, primeTick, fadingTick) +
     stage(DRAW.fadingWalk, slot.hourlySd * FADING_SD_RATIO, fadingTick, dormantTick) +
     stage(DRAW.dormantWalk, DORMANT_HOURLY_SD, dormantTick, dormantTick + DORMANT_TICKS) +
-    (slot.tier === 'established' ? factorReturn(debutTick, min(tick, fadingTick)) : 0) +
+    (isEstablished ? factorReturn(debutTick, min(tick, fadingTick)) : 0) +
     rugReturn(pool, atMs)
   );
 }

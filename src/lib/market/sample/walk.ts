@@ -3,14 +3,22 @@ import { TICKS_PER_DAY, TICKS_PER_HOUR } from '@/lib/market/sample/time';
 
 const { sqrt } = Math;
 
-/** How far from even a span's variance is split between its halves. */
+/** How far from even a span's variance is split. Most clustering is between an hour and days. */
 function tiltFor(spanTicks: number): number {
   if (spanTicks > 4 * TICKS_PER_DAY) return 0.08;
-  return spanTicks > TICKS_PER_HOUR ? 0.23 : 0.1;
+  return spanTicks > TICKS_PER_HOUR ? 0.27 : 0.1;
 }
 
+export interface Progress {
+  logReturn: number;
+  /** How much of the walk's variance has been spent, from 0 to 1. */
+  spentShare: number;
+}
+
+const NOT_STARTED: Progress = { logReturn: 0, spentShare: 0 };
+
 /**
- * The log return after `elapsedTicks` of a random walk that lasts `lengthTicks` and then rests.
+ * The state after `elapsedTicks` of a random walk that lasts `lengthTicks` and then rests.
  *
  * The walk's end is drawn first, then the midpoint of whichever half holds the tick, and so on
  * down (a Brownian bridge), so the cost is the logarithm of the length. Each split gives one half
@@ -22,13 +30,15 @@ export function walk(
   hourlySd: number,
   lengthTicks: number,
   elapsedTicks: number
-): number {
-  if (elapsedTicks <= 0) return 0;
-  let variance = (hourlySd * hourlySd * lengthTicks) / TICKS_PER_HOUR;
+): Progress {
+  if (elapsedTicks <= 0) return NOT_STARTED;
+  const totalVariance = (hourlySd * hourlySd * lengthTicks) / TICKS_PER_HOUR;
+  let variance = totalVariance;
   let move = sqrt(variance) * normal(seed, 0);
-  if (elapsedTicks >= lengthTicks) return move - variance / 2;
+  if (elapsedTicks >= lengthTicks) return { logReturn: move - variance / 2, spentShare: 1 };
 
   let logReturn = 0;
+  let spentVariance = 0;
   let from = 0;
   let to = lengthTicks;
   while (from < elapsedTicks) {
@@ -43,10 +53,11 @@ export function walk(
       variance = earlyVariance;
     } else {
       logReturn += earlyMove - earlyVariance / 2;
+      spentVariance += earlyVariance;
       from = middle;
       move -= earlyMove;
       variance -= earlyVariance;
     }
   }
-  return logReturn;
+  return { logReturn, spentShare: spentVariance / totalVariance };
 }
