@@ -64,6 +64,11 @@ export function createQuotes(
     );
   }
 
+  function bounded(held: HeldQuotes): HeldQuotes {
+    const root = record.root();
+    return root ? boundedQuotes(held, pinnedPools(root.book)) : held;
+  }
+
   function takeIn(answers: Answer[]): void {
     const before = store.getState();
     const next = { ...before, held: { ...before.held }, samples: { ...before.samples } };
@@ -78,9 +83,8 @@ export function createQuotes(
       next.held[key] = held;
       next.samples[key] = withSample(next.samples[key], held);
     }
-    const root = record.root();
-    if (root && answers.some(({ key }) => !before.held[key])) {
-      next.held = boundedQuotes(next.held, pinnedPools(root.book));
+    if (answers.some(({ key }) => !before.held[key])) {
+      next.held = bounded(next.held);
       for (const key of Object.keys(next.samples)) if (!next.held[key]) delete next.samples[key];
     }
     clock.tick();
@@ -104,7 +108,7 @@ export function createQuotes(
         const ours = held[key];
         return !ours || Date.parse(fetchedAt) > Date.parse(ours.fetchedAt);
       });
-      store.setState({ held: { ...held, ...Object.fromEntries(newer) } });
+      store.setState({ held: bounded({ ...held, ...Object.fromEntries(newer) }) });
     },
 
     async refresh(pools) {

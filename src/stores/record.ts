@@ -42,18 +42,25 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
   const vault = createVault(disk);
   const queue = createQueue();
   const adopt = (stored: Stored): void => store.setState(stored, true);
-  const read = (): Promise<void> => vault.read().then(adopt);
+  let hasFailedWrite = false;
+
+  async function read(): Promise<void> {
+    // On iOS a read shows a write that failed. With no peers, memory is then the truth.
+    if (peers || !hasFailedWrite) adopt(await vault.read());
+  }
 
   function inQueue<Result>(task: (state: RecordState) => Promise<Result>): Promise<Result> {
     const run = (): Promise<Result> => task(store.getState());
-    // Only with peers: on iOS a read can show a write that failed.
     return queue(peers ? () => peers.inTurn(() => read().then(run)) : run);
   }
 
   function saved(write: Promise<Stored>): Promise<Saved> {
     return write.then(
       (stored) => done(adopt(stored)),
-      () => refused({ reason: 'not-saved' })
+      () => {
+        hasFailedWrite = true;
+        return refused({ reason: 'not-saved' });
+      }
     );
   }
 
@@ -104,7 +111,7 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
         void inQueue(async ({ root }) => {
           waiting = false;
           // A cache that cannot be saved still serves from memory.
-          if (root) await write().catch(() => undefined);
+          if (root) await vault.saveCache(write).catch(() => undefined);
         });
       };
     },

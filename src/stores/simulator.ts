@@ -104,7 +104,7 @@ export function createSimulator({ market, billing, device }: Services): Simulato
     readEntry: (root, sequence) => readEntry(disk, root, sequence),
 
     setWatched: (listing, on) =>
-      record.commit('routine', (book) => {
+      record.commit(on ? 'growth' : 'routine', (book) => {
         const next = on ? watched(book, listing, Date.now()) : done(unwatched(book, listing));
         return next.ok ? done({ book: next.value }) : refused({ reason: next.refusal });
       }),

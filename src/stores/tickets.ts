@@ -46,7 +46,7 @@ export function openTicket(record: RecordStore, quotes: Quotes, source: string):
   }
 
   async function trade(
-    claim: 'buy' | 'exit',
+    claim: 'growth' | 'exit',
     apply: (book: Book, nowMs: number) => Traded
   ): Promise<Confirmed> {
     const result = await record.commit(claim, (book): Traded => {
@@ -66,12 +66,12 @@ export function openTicket(record: RecordStore, quotes: Quotes, source: string):
 
   async function buy(order: BuyOrder): Promise<Confirmed> {
     const fault = await quotes.refresh([order.pool]);
-    const result = await trade('buy', (book, nowMs) =>
+    const result = await trade('growth', (book, nowMs) =>
       applyBuy(book, order, { nowMs, source, quote: standingAfter(fault, order, nowMs) })
     );
     if (!result.ok && result.refusal.reason === 'cap-reached' && !capHitRecorded) {
       const amounts = { attemptedCents: order.spendCents, capCents: result.refusal.capCents };
-      const hit = await record.commit('routine', (book) =>
+      const hit = await record.commit('growth', (book) =>
         isOpenOn(book)
           ? done(withCapHit(book, order.pool, amounts, Date.now()))
           : refused('withdrawn')

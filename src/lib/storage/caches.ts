@@ -48,11 +48,14 @@ export const writeQuotes = (disk: Disk, items: HeldQuotes): Promise<void> =>
 export const writeLists = (disk: Disk, items: CachedLists): Promise<void> =>
   disk.setItem(LISTS_KEY, encoded({ items }));
 
-/** Adds a list, and drops the oldest ones that no longer fit. */
+const lengthOf = (key: string, { json }: CachedList): number => key.length + json.length + 50;
+
+/** Adds a list, and drops the oldest ones that no longer fit. One too long to keep drops none. */
 export function withList(lists: CachedLists, key: string, list: CachedList): CachedLists {
+  if (lengthOf(key, list) > MAX_LISTS_LENGTH) return lists;
   let length = 0;
   const kept = Object.entries({ ...without(lists, key), [key]: list })
     .reverse()
-    .filter(([name, { json }]) => (length += name.length + json.length + 50) <= MAX_LISTS_LENGTH);
+    .filter((named) => (length += lengthOf(...named)) <= MAX_LISTS_LENGTH);
   return Object.fromEntries(kept.reverse());
 }

@@ -10,8 +10,10 @@ async function sweep(
   const doomed = (await appKeys(disk)).filter(isDoomed);
   if (doomed.length > 0) await disk.multiRemove(doomed);
   // A kill can leave iOS with a file that its index lacks. Writing the key again lists it.
-  for (const key of strays) await disk.setItem(key, encoded({}));
-  if (strays.length > 0) await disk.multiRemove(strays);
+  for (const key of strays) {
+    await disk.setItem(key, encoded({}));
+    await disk.multiRemove([key]);
+  }
 }
 
 /** Removes the history that a Reset left behind. */

@@ -23,8 +23,7 @@ import {
 import { createRoom, type Claim } from '@/lib/storage/room';
 import { sweepEverything, sweepOldPages } from '@/lib/storage/sweep';
 import { isBalanced, resetBook } from '@/lib/trading/book';
-import { entrySchema, type Book, type Change } from '@/types/book';
-import { settingsSchema } from '@/types/records';
+import { bookSchema, entrySchema, type Book, type Change } from '@/types/book';
 
 export type Stored =
   | { phase: 'gate'; root: null; erasingStrays: string[] | null }
@@ -44,6 +43,7 @@ export interface Vault {
   erase(root: Root | null): Promise<Stored>;
   /** Clears what a Reset or an Erase left behind. Safe to repeat. */
   tidy(stored: Stored): Promise<Stored>;
+  saveCache(write: () => Promise<void>): Promise<void>;
 }
 
 const EMPTY = { phase: 'gate', root: null, erasingStrays: null } satisfies Stored;
@@ -68,10 +68,13 @@ function storedFrom(text: string): Stored {
 export function createVault(disk: Disk): Vault {
   const room = createRoom(disk);
   let latest: { text: string; stored: Stored } | null = null;
+  // iOS reports a value that it once failed to read as missing, until the app is restarted.
+  let wasUnreadable = false;
 
   async function writeRoot(root: Root, claim: Claim, first?: () => Promise<void>): Promise<Stored> {
     const text = encoded(root);
-    await room.withRoom(claim, root.book, async () => {
+    await room.withRoom(claim, async () => {
+      if (claim === 'growth') await room.reserveFor(text, root.book);
       await first?.();
       await disk.setItem(ROOT_KEY, text);
     });
@@ -88,10 +91,21 @@ export function createVault(disk: Disk): Vault {
     );
   }
 
+  /** The pages that iOS may hold without listing them: unreadable ones, and one half written. */
+  async function straysOf(root: Root): Promise<string[]> {
+    const listed = new Set(await appKeys(disk));
+    const pages = Array.from({ length: pageCountOf(root) }, (_, index) =>
+      pageKey(epochOf(root.book), index)
+    );
+    return [...root.strays, ...pages.filter((key) => !listed.has(key)), nextPageKey(root)];
+  }
+
   return {
     async read() {
       try {
         const text = await disk.getItem(ROOT_KEY);
+        if (wasUnreadable && text === null) return inRecovery('unreadable');
+        wasUnreadable = false;
         if (latest?.text === text) return latest.stored;
         room.forgetReserve();
         latest = text === null ? null : { text, stored: storedFrom(text) };
@@ -100,6 +114,7 @@ export function createVault(disk: Disk): Vault {
           ? inRecovery('damaged')
           : EMPTY;
       } catch {
+        wasUnreadable = true;
         return inRecovery('unreadable');
       }
     },
@@ -109,9 +124,9 @@ export function createVault(disk: Disk): Vault {
     async commit(root, { book, entry }, claim) {
       // What could not be read back must never be written.
       assert(isBalanced(book), 'cash plus cost basis equals starting cash plus realized P&L');
-      assert(settingsSchema.safeParse(book.settings).success, 'settings are in range');
+      const checked = entry ? entrySchema.safeParse(entry) : bookSchema.safeParse(book);
+      assert(checked.success, 'every change fits the stored format');
       if (!entry) return writeRoot({ ...root, book }, claim);
-      assert(entrySchema.safeParse(entry).success, 'history entries fit the stored format');
 
       const added = { [subjectOf(entry).id]: entry };
       const recent = Object.values(root.recent);
@@ -123,21 +138,14 @@ export function createVault(disk: Disk): Vault {
       );
     },
 
-    reset: (root) =>
-      writeRoot(emptyRoot(resetBook(root.book), [...root.strays, nextPageKey(root)]), 'exit'),
+    reset: async (root) => writeRoot(emptyRoot(resetBook(root.book), await straysOf(root)), 'exit'),
 
     async erase(root) {
-      const strays = [
-        QUOTES_KEY,
-        LISTS_KEY,
-        RESERVE_KEY,
-        ...(root ? [...root.strays, nextPageKey(root)] : []),
-      ];
-      await room.withRoom('exit', null, () =>
-        disk.setItem(ROOT_KEY, encoded({ erasing: true, strays }))
-      );
+      const strays = [QUOTES_KEY, LISTS_KEY, RESERVE_KEY, ...(root ? await straysOf(root) : [])];
+      await room.withRoom('exit', () => disk.setItem(ROOT_KEY, encoded({ erasing: true, strays })));
       room.forgetReserve();
       latest = null;
+      wasUnreadable = false;
       return { ...EMPTY, erasingStrays: strays };
     },
 
@@ -153,5 +161,7 @@ export function createVault(disk: Disk): Vault {
       latest &&= { text: latest.text, stored: swept };
       return swept;
     },
+
+    saveCache: (write) => room.withRoom('routine', write),
   };
 }
