@@ -1,0 +1,59 @@
+import { memoryDisk } from '@testing/fakeDevice';
+import { freezeTime, pass } from '@testing/model/fakeTime';
+import { enterApp, launchApp, settled } from '@testing/model/runningApp';
+import { NOW_MS } from '@testing/orders';
+
+import { readLists } from '@/lib/storage/caches';
+import { LISTS_KEY } from '@/lib/storage/keys';
+
+freezeTime();
+
+test.each(['offline', 'unreachable', 'busy'] as const)(
+  'after a restart, a saved list stands in with its age when the provider is %s',
+  async (fault) => {
+    const disk = memoryDisk();
+    const { data } = await (await enterApp({ disk })).lists.poolPage('base', 'all', 2);
+    await pass(90_000);
+
+    const app = await launchApp({ disk });
+    if (fault === 'offline') app.device.setOnline(false);
+    else app.market.setCondition(fault);
+    expect(await app.lists.poolPage('base', 'all', 2)).toEqual({
+      data,
+      fetchedAtMs: NOW_MS,
+      fault,
+    });
+  }
+);
+
+test('offline with no saved copy, a bundled provider still lists its pools', async () => {
+  const app = await enterApp();
+  app.device.setOnline(false);
+  expect((await app.lists.poolPage('solana', 'trending', 1)).data.pools).toHaveLength(5);
+});
+
+test('the saved lists are bounded, and the oldest go first', async () => {
+  const disk = memoryDisk();
+  const app = await enterApp({ disk });
+  app.market.setPools(Array.from({ length: 200 }, () => ({})));
+  for (let page = 1; page <= 50; page += 1) {
+    for (const chain of ['solana', 'base', 'bsc'] as const)
+      await app.lists.poolPage(chain, 'all', page);
+  }
+  await settled();
+
+  const keys = Object.keys(await readLists(disk));
+  expect(disk.values.get(LISTS_KEY)!.length).toBeLessThan(150_000);
+  expect(keys.at(-1)).toBe('bsc:all:50');
+  expect(keys).not.toContain('solana:all:1');
+});
+
+test('a list too long to save does not push out the others', async () => {
+  const disk = memoryDisk();
+  const app = await enterApp({ disk });
+  await app.lists.search('frog');
+  app.market.setPools(Array.from({ length: 500 }, () => ({})));
+  await app.lists.poolPage('solana', 'trending', 1);
+  await settled();
+  expect(Object.keys(await readLists(disk))).toEqual(['search:frog']);
+});

@@ -1,0 +1,44 @@
+import type { Disk } from '@/lib/device/ports';
+
+export const FAULTS = ['kill', 'one error', 'lasting errors'] as const;
+export type Fault = (typeof FAULTS)[number];
+
+/** Counts the steps that a back end takes on its medium, and breaks a chosen one. */
+export function createSteps() {
+  let planned: { fault: Fault; at: number } | null = null;
+  const steps = {
+    count: 0,
+    /** Breaks the step `after` steps from now. */
+    plan: (fault: Fault, after = 0) => void (planned = { fault, at: steps.count + after }),
+    heal: () => void (planned = null),
+    /** Takes a step, and says whether it fails. After a kill it throws, so nothing more happens. */
+    fails(): boolean {
+      const step = steps.count++;
+      if (!planned || step < planned.at) return false;
+      if (planned.fault === 'kill') throw new Error('The app was killed');
+      return planned.fault === 'lasting errors' || step === planned.at;
+    },
+    take(): void {
+      if (steps.fails()) throw new Error('Disk error');
+    },
+  };
+  return steps;
+}
+
+/** What outlives the app: its stored values, and the room for them. */
+export interface Medium {
+  /** Everything physically there, whether the back end lists it or not. */
+  values: Map<string, string>;
+  steps: ReturnType<typeof createSteps>;
+  /** In the back end's own unit, as `used` is. */
+  capacity: number;
+  used(): number;
+  /** The back end as a newly started app finds it. */
+  boot(): Disk;
+}
+
+export type MediumMaker = (values?: Map<string, string>) => Medium;
+
+export function totalOf(values: Map<string, string>, sizeOf: (text: string) => number): number {
+  return [...values].reduce((sum, [key, value]) => sum + sizeOf(key) + sizeOf(value), 0);
+}

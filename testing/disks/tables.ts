@@ -1,0 +1,71 @@
+import { createSteps, totalOf, type Medium, type MediumMaker } from './medium';
+
+interface Traits {
+  capacity: number;
+  sizeOf(text: string): number;
+  maxReadableSize: number;
+  removesAtomically: boolean;
+}
+
+/** A back end that keeps one table and replaces a value whole or not at all. */
+function tableMedium({
+  capacity,
+  sizeOf,
+  maxReadableSize,
+  removesAtomically,
+}: Traits): MediumMaker {
+  return (initial = new Map()) => {
+    const values = new Map(initial);
+    const steps = createSteps();
+    const medium: Medium = {
+      values,
+      steps,
+      capacity,
+      used: () => totalOf(values, sizeOf),
+      boot: () => ({
+        async getItem(key) {
+          steps.take();
+          if (sizeOf(values.get(key) ?? '') > maxReadableSize) throw new Error('Row too big');
+          return values.get(key) ?? null;
+        },
+        async setItem(key, value) {
+          steps.take();
+          const after = totalOf(new Map(values).set(key, value), sizeOf);
+          if (after > Math.max(medium.capacity, medium.used())) throw new Error('Storage is full');
+          values.set(key, value);
+        },
+        async multiRemove(keys) {
+          const batches = removesAtomically ? [keys] : keys.map((key) => [key]);
+          // One removal that fails does not stop the others.
+          const failures = batches.filter((batch) => {
+            if (steps.fails()) return true;
+            batch.forEach((key) => values.delete(key));
+            return false;
+          });
+          if (failures.length > 0) throw new Error('Disk error');
+        },
+        async getAllKeys() {
+          steps.take();
+          return [...values.keys()];
+        },
+      }),
+    };
+    return medium;
+  };
+}
+
+/** AsyncStorage on Android: SQLite at its default size, read through a 2 MB window. */
+export const androidMedium = tableMedium({
+  capacity: 6 * 2 ** 20,
+  sizeOf: Buffer.byteLength,
+  maxReadableSize: 2 * 2 ** 20,
+  removesAtomically: true,
+});
+
+/** localStorage: a quota in characters, which every key of the origin shares. */
+export const browserMedium = tableMedium({
+  capacity: 5 * 2 ** 20,
+  sizeOf: (text) => text.length,
+  maxReadableSize: Infinity,
+  removesAtomically: false,
+});

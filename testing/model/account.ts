@@ -1,0 +1,131 @@
+import type { PackRules } from '@/types/records';
+
+import {
+  feeOn,
+  grossOfSale,
+  halfEven,
+  movedOverTwoPercent,
+  priceText,
+  quantityBought,
+  quantityText,
+} from './arithmetic';
+import type { KnownQuote } from './marketView';
+import { POOLS } from './steps';
+
+const MINUTE_MS = 60_000;
+
+export interface Buy {
+  pool: number;
+  spend: bigint;
+  preview: bigint;
+  hasNotes: boolean;
+}
+
+/** The auditor's own books. They change only by the spec's rules, never by what the app reports. */
+export class Account {
+  cash = 1_000_000n;
+  realized = 0n;
+  /** By token. */
+  positions = new Map<number, { pool: number; qty: bigint; basis: bigint }>();
+  /** One line for each history entry, oldest first. */
+  lines: string[] = [];
+  buyTimesMs: number[] = [];
+  watched = new Set<number>();
+  hasPack = false;
+  rules: Partial<PackRules> = {};
+  pause: { untilMs: number; lengthMs: number } | null = null;
+
+  afterReset(): Account {
+    const { watched, hasPack, rules, pause } = this;
+    return Object.assign(new Account(), { watched, hasPack, rules, pause });
+  }
+
+  followClock(): void {
+    if (!this.pause) return;
+    this.pause.untilMs = Math.min(this.pause.untilMs, Date.now() + this.pause.lengthMs);
+    if (this.pause.untilMs <= Date.now()) this.pause = null;
+  }
+
+  capRoom(pool: number): bigint | null {
+    if (!this.hasPack || !this.rules.capCents) return null;
+    const room = BigInt(this.rules.capCents) - (this.positionIn(pool)?.basis ?? 0n);
+    return room > 0n ? room : 0n;
+  }
+
+  positionIn(pool: number) {
+    return this.positions.get(POOLS[pool].token);
+  }
+
+  /** `quote` is null unless the buy's own request was answered. */
+  buyRefusal({ pool, spend, preview, hasNotes }: Buy, quote: KnownQuote | null): string | null {
+    if (this.pause) return 'paused';
+    if (!quote?.isRecent) return 'quote-not-recent';
+    if ((this.positionIn(pool)?.pool ?? pool) !== pool) return 'other-pool';
+    if (spend < 100n) return 'below-minimum';
+    if (spend > this.cash) return 'more-than-cash';
+    if (spend > (this.capRoom(pool) ?? spend)) return 'cap-reached';
+    if (this.hasPack && !hasNotes) return 'notes';
+    return movedOverTwoPercent(preview, quote.price) ? 'price-moved' : null;
+  }
+
+  buy({ pool, spend }: Buy, quote: KnownQuote): void {
+    const fee = feeOn(spend);
+    const qty = quantityBought(spend - fee, quote.price);
+    const held = this.positionIn(pool) ?? { qty: 0n, basis: 0n };
+    this.positions.set(POOLS[pool].token, { pool, qty: held.qty + qty, basis: held.basis + spend });
+    this.cash -= spend;
+
+    const { rapidOn, rapidCount = 0, rapidWindowMin = 0, rapidPauseMin = 0 } = this.rules;
+    const nowMs = Date.now();
+    if (this.hasPack) this.buyTimesMs = [...this.buyTimesMs.slice(-99), nowMs];
+    const inWindow = (atMs: number) => atMs <= nowMs && nowMs - atMs <= rapidWindowMin * MINUTE_MS;
+    const isRapid = rapidOn && this.buyTimesMs.filter(inWindow).length >= rapidCount;
+    if (isRapid) this.buyTimesMs = [];
+    const pause = isRapid ? this.startPause('rapid', rapidPauseMin) : null;
+    this.record('buy', pool, qty, quote, [spend, fee, null, this.hasPack, pause]);
+  }
+
+  sellRefusal(pool: number, qty: bigint, quote: KnownQuote | null): string | null {
+    const held = this.positionIn(pool);
+    if (!held) return 'no-position';
+    if (held.pool !== pool) return 'other-pool';
+    if (!quote) return 'no-price';
+    if (qty === 0n) return 'not-positive';
+    return qty > held.qty ? 'more-than-held' : null;
+  }
+
+  sell(pool: number, qty: bigint, quote: KnownQuote): void {
+    const held = this.positionIn(pool)!;
+    const gross = grossOfSale(qty, quote.price);
+    const fee = feeOn(gross);
+    const basisOut = halfEven(held.basis * qty, held.qty);
+    const result = gross - fee - basisOut;
+    this.cash += gross - fee;
+    this.realized += result;
+    held.qty -= qty;
+    held.basis -= basisOut;
+    if (held.qty === 0n) this.positions.delete(POOLS[pool].token);
+
+    const { lossPauseOn, lossPauseMin = 0 } = this.rules;
+    const isPausing = this.hasPack && lossPauseOn && result < 0n;
+    const pause = isPausing ? this.startPause('loss', lossPauseMin) : null;
+    this.record('sell', pool, qty, quote, [gross, fee, result, false, pause]);
+  }
+
+  hitCap({ pool, spend }: Buy): void {
+    this.lines.push(['cap', POOLS[pool].listing.pairAddress, spend, Date.now()].join());
+  }
+
+  private startPause(reason: string, minutes: number): string {
+    const lengthMs = minutes * MINUTE_MS;
+    const untilMs = Date.now() + lengthMs;
+    if (untilMs > (this.pause?.untilMs ?? 0)) this.pause = { untilMs, lengthMs };
+    return reason;
+  }
+
+  private record(side: string, pool: number, qty: bigint, quote: KnownQuote, rest: unknown[]) {
+    const { pairAddress } = POOLS[pool].listing;
+    const fill = [quantityText(qty), priceText(quote.price), quote.status, !quote.isRecent];
+    this.lines.push([side, pairAddress, ...fill, ...rest, Date.now()].join());
+  }
+}
