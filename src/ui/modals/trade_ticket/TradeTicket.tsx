@@ -8,7 +8,7 @@ import type { Side } from '@/types/records';
 import { BuyInputs } from '@/ui/modals/trade_ticket/components/BuyInputs';
 import { BuyPreview } from '@/ui/modals/trade_ticket/components/BuyPreview';
 import { ConfirmBar } from '@/ui/modals/trade_ticket/components/ConfirmBar';
-import { ContractCard } from '@/ui/modals/trade_ticket/components/ContractCard';
+import { ContractLines } from '@/ui/modals/trade_ticket/components/ContractLines';
 import { NamesakeNotice } from '@/ui/modals/trade_ticket/components/NamesakeNotice';
 import { SellInputs } from '@/ui/modals/trade_ticket/components/SellInputs';
 import { SellPreview } from '@/ui/modals/trade_ticket/components/SellPreview';
@@ -16,17 +16,13 @@ import { SideSwitch } from '@/ui/modals/trade_ticket/components/SideSwitch';
 import { TicketSheet } from '@/ui/modals/trade_ticket/components/TicketSheet';
 import { styles } from '@/ui/modals/trade_ticket/styles/TradeTicket.styles';
 import type { StackProps } from '@/ui/navigation/routes';
-import { CheckRow } from '@/ui/shared/components/CheckRow';
 import { LatestNoteCard } from '@/ui/shared/components/NoteCard';
-import { QuoteBadgeButton } from '@/ui/shared/components/QuoteBadgeButton';
+import { QuoteLine } from '@/ui/shared/components/QuoteLine';
 import { Scroller } from '@/ui/shared/components/Scroller';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
-import { layout } from '@/ui/shared/styles/layout';
 
 export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactNode {
   const { pool } = route.params;
   const [side, setSide] = useState(route.params.side);
-  const [isVerified, setVerified] = useState(false);
   const holding = useHolding(pool);
   const refresh = usePoolPolling(pool);
   const ticket = useTicket(pool);
@@ -41,22 +37,20 @@ export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactN
     <TicketSheet side={side} symbol={pool.symbol} onClose={navigation.goBack}>
       <Scroller contentContainerStyle={styles.content}>
         <View>
-          <View style={layout.spread}>
-            <QuoteBadgeButton testID="ticket-badge" pool={pool} />
-            <SourceTag />
-          </View>
-          <SideSwitch
-            side={side}
-            canSell={holding !== undefined}
-            isLocked={isBusy}
-            onChoose={choose}
-          />
+          <QuoteLine testID="ticket-badge" pool={pool} />
+          <ContractLines pool={pool} />
         </View>
+        <SideSwitch
+          side={side}
+          canSell={holding !== undefined}
+          isLocked={isBusy}
+          onChoose={choose}
+        />
         {side === 'buy' && (
           <>
             <BuyInputs pool={pool} form={buyForm} isLocked={isBusy} />
-            <BuyPreview pool={pool} form={buyForm} />
             <NamesakeNotice pool={pool} />
+            <BuyPreview pool={pool} form={buyForm} />
           </>
         )}
         {side === 'sell' && holding && (
@@ -66,20 +60,12 @@ export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactN
             <SellPreview holding={holding} form={sellForm} />
           </>
         )}
-        <ContractCard pool={pool} />
-        <CheckRow
-          testID="ticket-verified"
-          label="Chain and contract verified"
-          checked={isVerified}
-          disabled={isBusy}
-          onChange={setVerified}
-        />
       </Scroller>
       <ConfirmBar
         pool={pool}
         side={side}
         ticket={ticket}
-        isVerified={isVerified}
+
         onRetry={refresh}
       />
     </TicketSheet>

@@ -8,6 +8,7 @@ import { listingOf, poolKey, poolRefOf } from '@/lib/market/identity';
 import type { StackProps } from '@/ui/navigation/routes';
 import { ActionBar } from '@/ui/screens/token_detail/components/ActionBar';
 import { ChartPanel } from '@/ui/screens/token_detail/components/ChartPanel';
+import { HeadPrice } from '@/ui/screens/token_detail/components/HeadPrice';
 import { HoldingCard } from '@/ui/screens/token_detail/components/HoldingCard';
 import { QuoteHead } from '@/ui/screens/token_detail/components/QuoteHead';
 import { SessionLine } from '@/ui/screens/token_detail/components/SessionLine';
@@ -17,7 +18,6 @@ import { OptionRow } from '@/ui/shared/components/OptionRow';
 import { Page } from '@/ui/shared/components/Page';
 import { PoolFacts } from '@/ui/shared/components/PoolFacts';
 import { Scroller } from '@/ui/shared/components/Scroller';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
 import { TextFact } from '@/ui/shared/components/TextFact';
 import { layout } from '@/ui/shared/styles/layout';
 
@@ -30,7 +30,7 @@ export function TokenDetailScreen({ route, navigation }: StackProps<'Token'>): R
   const refresh = usePolling(poolKey(pool), uniqueBy([pool, tradePool], poolKey));
 
   return (
-    <Page title={pool.symbol} isPushed accessory={<SourceTag />}>
+    <Page title={pool.symbol} isPushed accessory={<HeadPrice pool={pool} />}>
       <Scroller>
         <QuoteHead pool={pool} />
         <ChartPanel pool={pool} holding={holding} />

@@ -39,7 +39,11 @@ export function FactRow({ label, value, tone, term, isStacked = false, testID }:
   if (!term) return fact;
   return (
     <>
-      <Tap label={`${label}: ${value}. Explain`} onPress={() => setExplaining(true)}>
+      <Tap
+        label={`${label}: ${value}. Explain`}
+        onPress={() => setExplaining(true)}
+        style={!isStacked && styles.tap}
+      >
         {fact}
       </Tap>
       {isExplaining && (

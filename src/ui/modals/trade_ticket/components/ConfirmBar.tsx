@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCanBuy } from '@/hooks/useHolding';
@@ -10,9 +10,9 @@ import type { PoolRef } from '@/types/market';
 import type { Side } from '@/types/records';
 import { SellNotice } from '@/ui/modals/trade_ticket/components/SellNotice';
 import { styles } from '@/ui/modals/trade_ticket/styles/ConfirmBar.styles';
-import { AppText } from '@/ui/shared/components/AppText';
 import { Button } from '@/ui/shared/components/Button';
 import { BuyNotice } from '@/ui/shared/components/BuyNotice';
+import { CheckRow } from '@/ui/shared/components/CheckRow';
 import { Notice } from '@/ui/shared/components/Notice';
 import { layout } from '@/ui/shared/styles/layout';
 import { SIDE_TONES } from '@/ui/shared/styles/palette';
@@ -21,11 +21,11 @@ interface Props {
   pool: PoolRef;
   side: Side;
   ticket: TicketState;
-  isVerified: boolean;
   onRetry: Refresh;
 }
 
-export function ConfirmBar({ pool, side, ticket, isVerified, onRetry }: Props): ReactNode {
+export function ConfirmBar({ pool, side, ticket, onRetry }: Props): ReactNode {
+  const [isVerified, setVerified] = useState(false);
   const canBuy = useCanBuy(pool);
   const priceUsd = useHeldQuote(pool, (held) => held?.priceUsd ?? null);
   const isOpen = priceUsd !== null && (side === 'sell' || canBuy);
@@ -38,11 +38,13 @@ export function ConfirmBar({ pool, side, ticket, isVerified, onRetry }: Props): 
         <Notice kind="problem" title={words.title} detail={isOpen ? words.detail : undefined} />
       )}
       <GateNotice pool={pool} onRetry={onRetry} />
-      {isOpen && !isVerified && (
-        <AppText variant="caption" tone="muted" style={layout.centred}>
-          Tick the box under the contract to confirm.
-        </AppText>
-      )}
+      <CheckRow
+        testID="ticket-verified"
+        label="Chain and contract verified"
+        checked={isVerified}
+        disabled={ticket.isBusy}
+        onChange={setVerified}
+      />
       <Button
         testID="ticket-confirm"
         kind={SIDE_TONES[side]}

@@ -4,14 +4,14 @@ import { View } from 'react-native';
 import { useTotals } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
 import { countText, percentText, signedUsdText, usdText } from '@/lib/money/display';
-import { balanceFit, styles } from '@/ui/screens/portfolio/styles/EquityPanel.styles';
+import { styles } from '@/ui/screens/portfolio/styles/EquityPanel.styles';
 import { AppText } from '@/ui/shared/components/AppText';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
 import { FlashText } from '@/ui/shared/components/FlashText';
 import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
-import { useContentWidth } from '@/ui/shared/styles/useContentWidth';
+import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
 export function EquityPanel(): ReactNode {
   const { cash, startingCash, realizedPnl } = useBook((book) => book.portfolio);
@@ -32,7 +32,7 @@ export function EquityPanel(): ReactNode {
           level={Number(equityCents)}
           fadeMs={500}
           maxFontSizeMultiplier={1}
-          style={[styles.amount, balanceFit(equity.length, width)]}
+          style={[styles.amount, fitted(equity, width, 42)]}
         >
           {equity}
         </FlashText>
@@ -49,16 +49,16 @@ export function EquityPanel(): ReactNode {
       <FactCard>
         <FactRow label="Cash" testID="portfolio-cash" value={usdText(cash)} />
         <FactRow
-          label={partial('Positions value')}
-          testID="portfolio-positions"
-          value={usdText(positionsCents)}
-        />
-        <FactRow
           label="Realized P&L"
           term="realized"
           testID="portfolio-realized"
           value={signedUsdText(realizedPnl)}
           tone={toneOf(realizedPnl)}
+        />
+        <FactRow
+          label={partial('Positions value')}
+          testID="portfolio-positions"
+          value={usdText(positionsCents)}
         />
         <FactRow
           label={partial('Unrealized P&L')}

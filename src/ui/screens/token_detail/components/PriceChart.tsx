@@ -15,7 +15,7 @@ import { PriceLine } from '@/ui/screens/token_detail/components/PriceLine';
 import { AppText } from '@/ui/shared/components/AppText';
 import { layout } from '@/ui/shared/styles/layout';
 import { palette, SIDE_TONES } from '@/ui/shared/styles/palette';
-import { useContentWidth } from '@/ui/shared/styles/useContentWidth';
+import { useContentWidth } from '@/ui/shared/styles/sizing';
 
 const HEIGHT = 180;
 /** A triangle under the price for a buy, and one over it for a sell. */

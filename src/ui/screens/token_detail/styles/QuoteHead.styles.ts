@@ -4,7 +4,6 @@ import { gaps } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
-  price: { maxWidth: '100%' },
   strip: {
     paddingBottom: gaps.xs,
     marginBottom: gaps.xs,

@@ -37,6 +37,7 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): R
   const change24h = useHeldQuote(item, (held) => held?.change24h ?? null);
   const setWatched = useSetWatched();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   // If the removal is not saved, the row is still here and slides back.
   const remove = (): void => void setWatched(item, false).then(() => swipeable.current?.close());
 
@@ -45,6 +46,8 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): R
       ref={swipeable}
       rightThreshold={72}
       renderRightActions={RemoveHint}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
       onSwipeableWillOpen={remove}
       childrenContainerStyle={styles.row}
     >
@@ -52,6 +55,7 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): R
         testID="watch-row"
         listing={item}
         facts={`${priceText(priceUsd)}, ${STATUS_WORDS[status]}`}
+        canOpen={() => !isSwiping.current}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={remove}
       >

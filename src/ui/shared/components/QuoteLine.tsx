@@ -8,7 +8,8 @@ import { AppText } from '@/ui/shared/components/AppText';
 import { Dialog } from '@/ui/shared/components/Dialog';
 import { Icon } from '@/ui/shared/components/Icon';
 import { StatusTag } from '@/ui/shared/components/QuoteBadge';
-import { styles } from '@/ui/shared/components/styles/QuoteBadgeButton.styles';
+import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { styles } from '@/ui/shared/components/styles/QuoteLine.styles';
 import { Tap } from '@/ui/shared/components/Tap';
 import { layout } from '@/ui/shared/styles/layout';
 
@@ -32,12 +33,13 @@ function TickingBadge({ pool, testID, onPress }: Props & { onPress(): void }): R
   );
 }
 
-/** The badge, which explains the three statuses when tapped. */
-export function QuoteBadgeButton(props: Props): ReactNode {
+/** The badge, which explains the three statuses when tapped, opposite the data's source. */
+export function QuoteLine(props: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
-    <>
+    <View style={layout.spread}>
       <TickingBadge {...props} onPress={() => setOpen(true)} />
+      <SourceTag />
       {isOpen && (
         <Dialog title="Quote status" onClose={() => setOpen(false)}>
           {quoteStatusSchema.options.map((status) => (
@@ -48,6 +50,6 @@ export function QuoteBadgeButton(props: Props): ReactNode {
           ))}
         </Dialog>
       )}
-    </>
+    </View>
   );
 }
