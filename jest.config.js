@@ -19,7 +19,12 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/testing/setupScreens.ts'],
-      moduleNameMapper,
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // The source, as on a phone. Babel cannot find the worklets in the compiled copy.
+        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+          'react-native-gesture-handler/src/components/$1',
+      },
     },
   ],
 };

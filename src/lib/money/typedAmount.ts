@@ -18,10 +18,11 @@ const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d{2})+,\d
 /** Such as 1,000: a thousand in English, and one in German. */
 const ONE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
 
-/** Keypads in Arabic and Persian type their own digits and separators. */
+/** Keypads in Arabic, Persian and East Asian languages type their own digits and separators. */
 function westernised(text: string): string {
   return text
-    .normalize('NFKC')
+    .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/\s/g, ' ')
     .replace(DIRECTION_MARKS, '')
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/٫/g, '.')
