@@ -29,6 +29,10 @@ export function useHeldQuote<Value>(
   return useLive(QUOTES, ({ quotes }) => select(quotes.store.getState().held[poolKey(pool)]));
 }
 
+export function useKnownPrice(pool: PoolRef): string | null {
+  return useHeldQuote(pool, (held) => held?.priceUsd ?? null);
+}
+
 export function useSamples(pool: PoolRef): PricePoint[] {
   return useLive(QUOTES, ({ quotes }) => quotes.store.getState().samples[poolKey(pool)] ?? []);
 }

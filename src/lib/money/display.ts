@@ -63,6 +63,15 @@ export function rowPriceText(priceUsd: string | null, digits = 4): string {
   return `$0.0${count}${rest.padEnd(4, '0')}`;
 }
 
+/** Spells a folded price out again, for a screen reader. Undefined where nothing is folded. */
+export function unfolded(text: string): string | undefined {
+  const spelled = text.replace(/(\$0\.)0([₀-₉]{1,2})/, (_, lead: string, count: string) => {
+    const zeros = Array.from(count, (digit) => SUBSCRIPTS.indexOf(digit)).join('');
+    return lead + '0'.repeat(Number(zeros));
+  });
+  return spelled === text ? undefined : spelled;
+}
+
 export const exactQuantityText = (qty: string): string => grouped(qty);
 
 export const quantityText = (qty: string): string => grouped(roundedTo(qty, 4, 4));

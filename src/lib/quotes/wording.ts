@@ -1,3 +1,5 @@
+import { secondsInHour } from 'date-fns/constants';
+
 import { ageSecOf, type QuoteCause, type Standing } from '@/lib/quotes/standing';
 import { ageText } from '@/lib/text/time';
 import type { QuoteStatus } from '@/types/market';
@@ -56,7 +58,8 @@ export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
 
 function quoteAgeText(standing: Standing): string | null {
   const ageSec = ageSecOf(standing);
-  return ageSec === null ? null : ageText(ageSec * 1000);
+  if (ageSec === null) return null;
+  return ageSec < secondsInHour ? `${ageSec}s` : ageText(ageSec * 1000);
 }
 
 export function lastKnownText(standing: Standing): string {

@@ -56,8 +56,8 @@ export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactN
         {side === 'sell' && holding && (
           <>
             <SellInputs holding={holding} form={sellForm} isLocked={isBusy} />
-            <LatestNoteCard holding={holding} />
             <SellPreview holding={holding} form={sellForm} />
+            <LatestNoteCard holding={holding} />
           </>
         )}
       </Scroller>

@@ -12,7 +12,8 @@ import { FullPage } from '@/ui/shared/components/FullPage';
 import { Notice } from '@/ui/shared/components/Notice';
 
 const PROBLEMS: Record<RootProblem, string> = {
-  unreadable: 'This device’s storage could not be read. That often passes, so try again.',
+  unreadable:
+    'This device’s storage could not be read. That often passes, so retry, or close the app and open it again.',
   damaged:
     'The saved data is damaged. Save a copy before you erase it, since parts may still be readable.',
   newer: 'The data was saved by a newer version of this app. Update the app to open it.',

@@ -13,12 +13,12 @@ import { HoldingCard } from '@/ui/screens/token_detail/components/HoldingCard';
 import { QuoteHead } from '@/ui/screens/token_detail/components/QuoteHead';
 import { SessionLine } from '@/ui/screens/token_detail/components/SessionLine';
 import { FactCard } from '@/ui/shared/components/FactCard';
+import { FactRow } from '@/ui/shared/components/FactRow';
 import { Notice } from '@/ui/shared/components/Notice';
 import { OptionRow } from '@/ui/shared/components/OptionRow';
 import { Page } from '@/ui/shared/components/Page';
 import { PoolFacts } from '@/ui/shared/components/PoolFacts';
 import { Scroller } from '@/ui/shared/components/Scroller';
-import { TextFact } from '@/ui/shared/components/TextFact';
 import { layout } from '@/ui/shared/styles/layout';
 
 export function TokenDetailScreen({ route, navigation }: StackProps<'Token'>): ReactNode {
@@ -48,7 +48,8 @@ export function TokenDetailScreen({ route, navigation }: StackProps<'Token'>): R
           )}
           {holding && <HoldingCard holding={holding} />}
           <FactCard title="Token">
-            <TextFact label="Name" text={pool.name} />
+            <FactRow label="Symbol" value={pool.symbol} />
+            <FactRow label="Name" value={pool.name} />
             <PoolFacts pool={pool} />
           </FactCard>
           <OptionRow

@@ -37,7 +37,7 @@ export function Page({ title, isPushed = false, accessory, children }: Props): R
             role="heading"
             variant="title"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={1.25}
             style={layout.fill}
           >
             {title}

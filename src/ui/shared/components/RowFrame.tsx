@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHAINS } from '@/constants/chains';
+import { unfolded } from '@/lib/money/display';
 import type { PoolRef } from '@/types/market';
 import { AppText } from '@/ui/shared/components/AppText';
 import { styles } from '@/ui/shared/components/styles/RowFrame.styles';
@@ -40,17 +41,34 @@ export function RowFrame({ pool, suffix, tags, figure, lines }: Props): ReactNod
           {tags}
         </View>
         {figure !== undefined && (
-          <AppText variant="strong" numberOfLines={1} style={styles.right}>
+          <AppText
+            variant="strong"
+            aria-label={unfolded(figure)}
+            numberOfLines={1}
+            style={styles.right}
+          >
             {figure}
           </AppText>
         )}
       </View>
       {lines.map(({ left, right, tone = 'muted' }, index) => (
         <View key={index} style={layout.spread}>
-          <AppText variant="detail" tone="muted" numberOfLines={1} style={styles.left}>
+          <AppText
+            aria-label={unfolded(left)}
+            variant="detail"
+            tone="muted"
+            numberOfLines={1}
+            style={styles.left}
+          >
             {left}
           </AppText>
-          <AppText variant="detail" tone={tone} numberOfLines={1} style={styles.right}>
+          <AppText
+            aria-label={unfolded(right)}
+            variant="detail"
+            tone={tone}
+            numberOfLines={1}
+            style={styles.right}
+          >
             {right}
           </AppText>
         </View>

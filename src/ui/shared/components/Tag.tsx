@@ -13,7 +13,7 @@ export interface TagLook {
 export function Tag({ text, tone = 'text', fill = 'teal' }: TagLook & { text: string }): ReactNode {
   return (
     <View style={[styles.tag, { backgroundColor: palette[fill] }]}>
-      <AppText variant="badge" tone={tone} numberOfLines={1}>
+      <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.6}>
         {text}
       </AppText>
     </View>

@@ -13,6 +13,9 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'ch
   children: ReactNode;
 }
 
+/** A row has a null label, and is named by the text inside it. */
+type Props = Omit<TapProps, 'label'> & { label: string | null };
+
 /** The base of everything tappable: a label, a thumb-sized area, a pressed look and a haptic. */
 export function Tap({
   label,
@@ -21,7 +24,7 @@ export function Tap({
   role = 'button',
   style,
   ...rest
-}: TapProps): ReactNode {
+}: Props): ReactNode {
   const press = (): void => {
     feel(touch);
     onPress();
@@ -39,7 +42,7 @@ export function Tap({
       {...rest}
       {...spaceBar}
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       onPress={press}
       style={({ pressed }) => [
         styles.area,

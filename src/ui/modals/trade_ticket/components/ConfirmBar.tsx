@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useCanBuy } from '@/hooks/useHolding';
 import type { Refresh } from '@/hooks/usePolling';
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useKnownPrice, useQuoteFault } from '@/hooks/useQuote';
 import type { TicketState } from '@/hooks/useTicket';
 import { refusalWords } from '@/lib/trading/refusals';
 import type { PoolRef } from '@/types/market';
@@ -27,15 +27,21 @@ interface Props {
 export function ConfirmBar({ pool, side, ticket, onRetry }: Props): ReactNode {
   const [isVerified, setVerified] = useState(false);
   const canBuy = useCanBuy(pool);
-  const priceUsd = useHeldQuote(pool, (held) => held?.priceUsd ?? null);
+  const priceUsd = useKnownPrice(pool);
   const isOpen = priceUsd !== null && (side === 'sell' || canBuy);
   const words = ticket.refusal && refusalWords(ticket.refusal);
+  const fault = useQuoteFault();
+  // The notice under a refused quote already gives its cause.
+  const isExplained = ticket.refusal?.reason === 'quote-not-recent' && (!isOpen || fault !== null);
   const GateNotice = side === 'buy' ? BuyNotice : SellNotice;
   return (
     <View style={[layout.footer, styles.bar]}>
-      {/* While the gate is shut, the notice under this one gives the cause. */}
       {words && (
-        <Notice kind="problem" title={words.title} detail={isOpen ? words.detail : undefined} />
+        <Notice
+          kind="problem"
+          title={words.title}
+          detail={isExplained ? undefined : words.detail}
+        />
       )}
       <GateNotice pool={pool} onRetry={onRetry} />
       <CheckRow

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useKnownPrice } from '@/hooks/useQuote';
 import type { SellForm } from '@/hooks/useTicket';
 import { NO_FIGURE, signedUsdText, usdText } from '@/lib/money/display';
 import { parseQuantity } from '@/lib/money/typedAmount';
@@ -15,7 +15,7 @@ import { toneOf } from '@/ui/shared/styles/palette';
 
 export function SellPreview({ holding, form }: { holding: Holding; form: SellForm }): ReactNode {
   const qty = parseQuantity(useWatch({ control: form.control, name: 'quantity' }));
-  const priceUsd = useHeldQuote(holding, (held) => held?.priceUsd ?? null);
+  const priceUsd = useKnownPrice(holding);
   const plan = qty.ok ? plannedSell(holding, qty.value, priceUsd) : null;
   const fill = plan?.ok ? plan.value : null;
   return (

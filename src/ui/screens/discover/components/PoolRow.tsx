@@ -1,8 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import type { ListedPool } from '@/hooks/usePoolList';
-import { NO_FIGURE, percentText, priceText, roughUsdText, rowPriceText } from '@/lib/money/display';
-import { STATUS_WORDS } from '@/lib/quotes/wording';
+import { NO_FIGURE, percentText, roughUsdText, rowPriceText } from '@/lib/money/display';
 import { ageText } from '@/lib/text/time';
 import { StatusTag } from '@/ui/shared/components/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
@@ -15,13 +14,8 @@ export const PoolRow = memo(function PoolRow({ pool, status }: ListedPool): Reac
     createdAt === null ? NO_FIGURE : ageText(Date.parse(pricedAt) - Date.parse(createdAt));
   const liquidity = roughUsdText(pool.liquidityUsd);
   const change = percentText(change24h);
-  const warning = status === 'RECENT' ? '' : `${STATUS_WORDS[status]}, `;
   return (
-    <TokenTap
-      testID="pool-row"
-      listing={pool}
-      facts={`${warning}${priceText(priceUsd)}, ${change} in 24 hours, liquidity ${liquidity}, age ${age}`}
-    >
+    <TokenTap testID="pool-row" listing={pool}>
       <RowFrame
         pool={pool}
         suffix={` / ${pool.pairedWith}`}

@@ -1,20 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
-import {
-  priceText,
-  quantityText,
-  rowPriceText,
-  rowQuantityText,
-  signedUsdText,
-  usdText,
-} from '@/lib/money/display';
+import { rowPriceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
 import { momentText } from '@/lib/text/time';
 import type { TradeEntry } from '@/types/book';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { SideTag } from '@/ui/shared/components/SideTag';
 import { Tap } from '@/ui/shared/components/Tap';
-import { tokenLabel } from '@/ui/shared/components/TokenTap';
 import { toneOf } from '@/ui/shared/styles/palette';
 
 export const TradeRow = memo(function TradeRow({ entry }: { entry: TradeEntry }): ReactNode {
@@ -28,14 +20,7 @@ export const TradeRow = memo(function TradeRow({ entry }: { entry: TradeEntry })
       ? `Spent ${usdText(trade.grossCents)}`
       : `Realized ${signedUsdText(realizedPnlCents)}`;
   return (
-    <Tap
-      testID="trade-row"
-      label={tokenLabel(
-        trade,
-        `${side} ${quantityText(qty)} at ${priceText(effectivePriceUsd)}, ${result}, ${fee}, ${time}`
-      )}
-      onPress={() => navigation.navigate('Trade', { entry })}
-    >
+    <Tap testID="trade-row" label={null} onPress={() => navigation.navigate('Trade', { entry })}>
       <RowFrame
         pool={trade}
         tags={<SideTag side={side} />}

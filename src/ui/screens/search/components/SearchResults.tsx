@@ -24,7 +24,7 @@ interface Props {
 const ResultRow = memo(function ResultRow({ listing }: { listing: Listing }): ReactNode {
   const address = shortAddress(listing.tokenAddress);
   return (
-    <TokenTap testID="search-row" listing={listing} facts={`${listing.name}, contract ${address}`}>
+    <TokenTap testID="search-row" listing={listing}>
       <RowFrame pool={listing} lines={[{ left: listing.name, right: address }]} />
     </TokenTap>
   );

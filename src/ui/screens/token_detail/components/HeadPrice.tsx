@@ -11,7 +11,7 @@ import { toneOf } from '@/ui/shared/styles/palette';
 import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
 /** Leaves the rest of the header to the symbol. */
-const WIDTH_SHARE = 0.55;
+const WIDTH_SHARE = 0.47;
 
 export function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
   const { priceUsd = null, change24h = null } = useHeldQuote(pool, (held) => held) ?? {};

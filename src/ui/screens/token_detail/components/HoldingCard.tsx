@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useKnownPrice } from '@/hooks/useQuote';
 import { NO_FIGURE, priceText, quantityText, usdText } from '@/lib/money/display';
 import { markOf, unrealizedText } from '@/lib/trading/marks';
 import { averageCost } from '@/lib/trading/pricing';
@@ -12,7 +12,7 @@ import { LatestNoteCard } from '@/ui/shared/components/NoteCard';
 import { toneOf } from '@/ui/shared/styles/palette';
 
 export function HoldingCard({ holding }: { holding: Holding }): ReactNode {
-  const priceUsd = useHeldQuote(holding, (held) => held?.priceUsd ?? null);
+  const priceUsd = useKnownPrice(holding);
   const mark = markOf(holding, priceUsd);
   return (
     <>

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { usePoolPolling } from '@/hooks/usePolling';
-import { useHeldQuote, useStanding } from '@/hooks/useQuote';
+import { useHeldQuote, useKnownPrice } from '@/hooks/useQuote';
 import { useSetWatched } from '@/hooks/useWatching';
-import { percentText, priceText, rowPriceText } from '@/lib/money/display';
-import { STATUS_WORDS } from '@/lib/quotes/wording';
+import { percentText, rowPriceText } from '@/lib/money/display';
 import type { WatchItem } from '@/types/records';
 import { styles } from '@/ui/screens/watchlist/styles/WatchRow.styles';
 import { AppText } from '@/ui/shared/components/AppText';
@@ -30,10 +29,7 @@ function RemoveHint(): ReactNode {
 /** Each row polls for itself, so a long watchlist asks only for the rows near the screen. */
 export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): ReactNode {
   usePoolPolling(item);
-  const { status, priceUsd } = useStanding(item, (quote) => ({
-    status: quote.status,
-    priceUsd: quote.priceUsd,
-  }));
+  const priceUsd = useKnownPrice(item);
   const change24h = useHeldQuote(item, (held) => held?.change24h ?? null);
   const setWatched = useSetWatched();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -54,7 +50,6 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): R
       <TokenTap
         testID="watch-row"
         listing={item}
-        facts={`${priceText(priceUsd)}, ${STATUS_WORDS[status]}`}
         canOpen={() => !isSwiping.current}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={remove}

@@ -1,0 +1,35 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+/** Half the size of the app that this one is measured against. */
+const MAX_HERMES_BYTES = 6_200_000;
+const FONT_COUNT = 6;
+
+function filesIn(folder: string): string[] {
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
+    join(folder, name)
+  );
+}
+
+function check(holds: boolean, claim: string): void {
+  console.log(`${holds ? 'ok  ' : 'FAIL'} ${claim}`);
+  if (!holds) process.exitCode = 1;
+}
+
+const [native, web] = [filesIn('dist/native'), filesIn('dist/web')];
+const hermes = native.filter((path) => path.endsWith('.hbc'));
+const bundles = [...hermes, ...web.filter((path) => path.endsWith('.js'))];
+
+check(hermes.length === 2, 'there is an iOS and an Android bundle');
+for (const path of hermes) {
+  const { length } = readFileSync(path);
+  check(length <= MAX_HERMES_BYTES, `${path} is ${(length / 1e6).toFixed(2)} MB`);
+}
+check(
+  !bundles.some((path) => readFileSync(path).includes('marketStandIn')),
+  'no shipped bundle holds the stand-in'
+);
+check(
+  web.filter((path) => path.endsWith('.ttf')).length === FONT_COUNT,
+  'only the five text fonts and the icon font ship'
+);
