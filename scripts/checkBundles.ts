@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { check } from './check';
+
 /** Half the size of the app that this one is measured against. */
 const MAX_HERMES_BYTES = 6_200_000;
 const FONT_COUNT = 6;
@@ -9,11 +11,6 @@ function filesIn(folder: string): string[] {
   return readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((name) =>
     join(folder, name)
   );
-}
-
-function check(holds: boolean, claim: string): void {
-  console.log(`${holds ? 'ok  ' : 'FAIL'} ${claim}`);
-  if (!holds) process.exitCode = 1;
 }
 
 const [native, web] = [filesIn('dist/native'), filesIn('dist/web')];

@@ -1,7 +1,8 @@
 import { chunksOf } from '@/lib/collections';
 import { poolKey } from '@/lib/market/identity';
 import { encoded, PAGE_SIZE, subjectOf, timeOf } from '@/lib/storage/format';
-import { pageKey, QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
+import { pageKey, QUOTES_KEY, RESERVE_KEY, ROOT_KEY } from '@/lib/storage/keys';
+import { reserveLength } from '@/lib/storage/room';
 import { newBook, watched } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
 import { portionOf } from '@/lib/trading/pricing';
@@ -70,5 +71,7 @@ export function seedStore(seed: Seed): Map<string, string> {
     values.set(pageKey(0, index), encoded({ olderUntilMs, entries: byId(page) }));
     olderUntilMs = timeOf(page[PAGE_SIZE - 1]);
   });
-  return values.set(ROOT_KEY, encoded({ book, recent, olderUntilMs, strays: [] }));
+  const root = encoded({ book, recent, olderUntilMs, strays: [] });
+  if (trades > 0) values.set(RESERVE_KEY, ' '.repeat(reserveLength(root, book)));
+  return values.set(ROOT_KEY, root);
 }

@@ -10,10 +10,18 @@ import { uniqueBy } from '@/lib/collections';
 import { poolKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
 import { listedStatus } from '@/lib/quotes/standing';
-import type { Fetched } from '@/stores/lists';
+import type { Fetched, Lists } from '@/stores/lists';
 import type { ChainId, Pool, PoolPage, QuoteStatus, Segment } from '@/types/market';
 
 type Pages = InfiniteData<Fetched<PoolPage>>;
+
+interface PagesQuery {
+  queryKey: string[];
+  queryFn(context: { pageParam: number }): Promise<Fetched<PoolPage>>;
+  initialPageParam: number;
+  getNextPageParam(last: Fetched<PoolPage>, all: unknown, page: number): number | null;
+  staleTime: number;
+}
 
 export interface ListedPool {
   pool: Pool;
@@ -41,20 +49,29 @@ function rowsOf({ pages }: Pages): ListedPool[] {
   return uniqueBy(rows, ({ pool }) => poolKey(pool));
 }
 
+export const FIRST_LIST = { chain: 'solana', segment: 'trending' } as const;
+
+export function poolPages(lists: Lists, chain: ChainId, segment: Segment): PagesQuery {
+  return {
+    queryKey: ['pools', chain, segment],
+    queryFn: ({ pageParam }) => lists.poolPage(chain, segment, pageParam),
+    initialPageParam: 1,
+    getNextPageParam: ({ data }, _pages, page) => (data.hasMore ? page + 1 : null),
+    staleTime: RECENT_MS,
+  };
+}
+
 export function usePoolList(chain: ChainId, segment: Segment): PoolList {
   const { lists } = useSimulator();
   const client = useQueryClient();
   const online = useOnline();
-  const queryKey = ['pools', chain, segment];
+  const options = poolPages(lists, chain, segment);
+  const { queryKey } = options;
   // A refetch asks for every loaded page again, so only a list of one page does so by itself.
   const isOnePage = (): boolean => (client.getQueryData<Pages>(queryKey)?.pages.length ?? 1) === 1;
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => lists.poolPage(chain, segment, pageParam),
-    initialPageParam: 1,
-    getNextPageParam: ({ data }, _pages, page) => (data.hasMore ? page + 1 : null),
+    ...options,
     subscribed: useIsFocused(),
-    staleTime: RECENT_MS,
     refetchOnMount: isOnePage,
     refetchOnWindowFocus: isOnePage,
     refetchOnReconnect: () => isOnePage() && 'always',

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { FIRST_LIST, poolPages } from '@/hooks/usePoolList';
 import { useSimulator } from '@/hooks/useSimulator';
 import type { LinkState } from '@/stores/link';
 
@@ -11,7 +12,7 @@ function follow({ online, foreground }: LinkState): void {
 
 /** A query client that follows the device, and forgets everything when it is unmounted. */
 export function useQueryClientSetup(): QueryClient {
-  const { link } = useSimulator();
+  const { link, lists } = useSimulator();
   const [client] = useState(
     () =>
       new QueryClient({
@@ -23,11 +24,13 @@ export function useQueryClientSetup(): QueryClient {
   );
   useEffect(() => {
     follow(link.store.getState());
+    // At launch this lands while the fonts load, so Discover is drawn once, with its rows.
+    void client.prefetchInfiniteQuery(poolPages(lists, FIRST_LIST.chain, FIRST_LIST.segment));
     const stop = link.store.subscribe(follow);
     return () => {
       stop();
       client.clear();
     };
-  }, [client, link]);
+  }, [client, link, lists]);
   return client;
 }

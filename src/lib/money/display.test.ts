@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { cents } from '@/lib/money/cents';
 import { usablePrice } from '@/lib/money/decimal';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { exactQuantityText, plainUsd, usdText } from '@/lib/money/display';
 import { parseQuantity, parseUsd } from '@/lib/money/typedAmount';

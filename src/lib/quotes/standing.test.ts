@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { afterReply } from '@/lib/quotes/lastKnown';
 import { endingAt } from '@/lib/quotes/samples';

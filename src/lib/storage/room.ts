@@ -26,6 +26,14 @@ export interface Room {
 /** At most, in UTF-8. */
 const bytesOf = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
+export function reserveLength(rootText: string, { positions }: Book): number {
+  const rootBytes = bytesOf(rootText);
+  if (rootBytes > MAX_ROOT_BYTES) throw new Error('The root is full');
+  // The root is briefly there twice: while iOS replaces it, and while its entries become a page.
+  const bytes = rootBytes + SELL_BYTES * (Object.keys(positions).length + PAGE_SIZE);
+  return BLOCK_LENGTH * Math.ceil(bytes / BLOCK_LENGTH);
+}
+
 export function createRoom(disk: Disk): Room {
   let reservedLength: number | null = null;
 
@@ -40,12 +48,8 @@ export function createRoom(disk: Disk): Room {
           return disk.multiRemove([RESERVE_KEY]).then(write);
         }),
 
-    async reserveFor(rootText, { positions }) {
-      const rootBytes = bytesOf(rootText);
-      if (rootBytes > MAX_ROOT_BYTES) throw new Error('The root is full');
-      // The root is briefly there twice: while iOS replaces it, and while its entries become a page.
-      const bytes = rootBytes + SELL_BYTES * (Object.keys(positions).length + PAGE_SIZE);
-      const length = BLOCK_LENGTH * Math.ceil(bytes / BLOCK_LENGTH);
+    async reserveFor(rootText, book) {
+      const length = reserveLength(rootText, book);
       reservedLength ??= (await disk.getItem(RESERVE_KEY).catch(() => null))?.length ?? 0;
       if (reservedLength >= length) return;
       await disk.setItem(RESERVE_KEY, ' '.repeat(length));

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { tokenKey } from '@/lib/market/identity';
 import { priceText, usdText } from '@/lib/money/display';

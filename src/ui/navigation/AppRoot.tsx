@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -8,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useQueryClientSetup } from '@/hooks/useQueryClientSetup';
 import { SimulatorContext, useSimulator } from '@/hooks/useSimulator';
 import { lifeOf } from '@/stores/record';
 import type { Simulator } from '@/stores/simulator';
@@ -21,14 +23,17 @@ import { FONT_FILES } from '@/ui/shared/styles/fonts';
 
 void preventAutoHideAsync();
 
-function Stage(): ReactNode {
+function Queries({ children }: { children: ReactNode }): ReactNode {
+  return <QueryClientProvider client={useQueryClientSetup()}>{children}</QueryClientProvider>;
+}
+
+function Stage({ isReady }: { isReady: boolean }): ReactNode {
   const { store } = useSimulator().record;
   const phase = useStore(store, (state) => state.phase);
   const life = useStore(store, lifeOf);
-  if (phase === 'gate') return <AgeGateScreen />;
-  if (phase === 'recovery') return <RecoveryScreen />;
   // Navigation history and query caches live under this key, and so end with the record.
-  return <AppStack key={life} />;
+  if (phase === 'ready') return <Queries key={life}>{isReady && <AppStack />}</Queries>;
+  return isReady && (phase === 'gate' ? <AgeGateScreen /> : <RecoveryScreen />);
 }
 
 export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
@@ -48,7 +53,9 @@ export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
         <StatusBar style="light" />
         <View role="main" style={styles.column}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>{isReady && <Stage />}</ErrorBoundary>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <Stage isReady={isReady} />
+            </ErrorBoundary>
             <ToastHost />
           </SafeAreaProvider>
         </View>

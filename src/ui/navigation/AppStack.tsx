@@ -1,9 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { useQueryClientSetup } from '@/hooks/useQueryClientSetup';
 import { TradeTicket } from '@/ui/modals/trade_ticket/TradeTicket';
 import { MainTabs } from '@/ui/navigation/MainTabs';
 import type { StackRoutes } from '@/ui/navigation/routes';
@@ -22,22 +20,20 @@ const THEME = {
 
 export function AppStack(): ReactNode {
   return (
-    <QueryClientProvider client={useQueryClientSetup()}>
-      <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={MainTabs} />
-          <Stack.Screen name="Token" component={TokenDetailScreen} />
-          <Stack.Screen name="History" component={TradeListScreen} />
-          <Stack.Screen name="Trade" component={TradeDetailScreen} />
-          <Stack.Screen name="Summary" component={ProcessSummaryScreen} />
-          {/* Full screen, because an iOS page sheet throws off the keyboard's measurements. */}
-          <Stack.Screen
-            name="Ticket"
-            component={TradeTicket}
-            options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
-          />
-        </Stack.Navigator>
-      </NavigationContainer>
-    </QueryClientProvider>
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Screen name="Token" component={TokenDetailScreen} />
+        <Stack.Screen name="History" component={TradeListScreen} />
+        <Stack.Screen name="Trade" component={TradeDetailScreen} />
+        <Stack.Screen name="Summary" component={ProcessSummaryScreen} />
+        {/* Full screen, because an iOS page sheet throws off the keyboard's measurements. */}
+        <Stack.Screen
+          name="Ticket"
+          component={TradeTicket}
+          options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import type { TabRoutes } from '@/ui/navigation/routes';
 import { TabStrip } from '@/ui/navigation/TabStrip';
@@ -8,6 +9,9 @@ import { PortfolioTab } from '@/ui/screens/portfolio/PortfolioTab';
 import { SearchTab } from '@/ui/screens/search/SearchTab';
 import { SettingsTab } from '@/ui/screens/settings/SettingsTab';
 import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
+
+// A phone does this by default. A browser would keep hidden tabs laid out under the visible one.
+enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

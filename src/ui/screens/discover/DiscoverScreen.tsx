@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHAIN_IDS, CHAINS } from '@/constants/chains';
-import { usePoolList } from '@/hooks/usePoolList';
+import { FIRST_LIST, usePoolList } from '@/hooks/usePoolList';
 import { useTask } from '@/hooks/useTask';
 import { poolKey } from '@/lib/market/identity';
 import type { ChainId, Segment } from '@/types/market';
@@ -27,8 +27,8 @@ const SEGMENTS = [
 ] as const;
 
 export function DiscoverScreen(): ReactNode {
-  const [chain, setChain] = useState<ChainId>('solana');
-  const [segment, setSegment] = useState<Segment>('trending');
+  const [chain, setChain] = useState<ChainId>(FIRST_LIST.chain);
+  const [segment, setSegment] = useState<Segment>(FIRST_LIST.segment);
   const list = usePoolList(chain, segment);
   const refresh = useTask(list.refresh);
   const { rows, fault, fetchedAtMs } = list;

@@ -27,7 +27,7 @@ export function PortfolioTab(): ReactNode {
     <Page title="Portfolio" accessory={accessory}>
       <RowList
         data={holdings}
-        initialNumToRender={5}
+        initialNumToRender={4}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HoldingRow holding={item} />}
         refresh={refresh}
