@@ -3,11 +3,15 @@ import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { QUOTE_POLL_MS } from '@/constants/limits';
 import { useSimulator } from '@/hooks/useSimulator';
+import { delay } from '@/lib/delay';
 import { busyWaitMs } from '@/lib/market/guardMarket';
 import { poolKey } from '@/lib/market/identity';
 import type { PoolRef } from '@/types/market';
 
 export type Refresh = () => Promise<unknown>;
+
+const LONG_LIST = 25;
+const FRAME_MS = 17;
 
 const quotesKey = (name: string): string[] => ['quotes', name];
 
@@ -16,7 +20,11 @@ export function usePolling(name: string, pools: readonly PoolRef[]): Refresh {
   const { quotes, link } = useSimulator();
   const { refetch } = useQuery({
     queryKey: quotesKey(name),
-    queryFn: () => quotes.refresh(pools),
+    async queryFn() {
+      // A long list first lets its screen draw with the prices that it has.
+      if (pools.length > LONG_LIST) await delay(FRAME_MS);
+      return quotes.refresh(pools);
+    },
     subscribed: useIsFocused(),
     refetchInterval: () =>
       busyWaitMs(link.store.getState().busySinceMs.quotes, Date.now()) || QUOTE_POLL_MS,

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { chunksOf } from '@/lib/collections';
-import { createBreather, delay } from '@/lib/delay';
+import { createBreather } from '@/lib/delay';
 import type { Disk } from '@/lib/device/ports';
 import { poolKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
@@ -16,7 +16,6 @@ import { sameLife, type RecordStore } from '@/stores/record';
 import type { PoolRef, PricePoint, Quote } from '@/types/market';
 
 const REQUESTS_AT_ONCE = 25;
-const FRAME_MS = 17;
 
 export interface QuotesState {
   held: HeldQuotes;
@@ -114,8 +113,6 @@ export function createQuotes(
 
     async refresh(pools) {
       const isCurrent = sameLife(record);
-      // A long list first lets its screen draw with the prices that it has.
-      if (pools.length > REQUESTS_AT_ONCE) await delay(FRAME_MS);
       const breathe = createBreather();
       const answers: Answer[] = [];
       for (const batch of chunksOf(pools, REQUESTS_AT_ONCE)) {
