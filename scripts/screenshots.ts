@@ -35,6 +35,7 @@ async function takeScreenshots(): Promise<void> {
     await tap('token-buy', 'ticket-preset-usd-100', 'ticket-verified');
     if (row === 0) await shoot('ticket');
     await tap('ticket-confirm', 'nav-back');
+    await page.clock.fastForward(6000);
   }
   await page.clock.fastForward('06:00:00');
   await tap('tab-portfolio');

@@ -55,6 +55,8 @@ export function useTicket(pool: Listing): TicketState {
 
   const ticket = useRef<Ticket>(null);
   useEffect(() => {
+    // An earlier toast would cover the checkbox.
+    toasts.dismiss();
     const opened = (ticket.current = openTicket());
     // The screen outlives its closing by an animation, and no buy may fill in that time.
     const stop = navigation.addListener('beforeRemove', opened.close);
@@ -62,7 +64,7 @@ export function useTicket(pool: Listing): TicketState {
       stop();
       opened.close();
     };
-  }, [navigation, openTicket]);
+  }, [navigation, openTicket, toasts]);
 
   useEffect(
     () =>

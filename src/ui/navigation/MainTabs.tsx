@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { TabRoutes } from '@/ui/navigation/routes';
@@ -11,7 +12,7 @@ import { SettingsTab } from '@/ui/screens/settings/SettingsTab';
 import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
 
 // A phone does this by default. A browser would keep hidden tabs laid out under the visible one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
