@@ -11,6 +11,11 @@ const swaps = VARIANTS[process.env.VARIANT] ?? {};
 
 const config = getDefaultConfig(__dirname);
 
+// A module runs when it is first used, so launch pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (Object.hasOwn(swaps, name))
     return { type: 'sourceFile', filePath: path.join(__dirname, swaps[name]) };

@@ -3,7 +3,7 @@ import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { QUOTE_POLL_MS } from '@/constants/limits';
 import { useSimulator } from '@/hooks/useSimulator';
-import { delay } from '@/lib/delay';
+import { afterFrame } from '@/lib/delay';
 import { busyWaitMs } from '@/lib/market/guardMarket';
 import { poolKey } from '@/lib/market/identity';
 import type { PoolRef } from '@/types/market';
@@ -11,7 +11,6 @@ import type { PoolRef } from '@/types/market';
 export type Refresh = () => Promise<unknown>;
 
 const LONG_LIST = 25;
-const FRAME_MS = 17;
 
 const quotesKey = (name: string): string[] => ['quotes', name];
 
@@ -22,7 +21,7 @@ export function usePolling(name: string, pools: readonly PoolRef[]): Refresh {
     queryKey: quotesKey(name),
     async queryFn() {
       // A long list first lets its screen draw with the prices that it has.
-      if (pools.length > LONG_LIST) await delay(FRAME_MS);
+      if (pools.length > LONG_LIST) await afterFrame();
       return quotes.refresh(pools);
     },
     subscribed: useIsFocused(),

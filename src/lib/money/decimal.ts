@@ -52,11 +52,12 @@ export function roundedTo(value: string, digits: number, minPlaces: number): str
 
 // Form and length come first, because big.js would expand 1e9999999.
 const PRICE_FORM = /^\d{1,20}(\.\d{1,60})?(e[+-]?\d{1,2})?$/i;
+const [MIN_PRICE, MAX_PRICE] = [Fine(MIN_PRICE_USD), Fine(MAX_PRICE_USD)];
 
 /** A provider's price in plain notation, or null for anything that is not a usable price. */
 export function usablePrice(raw: unknown): string | null {
   const text = typeof raw === 'number' ? String(raw) : raw;
   if (typeof text !== 'string' || !PRICE_FORM.test(text)) return null;
   const price = Fine(text);
-  return price.gte(MIN_PRICE_USD) && price.lte(MAX_PRICE_USD) ? price.toFixed() : null;
+  return price.gte(MIN_PRICE) && price.lte(MAX_PRICE) ? price.toFixed() : null;
 }

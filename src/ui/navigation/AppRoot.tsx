@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { hide } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -20,8 +20,6 @@ import { CrashScreen } from '@/ui/screens/crash/CrashScreen';
 import { RecoveryScreen } from '@/ui/screens/recovery/RecoveryScreen';
 import { ToastHost } from '@/ui/shared/components/ToastHost';
 import { FONT_FILES } from '@/ui/shared/styles/fonts';
-
-void preventAutoHideAsync();
 
 function Queries({ children }: { children: ReactNode }): ReactNode {
   return <QueryClientProvider client={useQueryClientSetup()}>{children}</QueryClientProvider>;

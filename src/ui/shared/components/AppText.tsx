@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { tones } from '@/ui/shared/components/styles/AppText.styles';
 import type { Tone } from '@/ui/shared/styles/palette';
+import { inks } from '@/ui/shared/styles/tones';
 import { typeScale, type TypeVariant } from '@/ui/shared/styles/typeScale';
 
 export interface AppTextProps extends TextProps {
@@ -16,5 +16,5 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  return <Text {...rest} style={[typeScale[variant], tones[tone], style]} />;
+  return <Text {...rest} style={[typeScale[variant], inks[tone], style]} />;
 }

@@ -5,7 +5,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '@/ui/shared/components/AppText';
 import { styles } from '@/ui/shared/components/styles/Notice.styles';
 import { Tap } from '@/ui/shared/components/Tap';
-import { palette } from '@/ui/shared/styles/palette';
+import { fills } from '@/ui/shared/styles/tones';
 
 const LOOKS = {
   info: { tone: 'text', fill: 'noticeFill' },
@@ -26,7 +26,7 @@ export function Notice({ kind = 'info', title, detail, action }: NoticeProps): R
   const { tone, fill } = LOOKS[kind];
   useAnnouncement(title);
   return (
-    <View style={[styles.notice, { backgroundColor: palette[fill] }]}>
+    <View style={[styles.notice, fills[fill]]}>
       <View style={styles.words}>
         {title !== undefined && (
           <AppText role="alert" variant="chip" tone={tone}>

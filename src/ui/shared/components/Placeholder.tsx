@@ -1,26 +1,25 @@
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 
 import { styles } from '@/ui/shared/components/styles/Placeholder.styles';
 
+const PULSE: CSSStyle<ViewStyle> = {
+  animationName: { to: { opacity: 0.4 } },
+  animationDuration: 700,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
 /** Pulsing rows, in the shape of those that are loading. */
 export function Placeholder({ rows = 6 }: { rows?: number }): ReactNode {
-  const opacity = useSharedValue(1);
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 700 }), -1, true)), [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label="Loading"
       testID="placeholder"
-      style={pulse}
+      style={useReducedMotion() ? undefined : PULSE}
     >
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={styles.row}>

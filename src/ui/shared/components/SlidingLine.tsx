@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 
 import { styles } from '@/ui/shared/components/styles/SlidingLine.styles';
 
@@ -14,11 +14,14 @@ interface Props {
 
 /** The mint line that slides to the chosen one of several equal slots. */
 export function SlidingLine({ index, count, durationMs, edge, lineStyle }: Props): ReactNode {
-  const slide = useAnimatedStyle(() => ({
-    left: withTiming(`${(index / count) * 100}%`, { duration: durationMs }),
-  }));
+  const slot: CSSStyle<ViewStyle> = {
+    left: `${(index / count) * 100}%`,
+    width: `${100 / count}%`,
+    transitionProperty: 'left',
+    transitionDuration: useReducedMotion() ? 0 : durationMs,
+  };
   return (
-    <Animated.View style={[styles.slot, styles[edge], { width: `${100 / count}%` }, slide]}>
+    <Animated.View style={[styles.slot, styles[edge], slot]}>
       <View style={[styles.line, lineStyle]} />
     </Animated.View>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { AppText } from '@/ui/shared/components/AppText';
 import { styles } from '@/ui/shared/components/styles/Tag.styles';
-import { palette, type Tone } from '@/ui/shared/styles/palette';
+import type { Tone } from '@/ui/shared/styles/palette';
+import { fills } from '@/ui/shared/styles/tones';
 
 export interface TagLook {
   tone?: Tone;
@@ -12,10 +12,14 @@ export interface TagLook {
 
 export function Tag({ text, tone = 'text', fill = 'teal' }: TagLook & { text: string }): ReactNode {
   return (
-    <View style={[styles.tag, { backgroundColor: palette[fill] }]}>
-      <AppText variant="badge" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.6}>
-        {text}
-      </AppText>
-    </View>
+    <AppText
+      variant="badge"
+      tone={tone}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.6}
+      style={[styles.tag, fills[fill]]}
+    >
+      {text}
+    </AppText>
   );
 }
