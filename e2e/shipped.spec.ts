@@ -50,3 +50,22 @@ test('dragging on the chart reads a price and its time', async ({ app, page }) =
   await page.mouse.up();
   await expect(app.id('chart-readout')).toContainText('Low');
 });
+
+test('a long list keeps its place behind a token and another tab', async ({ app, page }) => {
+  await app.start(BUILDS.shipped);
+  await app.label('All Pools').click();
+  await app.label('Load more').click();
+  await expect(app.all('pool-row')).toHaveCount(40);
+  // The token opens while the third page is still being laid out.
+  await app.label('Load more').click();
+  const middleRow = () =>
+    page.evaluate(
+      () => document.elementFromPoint(195, 422).closest('[data-testid=pool-row]')?.textContent
+    );
+  const before = await middleRow();
+  expect(before).toContain('Liq');
+  await page.mouse.click(195, 422);
+  await app.tap('token-star', 'nav-back', 'tab-watchlist', 'watch-row', 'nav-back', 'tab-discover');
+  await page.clock.runFor(2000);
+  expect(await middleRow()).toBe(before);
+});

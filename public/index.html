@@ -25,6 +25,12 @@
       * {
         scrollbar-width: thin;
       }
+      /* A covered screen keeps its layout. Without a box, a list measures nothing and loses its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid #e4e7e7;
         outline-offset: -2px;

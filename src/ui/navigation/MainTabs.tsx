@@ -11,7 +11,7 @@ import { SearchTab } from '@/ui/screens/search/SearchTab';
 import { SettingsTab } from '@/ui/screens/settings/SettingsTab';
 import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
 
-// A phone does this by default. A browser would keep hidden tabs laid out under the visible one.
+// A phone does this by default. A browser would keep drawing hidden tabs under the visible one.
 if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
