@@ -12,12 +12,11 @@ import { PoolRow } from '@/ui/screens/discover/components/PoolRow';
 import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { ChipRow } from '@/ui/shared/components/ChipRow';
 import { ListNotice } from '@/ui/shared/components/ListNotice';
+import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
-import { RefreshButton } from '@/ui/shared/components/RefreshButton';
 import { RowList } from '@/ui/shared/components/RowList';
 import { SegmentBar } from '@/ui/shared/components/SegmentBar';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
 
 const CHAIN_CHOICES = CHAIN_IDS.map((key) => ({ key, text: CHAINS[key].name }));
@@ -33,14 +32,8 @@ export function DiscoverScreen(): ReactNode {
   const refresh = useTask(list.refresh);
   const { rows, fault, fetchedAtMs } = list;
 
-  const accessory = (
-    <>
-      <SourceTag />
-      <RefreshButton task={refresh} />
-    </>
-  );
   return (
-    <Page title="Discover" accessory={accessory}>
+    <Page title="Discover" accessory={<ListTools refresh={refresh} />}>
       <ChipRow label="Chain" options={CHAIN_CHOICES} chosen={chain} onChoose={setChain} />
       <SegmentBar label="Pools" options={SEGMENTS} chosen={segment} onChoose={setSegment} />
       {fault ? (

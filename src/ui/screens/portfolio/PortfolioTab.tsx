@@ -6,10 +6,9 @@ import { useTask } from '@/hooks/useTask';
 import { HoldingRow } from '@/ui/screens/portfolio/components/HoldingRow';
 import { PortfolioHead } from '@/ui/screens/portfolio/components/PortfolioHead';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
+import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
-import { RefreshButton } from '@/ui/shared/components/RefreshButton';
 import { RowList } from '@/ui/shared/components/RowList';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
 
 export function PortfolioTab(): ReactNode {
   const positions = useBook((book) => book.positions);
@@ -17,14 +16,8 @@ export function PortfolioTab(): ReactNode {
   const poll = usePolling('positions', holdings);
   const refresh = useTask(poll);
 
-  const accessory = (
-    <>
-      <SourceTag />
-      <RefreshButton task={refresh} />
-    </>
-  );
   return (
-    <Page title="Portfolio" accessory={accessory}>
+    <Page title="Portfolio" accessory={<ListTools refresh={refresh} />}>
       <RowList
         data={holdings}
         initialNumToRender={4}
