@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { SUMMARY_HOURS } from '@/constants/limits';
 import { useRoot, useTicking } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
+import { afterFrame } from '@/lib/delay';
 import { summaryOf, type ProcessSummary } from '@/lib/discipline/summary';
 import { tokenKey } from '@/lib/market/identity';
 import { PAGE_SIZE, type Root } from '@/lib/storage/format';
@@ -68,8 +69,11 @@ export function useChartTrades(token: PoolRef, fromMs: number): Trade[] {
   const { data } = useQuery({
     ...UNCHANGING,
     queryKey: historyKey(root, 'chart', tokenKey(token), sinceMs),
-    queryFn: ({ signal }) =>
-      readHistory(root, { token, sinceMs, atLeast: MAX_CHART_TRADES, signal }),
+    async queryFn({ signal }) {
+      // The marks can wait for the page, or for a trade's toast, to be drawn.
+      await afterFrame();
+      return readHistory(root, { token, sinceMs, atLeast: MAX_CHART_TRADES, signal });
+    },
     placeholderData: keepPreviousData,
   });
   return useMemo(() => data?.entries.filter(isTradeEntry).map(({ trade }) => trade) ?? [], [data]);

@@ -29,7 +29,10 @@ export function nearestWhole(value: string): bigint {
   return BigInt(Whole(value).round().toFixed());
 }
 
-export const nearestCents = (usd: string): bigint => nearestWhole(times(usd, '100'));
+/** What `qty` of something comes to at a price in dollars. */
+export function nearestCents(usd: string, qty = '1'): bigint {
+  return BigInt(Whole(usd).times(qty).times('100').round().toFixed());
+}
 
 export function wholeQuotient(dividend: string, divisor: string): bigint {
   return BigInt(Whole(dividend).div(divisor).toFixed());

@@ -3,7 +3,7 @@ import type { HeldQuote, PricePoint } from '@/types/market';
 /** An hour's worth, at three quotes a minute. */
 const MAX_SAMPLES = 180;
 
-export const pointOf = ({ fetchedAt, priceUsd }: HeldQuote): PricePoint => ({
+const pointOf = ({ fetchedAt, priceUsd }: HeldQuote): PricePoint => ({
   atMs: Date.parse(fetchedAt),
   priceUsd,
 });

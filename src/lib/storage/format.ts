@@ -4,7 +4,7 @@ import { isBalanced } from '@/lib/trading/book';
 import { bookSchema, entrySchema, type Book, type Entry } from '@/types/book';
 import type { CapHit, Trade } from '@/types/records';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 /** Part of the format: an entry's sequence number gives its page. */
 export const PAGE_SIZE = 32;
 /** iOS gives a value its own file, replaced atomically, only above 1,024 characters. */

@@ -1,4 +1,4 @@
-import { nearestCents, times } from '@/lib/money/decimal';
+import { nearestCents } from '@/lib/money/decimal';
 import { NO_FIGURE, percentText, signedUsdText } from '@/lib/money/display';
 import type { Stake } from '@/lib/trading/pricing';
 import type { Portfolio } from '@/types/records';
@@ -26,7 +26,7 @@ export function markOf(stake: Stake, priceUsd: string | null): Mark | null {
   if (priceUsd === null) return null;
   const latest = latestMarks.get(stake);
   if (latest?.priceUsd === priceUsd) return latest.mark;
-  const valueCents = nearestCents(times(stake.qty, priceUsd));
+  const valueCents = nearestCents(priceUsd, stake.qty);
   const unrealizedCents = valueCents - BigInt(stake.costBasis);
   const unrealizedPercent = stake.costBasis
     ? (Number(unrealizedCents) / stake.costBasis) * 100

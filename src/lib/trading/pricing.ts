@@ -47,7 +47,7 @@ export function buyFill(spendCents: Cents, quotePriceUsd: string): Fill {
 /** Null where the proceeds are too large to count exactly. */
 export function sellFill(stake: Stake, qty: string, quotePriceUsd: string): SellFill | null {
   const effectivePriceUsd = times(quotePriceUsd, SELL_FACTOR);
-  const gross = nearestCents(times(qty, effectivePriceUsd));
+  const gross = nearestCents(effectivePriceUsd, qty);
   if (!fitsCents(gross)) return null;
   const amounts = afterFee(cents(Number(gross)));
   const basisOut = Number(wholeQuotient(times(BigInt(stake.costBasis), qty), stake.qty));

@@ -7,7 +7,7 @@ import { HOUR_MS, MINUTE_MS, wrap } from '@/lib/market/sample/time';
 import type { SamplePool, Tier } from '@/lib/market/sample/types';
 import type { ChainId, Pool, PoolPage } from '@/types/market';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 /** Trending is ranked this often, so that rows do not jump about under a thumb. */
 const RANKING_INTERVAL_MS = 10 * MINUTE_MS;
 const TRENDING_WINDOW_MS = 6 * HOUR_MS;

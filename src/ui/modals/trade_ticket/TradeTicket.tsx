@@ -61,13 +61,7 @@ export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactN
           </>
         )}
       </Scroller>
-      <ConfirmBar
-        pool={pool}
-        side={side}
-        ticket={ticket}
-
-        onRetry={refresh}
-      />
+      <ConfirmBar pool={pool} side={side} ticket={ticket} onRetry={refresh} />
     </TicketSheet>
   );
 }

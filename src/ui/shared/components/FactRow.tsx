@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GLOSSARY, type GlossaryTerm } from '@/constants/glossary';
@@ -21,7 +21,14 @@ interface Props {
   testID?: string;
 }
 
-export function FactRow({ label, value, tone, term, isStacked = false, testID }: Props): ReactNode {
+export const FactRow = memo(function FactRow({
+  label,
+  value,
+  tone,
+  term,
+  isStacked = false,
+  testID,
+}: Props): ReactNode {
   const [isExplaining, setExplaining] = useState(false);
   const fact = (
     <View style={isStacked ? styles.stacked : [layout.spread, styles.row]}>
@@ -53,4 +60,4 @@ export function FactRow({ label, value, tone, term, isStacked = false, testID }:
       )}
     </>
   );
-}
+});

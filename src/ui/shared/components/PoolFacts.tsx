@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { useEffect, useState, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactNode } from 'react';
 
 import { CHAINS } from '@/constants/chains';
 import type { PoolRef } from '@/types/market';
@@ -29,7 +29,7 @@ function CopyButton({ label, text }: { label: string; text: string }): ReactNode
 }
 
 /** The chain and both addresses, in full and in their given case. */
-export function PoolFacts({ pool }: { pool: PoolRef }): ReactNode {
+export const PoolFacts = memo(function PoolFacts({ pool }: { pool: PoolRef }): ReactNode {
   const { tokenAddress, pairAddress } = pool;
   return (
     <>
@@ -46,4 +46,4 @@ export function PoolFacts({ pool }: { pool: PoolRef }): ReactNode {
       />
     </>
   );
-}
+});

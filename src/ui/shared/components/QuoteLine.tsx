@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useBadge } from '@/hooks/useQuote';
@@ -34,7 +34,7 @@ function TickingBadge({ pool, testID, onPress }: Props & { onPress(): void }): R
 }
 
 /** The badge, which explains the three statuses when tapped, opposite the data's source. */
-export function QuoteLine(props: Props): ReactNode {
+export const QuoteLine = memo(function QuoteLine(props: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <View style={layout.spread}>
@@ -52,4 +52,4 @@ export function QuoteLine(props: Props): ReactNode {
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import type { ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,11 +10,16 @@ import { AppText } from '@/ui/shared/components/AppText';
 import { styles } from '@/ui/shared/components/styles/ToastHost.styles';
 
 const SHOWN_MS = 5000;
+const FADE_IN: CSSStyle<ViewStyle> = {
+  animationName: { from: { opacity: 0 } },
+  animationDuration: 150,
+};
 
 export function ToastHost(): ReactNode {
   const { toasts } = useSimulator();
   const { toast } = useStore(toasts.store);
   const { bottom } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
   useAnnouncement(toast ? [toast.title, toast.detail].join('. ') : undefined);
   useEffect(() => {
     if (!toast) return;
@@ -27,8 +33,12 @@ export function ToastHost(): ReactNode {
     <Animated.View
       testID="toast"
       role="alert"
-      entering={FadeIn.duration(150)}
-      style={[styles.toast, toast.isProblem && styles.problem, { marginBottom: bottom }]}
+      style={[
+        styles.toast,
+        toast.isProblem && styles.problem,
+        { marginBottom: bottom },
+        !isStill && FADE_IN,
+      ]}
     >
       <AppText variant="chip" tone={tone}>
         {toast.title}

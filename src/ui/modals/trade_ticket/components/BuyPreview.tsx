@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { LARGE_ORDER_PERCENT } from '@/constants/limits';
@@ -22,7 +22,13 @@ function poolShareText(percent: number | null): string {
   return percent < 0.01 ? '<0.01%' : shareText(percent);
 }
 
-export function BuyPreview({ pool, form }: { pool: PoolRef; form: BuyForm }): ReactNode {
+export const BuyPreview = memo(function BuyPreview({
+  pool,
+  form,
+}: {
+  pool: PoolRef;
+  form: BuyForm;
+}): ReactNode {
   const spend = parseUsd(useWatch({ control: form.control, name: 'amount' }));
   const cash = useBook(({ portfolio }) => portfolio.cash);
   const { priceUsd, liquidityUsd } = useHeldQuote(pool, (held) => ({
@@ -61,4 +67,4 @@ export function BuyPreview({ pool, form }: { pool: PoolRef; form: BuyForm }): Re
       )}
     </>
   );
-}
+});

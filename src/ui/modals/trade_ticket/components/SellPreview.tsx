@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useKnownPrice } from '@/hooks/useQuote';
@@ -13,7 +13,13 @@ import { FactRow } from '@/ui/shared/components/FactRow';
 import { Notice } from '@/ui/shared/components/Notice';
 import { toneOf } from '@/ui/shared/styles/palette';
 
-export function SellPreview({ holding, form }: { holding: Holding; form: SellForm }): ReactNode {
+export const SellPreview = memo(function SellPreview({
+  holding,
+  form,
+}: {
+  holding: Holding;
+  form: SellForm;
+}): ReactNode {
   const qty = parseQuantity(useWatch({ control: form.control, name: 'quantity' }));
   const priceUsd = useKnownPrice(holding);
   const plan = qty.ok ? plannedSell(holding, qty.value, priceUsd) : null;
@@ -41,4 +47,4 @@ export function SellPreview({ holding, form }: { holding: Holding; form: SellFor
       )}
     </>
   );
-}
+});

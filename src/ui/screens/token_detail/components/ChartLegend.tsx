@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { momentText } from '@/lib/text/time';
+import { styles } from '@/ui/screens/token_detail/styles/ChartLegend.styles';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Icon, type IconName } from '@/ui/shared/components/Icon';
-import { styles } from '@/ui/screens/token_detail/styles/ChartLegend.styles';
 import { layout } from '@/ui/shared/styles/layout';
 import type { Tone } from '@/ui/shared/styles/palette';
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useHeldQuote } from '@/hooks/useQuote';
@@ -13,7 +13,7 @@ import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 /** Leaves the rest of the header to the symbol. */
 const WIDTH_SHARE = 0.47;
 
-export function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
+export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
   const { priceUsd = null, change24h = null } = useHeldQuote(pool, (held) => held) ?? {};
   const price = priceText(priceUsd);
   const room = useContentWidth() * WIDTH_SHARE;
@@ -32,4 +32,4 @@ export function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
       </AppText>
     </View>
   );
-}
+});

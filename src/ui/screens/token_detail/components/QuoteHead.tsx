@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHAINS } from '@/constants/chains';
@@ -10,7 +10,7 @@ import { FactRow } from '@/ui/shared/components/FactRow';
 import { QuoteLine } from '@/ui/shared/components/QuoteLine';
 import { layout } from '@/ui/shared/styles/layout';
 
-export function QuoteHead({ pool }: { pool: PoolRef }): ReactNode {
+export const QuoteHead = memo(function QuoteHead({ pool }: { pool: PoolRef }): ReactNode {
   const { liquidityUsd = null, fdv = null } = useHeldQuote(pool, (held) => held) ?? {};
   return (
     <View style={layout.gutter}>
@@ -22,4 +22,4 @@ export function QuoteHead({ pool }: { pool: PoolRef }): ReactNode {
       </View>
     </View>
   );
-}
+});

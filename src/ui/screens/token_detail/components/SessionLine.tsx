@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -13,7 +13,7 @@ import { layout } from '@/ui/shared/styles/layout';
 const BOX = { width: 110, height: 28, inset: 3 };
 
 /** The sparkline of the quotes seen since launch. */
-export function SessionLine({ pool }: { pool: PoolRef }): ReactNode {
+export const SessionLine = memo(function SessionLine({ pool }: { pool: PoolRef }): ReactNode {
   const samples = useSamples(pool);
   return (
     <View testID="session-line" style={layout.spread}>
@@ -28,4 +28,4 @@ export function SessionLine({ pool }: { pool: PoolRef }): ReactNode {
       </View>
     </View>
   );
-}
+});
