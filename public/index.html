@@ -40,5 +40,9 @@
   <body>
     <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <script>
+      // The first read loads the whole record, and can do so while the app is still downloading.
+      void localStorage.length;
+    </script>
   </body>
 </html>
