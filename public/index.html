@@ -31,6 +31,11 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
       :focus-visible {
         outline: 2px solid #e4e7e7;
         outline-offset: -2px;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Glide } from '@/ui/shared/components/Glide';
 import { styles } from '@/ui/shared/components/styles/SlidingLine.styles';
 
 interface Props {
@@ -12,20 +12,15 @@ interface Props {
   lineStyle: StyleProp<ViewStyle>;
 }
 
-// A browser runs the transition itself, which keeps Reanimated's components out of launch.
-const Slot = Platform.OS === 'web' ? View : Animated.View;
-
 /** The mint line that slides to the chosen one of several equal slots. */
 export function SlidingLine({ index, count, durationMs, edge, lineStyle }: Props): ReactNode {
-  const slot = {
-    left: `${(index / count) * 100}%`,
-    width: `${100 / count}%`,
-    transitionProperty: 'left',
-    transitionDuration: `${useReducedMotion() ? 0 : durationMs}ms`,
-  } as const;
   return (
-    <Slot style={[styles.slot, styles[edge], slot]}>
+    <Glide
+      left={`${(index / count) * 100}%`}
+      durationMs={durationMs}
+      style={[styles.slot, styles[edge], { width: `${100 / count}%` }]}
+    >
       <View style={[styles.line, lineStyle]} />
-    </Slot>
+    </Glide>
   );
 }
