@@ -23,14 +23,14 @@ export function AppStack(): ReactNode {
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={MainTabs} />
-        <Stack.Screen name="Token" component={TokenDetailScreen} />
-        <Stack.Screen name="History" component={TradeListScreen} />
-        <Stack.Screen name="Trade" component={TradeDetailScreen} />
-        <Stack.Screen name="Summary" component={ProcessSummaryScreen} />
+        <Stack.Screen name="Token" getComponent={() => TokenDetailScreen} />
+        <Stack.Screen name="History" getComponent={() => TradeListScreen} />
+        <Stack.Screen name="Trade" getComponent={() => TradeDetailScreen} />
+        <Stack.Screen name="Summary" getComponent={() => ProcessSummaryScreen} />
         {/* Full screen, because an iOS page sheet throws off the keyboard's measurements. */}
         <Stack.Screen
           name="Ticket"
-          component={TradeTicket}
+          getComponent={() => TradeTicket}
           options={{ presentation: 'fullScreenModal', animation: 'slide_from_bottom' }}
         />
       </Stack.Navigator>

@@ -23,10 +23,10 @@ export function MainTabs(): ReactNode {
       tabBar={(props) => <TabStrip {...props} />}
     >
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
-      <Tabs.Screen name="Search" component={SearchTab} />
-      <Tabs.Screen name="Portfolio" component={PortfolioTab} />
-      <Tabs.Screen name="Watchlist" component={WatchlistScreen} />
-      <Tabs.Screen name="Settings" component={SettingsTab} />
+      <Tabs.Screen name="Search" getComponent={() => SearchTab} />
+      <Tabs.Screen name="Portfolio" getComponent={() => PortfolioTab} />
+      <Tabs.Screen name="Watchlist" getComponent={() => WatchlistScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsTab} />
     </Tabs.Navigator>
   );
 }
