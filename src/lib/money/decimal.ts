@@ -25,13 +25,13 @@ export const isPositive = (value: string): boolean => compare(value, '0') > 0;
 export const dollarsOf = (amountCents: number | bigint): string =>
   times(BigInt(amountCents), '0.01');
 
-export function nearestWhole(value: string): bigint {
-  return BigInt(Whole(value).round().toFixed());
-}
+const wholeOf = (value: Big): bigint => BigInt(value.round().toFixed());
+
+export const nearestWhole = (value: string): bigint => wholeOf(Whole(value));
 
 /** What `qty` of something comes to at a price in dollars. */
 export function nearestCents(usd: string, qty = '1'): bigint {
-  return BigInt(Whole(usd).times(qty).times('100').round().toFixed());
+  return wholeOf(Whole(usd).times(qty).times('100'));
 }
 
 export function wholeQuotient(dividend: string, divisor: string): bigint {
