@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { createLocalBilling } from '@/lib/billing/localBilling';
 import { device } from '@/lib/device/device';
+import { deviceNow } from '@/lib/device/now';
 import { receiptBox } from '@/lib/device/receiptBox';
 import { shippedMarket } from '@/lib/market/shippedMarket';
 import { createSimulator } from '@/stores/simulator';
@@ -11,6 +12,7 @@ const simulator = createSimulator({
   market: shippedMarket,
   billing: createLocalBilling(receiptBox),
   device,
+  now: deviceNow,
 });
 
 export function App(): ReactNode {

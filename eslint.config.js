@@ -15,6 +15,11 @@ const DISK = {
   message: 'Storage belongs in lib/storage.',
 };
 const REACT = { name: 'react', message: 'lib holds no React.' };
+const DEVICE_CLOCK = [
+  "MemberExpression[object.name='Date'][property.name='now']",
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "CallExpression[callee.name='Date']",
+].map((selector) => ({ selector, message: 'Time is passed in. Take a `Now`.' }));
 const TESTS = ['**/*.test.{ts,tsx}'];
 const banning = (files, ...paths) => ({
   files,
@@ -38,11 +43,15 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-default-export': 'error',
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ...DEVICE_CLOCK],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
+  { files: ['src/lib/device/now.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  // Expo finds a DOM component by its default export.
+  { files: ['src/**/*.dom.tsx'], rules: { 'import/no-default-export': 'off' } },
   banning(['src/**', 'App.tsx'], BIG, DISK),
   banning(['src/lib/**'], BIG, DISK, REACT),
   banning(['src/lib/money/**'], DISK, REACT),

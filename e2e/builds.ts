@@ -4,4 +4,9 @@ const served = (folder: string, port: number) => ({
   url: `http://127.0.0.1:${port}/`,
 });
 
-export const BUILDS = { shipped: served('dist/web', 4173), standIn: served('dist/web-test', 4174) };
+const PORT = Number(process.env.E2E_PORT ?? 4173);
+
+export const BUILDS = {
+  shipped: served('dist/web', PORT),
+  standIn: served('dist/web-test', PORT + 1),
+};

@@ -44,7 +44,7 @@ export function fakeDevice<Storage extends Disk>(disk: Storage) {
   };
   return {
     disk,
-    peers: null,
+    otherTabs: null,
     exportFile,
     signals: { onOnline: online.listen, onForeground: foreground.listen },
     setOnline: online.set,

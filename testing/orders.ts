@@ -1,6 +1,6 @@
 import { cents } from '@/lib/money/cents';
-import type { Standing } from '@/lib/quotes/standing';
-import type { BuyOrder, Moment } from '@/lib/trading/ledger';
+import type { QuoteState } from '@/lib/quotes/quoteState';
+import type { BuyOrder, TradeContext } from '@/lib/trading/ledger';
 import type { Listing } from '@/types/market';
 import type { Outcome } from '@/types/outcome';
 
@@ -25,8 +25,8 @@ export function listing(index = 1, changes: Partial<Listing> = {}): Listing {
 export function moment(
   priceUsd: string | null,
   nowMs = NOW_MS,
-  quote: Partial<Standing> = {}
-): Moment {
+  quote: Partial<QuoteState> = {}
+): TradeContext {
   return {
     nowMs,
     source: 'stand-in',

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createLocalBilling } from '@/lib/billing/localBilling';
+import { deviceNow } from '@/lib/device/now';
 import { createSimulator } from '@/stores/simulator';
 import { AppRoot } from '@/ui/navigation/AppRoot';
 
@@ -44,7 +45,12 @@ export async function launch({
   billing = undefined,
 } = {}) {
   const device = fakeDevice(memoryDisk(values));
-  const services = { market, device, billing: billing ?? createLocalBilling(memoryReceipt()) };
+  const services = {
+    market,
+    device,
+    now: deviceNow,
+    billing: billing ?? createLocalBilling(memoryReceipt()),
+  };
   const app = {
     market,
     device,

@@ -2,7 +2,7 @@ import { chunksOf } from '@/lib/collections';
 import { poolKey } from '@/lib/market/identity';
 import { encoded, PAGE_SIZE, subjectOf, timeOf } from '@/lib/storage/format';
 import { pageKey, QUOTES_KEY, RESERVE_KEY, ROOT_KEY } from '@/lib/storage/keys';
-import { reserveLength } from '@/lib/storage/room';
+import { reserveLength } from '@/lib/storage/spaceReserve';
 import { newBook, watched } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
 import { portionOf } from '@/lib/trading/pricing';
@@ -49,15 +49,15 @@ export function seedStore(seed: Seed): Map<string, string> {
         : applyBuy(book, buyOrder(200, priceUsd, pool), at)
     );
     book = change.book;
-    entries.push(change.entry);
-    const { createdAt: fetchedAt } = change.entry.trade;
+    entries.push(change.entries[0]);
+    const { createdAt: fetchedAt } = change.entries[0].trade;
     quotes[poolKey(pool)] = {
       priceUsd,
       liquidityUsd: 250_000,
       fdv: null,
       change24h: 0,
       fetchedAt,
-      withdrawn: false,
+      priceMissing: false,
     };
   }
 
@@ -71,7 +71,7 @@ export function seedStore(seed: Seed): Map<string, string> {
     values.set(pageKey(0, index), encoded({ olderUntilMs, entries: byId(page) }));
     olderUntilMs = timeOf(page[PAGE_SIZE - 1]);
   });
-  const root = encoded({ book, recent, olderUntilMs, strays: [] });
+  const root = encoded({ book, recent, olderUntilMs, orphanKeys: [] });
   if (trades > 0) values.set(RESERVE_KEY, ' '.repeat(reserveLength(root, book)));
   return values.set(ROOT_KEY, root);
 }

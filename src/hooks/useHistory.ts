@@ -9,7 +9,7 @@ import { afterFrame } from '@/lib/delay';
 import { summaryOf, type ProcessSummary } from '@/lib/discipline/summary';
 import { tokenKey } from '@/lib/market/identity';
 import { PAGE_SIZE, type Root } from '@/lib/storage/format';
-import { eraOf } from '@/lib/trading/book';
+import { resetKey } from '@/lib/trading/book';
 import { isTradeEntry, type Holding, type TradeEntry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
 import type { DecisionNote, Trade } from '@/types/records';
@@ -19,7 +19,7 @@ const MAX_CHART_TRADES = 100;
 /** History only grows, so its era and length name its contents. */
 const historyKey = ({ book }: Root, ...rest: unknown[]): unknown[] => [
   'history',
-  eraOf(book),
+  resetKey(book),
   book.counts.entries,
   ...rest,
 ];
@@ -34,13 +34,13 @@ export interface TradeList {
 }
 
 export function useTradeList(token: PoolRef | undefined): TradeList {
-  const { readHistory } = useSimulator();
+  const { history } = useSimulator();
   const root = useRoot();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...UNCHANGING,
     queryKey: historyKey(root, 'list', token && tokenKey(token)),
     queryFn: ({ pageParam, signal }) =>
-      readHistory(root, {
+      history.slice(root, {
         token,
         tradesOnly: true,
         atLeast: PAGE_SIZE / 2,
@@ -63,7 +63,7 @@ export function useTradeList(token: PoolRef | undefined): TradeList {
 
 /** The latest trades in a token since about `fromMs`, for the chart. */
 export function useChartTrades(token: PoolRef, fromMs: number): Trade[] {
-  const { readHistory } = useSimulator();
+  const { history } = useSimulator();
   const root = useRoot();
   const sinceMs = Math.floor(fromMs / millisecondsInHour) * millisecondsInHour;
   const { data } = useQuery({
@@ -72,7 +72,7 @@ export function useChartTrades(token: PoolRef, fromMs: number): Trade[] {
     async queryFn({ signal }) {
       // The marks can wait for the page, or for a trade's toast, to be drawn.
       await afterFrame();
-      return readHistory(root, { token, sinceMs, atLeast: MAX_CHART_TRADES, signal });
+      return history.slice(root, { token, sinceMs, atLeast: MAX_CHART_TRADES, signal });
     },
     placeholderData: keepPreviousData,
   });
@@ -80,26 +80,26 @@ export function useChartTrades(token: PoolRef, fromMs: number): Trade[] {
 }
 
 export function useLatestNote({ noteAt }: Holding): DecisionNote | undefined {
-  const { readEntry } = useSimulator();
+  const { history } = useSimulator();
   const root = useRoot();
   const { data } = useQuery({
     ...UNCHANGING,
-    queryKey: ['entry', eraOf(root.book), noteAt],
-    queryFn: noteAt === undefined ? skipToken : () => readEntry(root, noteAt),
+    queryKey: ['entry', resetKey(root.book), noteAt],
+    queryFn: noteAt === undefined ? skipToken : () => history.entry(root, noteAt),
   });
   return data && isTradeEntry(data) ? data.note : undefined;
 }
 
 export function useProcessSummary(): (ProcessSummary & { damagedPages: number }) | undefined {
-  const { readHistory } = useSimulator();
+  const { history, clock } = useSimulator();
   const root = useRoot();
   const minute = useTicking((nowMs) => Math.floor(nowMs / millisecondsInMinute));
   return useQuery({
     ...UNCHANGING,
     queryKey: historyKey(root, 'summary', minute),
     queryFn: async ({ signal }) => {
-      const sinceMs = Date.now() - SUMMARY_HOURS * millisecondsInHour;
-      const { entries, damagedPages } = await readHistory(root, { sinceMs, signal });
+      const sinceMs = clock.now() - SUMMARY_HOURS * millisecondsInHour;
+      const { entries, damagedPages } = await history.slice(root, { sinceMs, signal });
       return { ...summaryOf(entries), damagedPages };
     },
     placeholderData: keepPreviousData,

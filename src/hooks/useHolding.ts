@@ -1,5 +1,5 @@
 import { drawnNowMs, rootOf, useBook, useLive } from '@/hooks/useLive';
-import { useStanding } from '@/hooks/useQuote';
+import { useQuoteState } from '@/hooks/useQuote';
 import { pauseLeftMs } from '@/lib/discipline/pauses';
 import { poolKey, tokenKey } from '@/lib/market/identity';
 import { secondsLeft } from '@/lib/text/time';
@@ -36,5 +36,5 @@ export const useIsPaused = (): boolean => usePause((leftSec) => leftSec > 0);
 /** Only a courtesy: the ledger decides again when the order arrives. */
 export function useCanBuy(pool: PoolRef): boolean {
   const isPaused = useIsPaused();
-  return useStanding(pool, ({ status }) => status === 'RECENT') && !isPaused;
+  return useQuoteState(pool, ({ status }) => status === 'RECENT') && !isPaused;
 }

@@ -8,7 +8,7 @@ import type { Root } from '@/lib/storage/format';
 import type { Simulator } from '@/stores/simulator';
 import type { Book } from '@/types/book';
 
-export type Feed = 'record' | 'quotes' | 'link' | 'clock';
+export type Feed = 'record' | 'quotes' | 'connection' | 'clock';
 
 /**
  * Reads from the stores, and redraws when the result changes, compared shallowly. A hidden screen
@@ -43,7 +43,7 @@ export const drawnNowMs = ({ clock }: Simulator): number => clock.store.getState
 
 const RECORD = ['record'] as const;
 const CLOCK = ['clock'] as const;
-const LINK = ['link'] as const;
+const CONNECTION = ['connection'] as const;
 
 export const useRoot = (): Root => useLive(RECORD, rootOf);
 
@@ -55,4 +55,5 @@ export function useTicking<Value>(select: (nowMs: number) => Value): Value {
   return useLive(CLOCK, (simulator) => select(drawnNowMs(simulator)));
 }
 
-export const useOnline = (): boolean => useLive(LINK, ({ link }) => link.store.getState().online);
+export const useOnline = (): boolean =>
+  useLive(CONNECTION, ({ connection }) => connection.store.getState().online);

@@ -16,7 +16,7 @@ const quotesKey = (name: string): string[] => ['quotes', name];
 
 /** Keeps quotes fresh while the screen shows. Replies land in the store, so this redraws nothing. */
 export function usePolling(name: string, pools: readonly PoolRef[]): Refresh {
-  const { quotes, link } = useSimulator();
+  const { quotes, connection, clock } = useSimulator();
   const { refetch } = useQuery({
     queryKey: quotesKey(name),
     async queryFn() {
@@ -26,7 +26,7 @@ export function usePolling(name: string, pools: readonly PoolRef[]): Refresh {
     },
     subscribed: useIsFocused(),
     refetchInterval: () =>
-      busyWaitMs(link.store.getState().busySinceMs.quotes, Date.now()) || QUOTE_POLL_MS,
+      busyWaitMs(connection.store.getState().busySinceMs.quotes, clock.now()) || QUOTE_POLL_MS,
     // A clock set back would otherwise make the last poll look fresh.
     refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',

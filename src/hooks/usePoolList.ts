@@ -9,8 +9,8 @@ import { useSimulator } from '@/hooks/useSimulator';
 import { uniqueBy } from '@/lib/collections';
 import { poolKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
-import { listedStatus } from '@/lib/quotes/standing';
-import type { Fetched, Lists } from '@/stores/lists';
+import { listedStatus } from '@/lib/quotes/quoteState';
+import type { Fetched, Catalog } from '@/stores/catalog';
 import type { ChainId, Pool, PoolPage, QuoteStatus, Segment } from '@/types/market';
 
 type Pages = InfiniteData<Fetched<PoolPage>>;
@@ -51,10 +51,10 @@ function rowsOf({ pages }: Pages): ListedPool[] {
 
 export const FIRST_LIST = { chain: 'solana', segment: 'trending' } as const;
 
-export function poolPages(lists: Lists, chain: ChainId, segment: Segment): PagesQuery {
+export function poolPages(catalog: Catalog, chain: ChainId, segment: Segment): PagesQuery {
   return {
     queryKey: ['pools', chain, segment],
-    queryFn: ({ pageParam }) => lists.poolPage(chain, segment, pageParam),
+    queryFn: ({ pageParam }) => catalog.poolPage(chain, segment, pageParam),
     initialPageParam: 1,
     getNextPageParam: ({ data }, _pages, page) => (data.hasMore ? page + 1 : null),
     staleTime: RECENT_MS,
@@ -62,10 +62,10 @@ export function poolPages(lists: Lists, chain: ChainId, segment: Segment): Pages
 }
 
 export function usePoolList(chain: ChainId, segment: Segment): PoolList {
-  const { lists } = useSimulator();
+  const { catalog } = useSimulator();
   const client = useQueryClient();
   const online = useOnline();
-  const options = poolPages(lists, chain, segment);
+  const options = poolPages(catalog, chain, segment);
   const { queryKey } = options;
   // A refetch asks for every loaded page again, so only a list of one page does so by itself.
   const isOnePage = (): boolean => (client.getQueryData<Pages>(queryKey)?.pages.length ?? 1) === 1;

@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useLastKnownQuote } from '@/hooks/useQuote';
 import { useSimulator } from '@/hooks/useSimulator';
 import { poolKey } from '@/lib/market/identity';
 import { endingAt } from '@/lib/quotes/samples';
@@ -16,8 +16,8 @@ export interface PriceHistory {
 
 /** Follows the quote: the history is fetched again when the quote enters a new minute. */
 export function usePriceHistory(pool: PoolRef, spanMs: number | null): PriceHistory {
-  const { prices } = useSimulator().lists;
-  const held = useHeldQuote(pool, (quote) => quote);
+  const { prices } = useSimulator().catalog;
+  const held = useLastKnownQuote(pool, (quote) => quote);
   const toMs = held ? Date.parse(held.fetchedAt) : null;
   const { data, isLoading } = useQuery({
     queryKey: ['prices', poolKey(pool), spanMs, toMs && Math.floor(toMs / millisecondsInMinute)],

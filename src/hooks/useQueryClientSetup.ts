@@ -3,16 +3,16 @@ import { useEffect, useState } from 'react';
 
 import { FIRST_LIST, poolPages } from '@/hooks/usePoolList';
 import { useSimulator } from '@/hooks/useSimulator';
-import type { LinkState } from '@/stores/link';
+import type { ConnectionState } from '@/stores/connection';
 
-function follow({ online, foreground }: LinkState): void {
+function follow({ online, foreground }: ConnectionState): void {
   onlineManager.setOnline(online);
   focusManager.setFocused(foreground);
 }
 
 /** A query client that follows the device, and forgets everything when it is unmounted. */
 export function useQueryClientSetup(): QueryClient {
-  const { link, lists } = useSimulator();
+  const { connection, catalog } = useSimulator();
   const [client] = useState(
     () =>
       new QueryClient({
@@ -23,14 +23,14 @@ export function useQueryClientSetup(): QueryClient {
       })
   );
   useEffect(() => {
-    follow(link.store.getState());
+    follow(connection.store.getState());
     // At launch this lands while the fonts load, so Discover is drawn once, with its rows.
-    void client.prefetchInfiniteQuery(poolPages(lists, FIRST_LIST.chain, FIRST_LIST.segment));
-    const stop = link.store.subscribe(follow);
+    void client.prefetchInfiniteQuery(poolPages(catalog, FIRST_LIST.chain, FIRST_LIST.segment));
+    const stop = connection.store.subscribe(follow);
     return () => {
       stop();
       client.clear();
     };
-  }, [client, link, lists]);
+  }, [client, connection, catalog]);
   return client;
 }

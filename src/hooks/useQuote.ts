@@ -2,35 +2,33 @@ import { drawnNowMs, useLive } from '@/hooks/useLive';
 import { busyWaitMs } from '@/lib/market/guardMarket';
 import { poolKey } from '@/lib/market/identity';
 import type { MarketFault, ProviderRole } from '@/lib/market/marketData';
-import type { Standing } from '@/lib/quotes/standing';
+import type { QuoteState } from '@/lib/quotes/quoteState';
 import { badgeText } from '@/lib/quotes/wording';
 import { secondsLeft } from '@/lib/text/time';
-import type { HeldQuote, PoolRef, PricePoint, QuoteStatus } from '@/types/market';
+import type { LastKnownQuote, PoolRef, PricePoint, QuoteStatus } from '@/types/market';
 
 const QUOTES = ['quotes'] as const;
-const QUOTES_AND_LINK = ['quotes', 'link'] as const;
-const ALL = ['quotes', 'link', 'clock'] as const;
+const QUOTES_AND_CONNECTION = ['quotes', 'connection'] as const;
+const ALL = ['quotes', 'connection', 'clock'] as const;
 
 /** Recomputed each second, but redrawn only when the selected part changes. */
-export function useStanding<Value>(pool: PoolRef, select: (standing: Standing) => Value): Value {
-  return useLive(ALL, (simulator) =>
-    select(simulator.quotes.standing(pool, drawnNowMs(simulator)))
-  );
+export function useQuoteState<Value>(pool: PoolRef, select: (state: QuoteState) => Value): Value {
+  return useLive(ALL, (simulator) => select(simulator.quotes.state(pool, drawnNowMs(simulator))));
 }
 
 export function useBadge(pool: PoolRef): { status: QuoteStatus; text: string } {
-  return useStanding(pool, (standing) => ({ status: standing.status, text: badgeText(standing) }));
+  return useQuoteState(pool, (state) => ({ status: state.status, text: badgeText(state) }));
 }
 
-export function useHeldQuote<Value>(
+export function useLastKnownQuote<Value>(
   pool: PoolRef,
-  select: (held: HeldQuote | undefined) => Value
+  select: (held: LastKnownQuote | undefined) => Value
 ): Value {
   return useLive(QUOTES, ({ quotes }) => select(quotes.store.getState().held[poolKey(pool)]));
 }
 
 export function useKnownPrice(pool: PoolRef): string | null {
-  return useHeldQuote(pool, (held) => held?.priceUsd ?? null);
+  return useLastKnownQuote(pool, (held) => held?.priceUsd ?? null);
 }
 
 export function useSamples(pool: PoolRef): PricePoint[] {
@@ -38,12 +36,12 @@ export function useSamples(pool: PoolRef): PricePoint[] {
 }
 
 export const useQuoteFault = (): MarketFault | null =>
-  useLive(QUOTES_AND_LINK, ({ quotes }) => quotes.fault());
+  useLive(QUOTES_AND_CONNECTION, ({ quotes }) => quotes.fault());
 
 export function useBusySeconds(role: ProviderRole): number {
   return useLive(ALL, (simulator) =>
     secondsLeft(
-      busyWaitMs(simulator.link.store.getState().busySinceMs[role], drawnNowMs(simulator))
+      busyWaitMs(simulator.connection.store.getState().busySinceMs[role], drawnNowMs(simulator))
     )
   );
 }

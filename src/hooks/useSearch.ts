@@ -5,7 +5,7 @@ import { SEARCH_LENGTH } from '@/constants/limits';
 import { useBook } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
 import { sharesSymbol } from '@/lib/market/identity';
-import type { Fetched } from '@/stores/lists';
+import type { Fetched } from '@/stores/catalog';
 import type { Listing, PoolRef } from '@/types/market';
 
 export function searchLengthProblem(text: string): 'short' | 'long' | null {
@@ -15,10 +15,10 @@ export function searchLengthProblem(text: string): 'short' | 'long' | null {
 
 /** Each text is its own query, so a slow earlier reply cannot replace a later one. */
 export function useSearch(text: string): UseQueryResult<Fetched<Listing[]>> {
-  const { lists } = useSimulator();
+  const { catalog } = useSimulator();
   return useQuery({
     queryKey: ['search', text],
-    queryFn: () => lists.search(text),
+    queryFn: () => catalog.search(text),
     enabled: searchLengthProblem(text) === null,
     subscribed: useIsFocused(),
   });

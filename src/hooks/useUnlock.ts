@@ -12,7 +12,7 @@ export function useUnlock(way: keyof typeof SUCCESS): Task<void> {
     const result = await pack[way]();
     if (result.ok) return toasts.show({ title: SUCCESS[way] });
     const { reason } = result.refusal;
-    if (reason === 'withdrawn') return;
+    if (reason === 'superseded') return;
     toasts.show({
       ...(reason === 'not-saved' ? NOT_SAVED : { title: BILLING_MESSAGES[reason] }),
       isProblem: true,

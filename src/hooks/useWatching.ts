@@ -14,7 +14,7 @@ export function useSetWatched(): (listing: Listing, on: boolean) => Promise<void
   const { setWatched, toasts } = useSimulator();
   return async (listing, on) => {
     const result = await setWatched(listing, on);
-    if (result.ok || result.refusal.reason === 'withdrawn') return;
+    if (result.ok || result.refusal.reason === 'superseded') return;
     toasts.show({
       ...(result.refusal.reason === 'watchlist-full' ? FULL : NOT_SAVED),
       isProblem: true,

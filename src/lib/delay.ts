@@ -10,7 +10,7 @@ export function afterFrame(): Promise<void> {
 const SLICE_MS = 30;
 
 /** Await the result in a long loop. It lets the screen draw, as a browser's storage never does. */
-export function createBreather(): () => Promise<void> {
+export function createYielder(): () => Promise<void> {
   let sinceMs = performance.now();
   return async () => {
     if (performance.now() - sinceMs < SLICE_MS) return;

@@ -85,7 +85,7 @@ test.each(['reset', 'erase'] as const)('an export overtaken by %s makes no file'
   const { app, result, release } = await stalledExport();
   valueOf(await app.record[wipe]());
   release();
-  expect(await result).toEqual({ ok: false, refusal: 'withdrawn' });
+  expect(await result).toEqual({ ok: false, refusal: 'superseded' });
   expect(app.device.exportFile.text).toBeNull();
 });
 

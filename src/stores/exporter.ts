@@ -1,10 +1,11 @@
 import type { Device } from '@/lib/device/ports';
 import { exportParts, rawParts } from '@/lib/storage/exportParts';
-import { eraOf } from '@/lib/trading/book';
+import { resetKey } from '@/lib/trading/book';
 import type { RecordStore } from '@/stores/record';
 import { done, refused, type Outcome } from '@/types/outcome';
+import type { Now } from '@/types/primitives';
 
-export type Exported = Outcome<{ damagedPages: number }, 'failed' | 'withdrawn'>;
+export type Exported = Outcome<{ damagedPages: number }, 'failed' | 'superseded'>;
 
 export interface Exporter {
   record(onProgress: (share: number) => void): Promise<Exported>;
@@ -12,23 +13,27 @@ export interface Exporter {
   raw(): Promise<Exported>;
 }
 
-export function createExporter({ disk, exportFile }: Device, record: RecordStore): Exporter {
+export function createExporter(
+  { disk, exportFile }: Device,
+  record: RecordStore,
+  now: Now
+): Exporter {
   const failed = (): Exported => refused('failed');
 
   async function exportRecord(onProgress: (share: number) => void): Promise<Exported> {
     const root = record.root();
-    if (!root) return refused('withdrawn');
-    const { parts, damagedPages } = await exportParts(disk, root, Date.now(), onProgress);
+    if (!root) return refused('superseded');
+    const { parts, damagedPages } = await exportParts(disk, root, now(), onProgress);
     // A Reset or an Erase meanwhile took pages away, and after an Erase no file may appear.
     const latest = record.root();
-    if (!latest || eraOf(latest.book) !== eraOf(root.book)) return refused('withdrawn');
+    if (!latest || resetKey(latest.book) !== resetKey(root.book)) return refused('superseded');
     await exportFile.share(parts);
     return done({ damagedPages });
   }
 
   async function exportRaw(): Promise<Exported> {
     const parts = await rawParts(disk);
-    if (record.store.getState().phase !== 'recovery') return refused('withdrawn');
+    if (record.store.getState().phase !== 'recovery') return refused('superseded');
     await exportFile.share(parts);
     return done({ damagedPages: 0 });
   }

@@ -12,7 +12,7 @@ const EVENTS = [
   ...['buy', 'sell', 'sell at the last known price', 'restart with several pages'],
   ...['paused', 'quote-not-recent', 'price-moved', 'cap-reached', 'notes', 'other-pool'],
   ...['below-minimum', 'more-than-cash', 'no-position', 'not-positive', 'more-than-held'],
-  ...['withdrawn', 'not-saved', 'reset during a re-fetch', 'erase during a re-fetch'],
+  ...['superseded', 'not-saved', 'reset during a re-fetch', 'erase during a re-fetch'],
   ...['tap on a ticket that is waiting', 'tap on a ticket that is used'],
 ];
 

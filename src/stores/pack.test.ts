@@ -54,7 +54,7 @@ describe('the purchase', () => {
     valueOf(await app.record.erase());
     valueOf(await app.record.confirmAge());
     await pass(1000);
-    expect(await result).toEqual(refused({ reason: 'withdrawn' }));
+    expect(await result).toEqual(refused({ reason: 'superseded' }));
     expect(app.book().settings.packOwned).toBe(false);
   });
 });

@@ -1,7 +1,8 @@
 import type { Billing, BillingRefusal, Purchase } from '@/lib/billing/billing';
 import { withPauseSettled } from '@/lib/discipline/pauses';
-import { sameLife, type RecordStore, type Saved, type WriteRefusal } from '@/stores/record';
+import { samePortfolio, type RecordStore, type Saved, type WriteRefusal } from '@/stores/record';
 import { done, refused, type Outcome } from '@/types/outcome';
+import type { Now } from '@/types/primitives';
 import type { PackRules, Settings } from '@/types/records';
 
 export type Unlocked = Outcome<unknown, { reason: BillingRefusal } | WriteRefusal>;
@@ -16,7 +17,7 @@ export interface Pack {
   settlePause(): void;
 }
 
-export function createPack(billing: Billing, record: RecordStore): Pack {
+export function createPack(billing: Billing, record: RecordStore, now: Now): Pack {
   let settling = false;
 
   const saveSettings = (changed: Partial<Settings>): Promise<Saved> =>
@@ -25,10 +26,10 @@ export function createPack(billing: Billing, record: RecordStore): Pack {
     );
 
   async function unlock(ask: () => Promise<Purchase>): Promise<Unlocked> {
-    const isCurrent = sameLife(record);
+    const isCurrent = samePortfolio(record);
     const purchase = await ask().catch((): Purchase => refused('unreachable'));
     if (!purchase.ok) return refused({ reason: purchase.refusal });
-    if (!isCurrent()) return refused({ reason: 'withdrawn' });
+    if (!isCurrent()) return refused({ reason: 'superseded' });
     return saveSettings({ packOwned: true, purchaseToken: purchase.value });
   }
 
@@ -41,10 +42,10 @@ export function createPack(billing: Billing, record: RecordStore): Pack {
     saveRules: saveSettings,
     settlePause() {
       const book = record.root()?.book;
-      if (settling || !book || withPauseSettled(book, Date.now()) === book) return;
+      if (settling || !book || withPauseSettled(book, now()) === book) return;
       settling = true;
       void record
-        .commit('routine', (latest) => done({ book: withPauseSettled(latest, Date.now()) }))
+        .commit('routine', (latest) => done({ book: withPauseSettled(latest, now()) }))
         .finally(() => (settling = false));
     },
   };

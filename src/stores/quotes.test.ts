@@ -33,7 +33,7 @@ describe('replies out of order', () => {
     await pass(2000);
     earlier.resolve(quoteBody('0.4'));
     await settled();
-    expect(app.standing()).toMatchObject({ status: 'RECENT', priceUsd: '0.6', ageMs: 2000 });
+    expect(app.state()).toMatchObject({ status: 'RECENT', priceUsd: '0.6', ageMs: 2000 });
   });
 
   test('an earlier request that fails late does not spoil a good quote', async () => {
@@ -42,7 +42,7 @@ describe('replies out of order', () => {
     await settled();
     earlier.reject('unreachable');
     await settled();
-    expect(app.standing().status).toBe('RECENT');
+    expect(app.state().status).toBe('RECENT');
   });
 
   test('an earlier request that succeeds late does not hide an outage', async () => {
@@ -51,7 +51,7 @@ describe('replies out of order', () => {
     await settled();
     earlier.resolve(quoteBody('0.4'));
     await settled();
-    expect(app.standing()).toMatchObject({ status: 'STALE', priceUsd: '0.4' });
+    expect(app.state()).toMatchObject({ status: 'STALE', priceUsd: '0.4' });
   });
 });
 
@@ -61,7 +61,7 @@ test('offline makes a known price STALE at once, with its true age, until the ne
   app.device.setOnline(false);
   expect(await app.quotes.refresh([frog])).toBe('offline');
   expect(app.market.calls.quote).toBe(1);
-  expect(app.standing()).toEqual({
+  expect(app.state()).toEqual({
     status: 'STALE',
     priceUsd: '0.5',
     ageMs: 3000,
@@ -69,18 +69,18 @@ test('offline makes a known price STALE at once, with its true age, until the ne
   });
 
   app.device.setOnline(true);
-  expect(app.standing().status).toBe('RECENT');
+  expect(app.state().status).toBe('RECENT');
 });
 
 test('an unreachable provider makes a known price STALE until it answers again', async () => {
   const app = await appWithQuote();
   app.market.setCondition('unreachable');
   await app.quotes.refresh([frog]);
-  expect(app.standing()).toMatchObject({ status: 'STALE', ageMs: 0, cause: 'unreachable' });
+  expect(app.state()).toMatchObject({ status: 'STALE', ageMs: 0, cause: 'unreachable' });
 
   app.market.setCondition('ok');
   await app.quotes.refresh([frog]);
-  expect(app.standing().status).toBe('RECENT');
+  expect(app.state().status).toBe('RECENT');
 });
 
 test.each([
@@ -91,9 +91,9 @@ test.each([
   app.market.setCondition(condition);
   const fault = app.quotes.refresh([frog]);
   await pass(60_000);
-  expect([await fault, app.standing().status]).toEqual([cause, 'RECENT']);
+  expect([await fault, app.state().status]).toEqual([cause, 'RECENT']);
   await pass(1);
-  expect(app.standing()).toMatchObject({ status: 'STALE', priceUsd: '0.5', cause });
+  expect(app.state()).toMatchObject({ status: 'STALE', priceUsd: '0.5', cause });
 });
 
 test('one 429 stops polling and confirm for 30 s, and leaves the lists alone', async () => {
@@ -106,7 +106,7 @@ test('one 429 stops polling and confirm for 30 s, and leaves the lists alone', a
   expect(await app.quotes.refresh([listing(2)])).toBe('busy');
   expect(await app.buy()).toMatchObject({ refusal: { reason: 'quote-not-recent', cause: 'busy' } });
   expect(app.market.calls.quote).toBe(2);
-  expect((await app.lists.search('frog')).fault).toBeNull();
+  expect((await app.catalog.search('frog')).fault).toBeNull();
 
   await pass(1);
   expect((await app.buy()).ok).toBe(true);
@@ -122,8 +122,8 @@ describe('the last known price', () => {
     await settled();
 
     const expected = { status: 'NO_QUOTE', priceUsd: '0.5', ageMs: 7000 };
-    expect(app.standing()).toMatchObject(expected);
-    expect((await launchApp({ disk })).standing()).toMatchObject(expected);
+    expect(app.state()).toMatchObject(expected);
+    expect((await launchApp({ disk })).state()).toMatchObject(expected);
   });
 
   test('is kept for held and watched tokens, and for the latest 100 others', async () => {
@@ -146,13 +146,13 @@ describe('the last known price', () => {
   test('never comes from a list, a search or a chart', async () => {
     const disk = memoryDisk();
     const app = await enterApp({ disk });
-    const { data } = await app.lists.poolPage('solana', 'trending', 1);
-    await app.lists.search('frog');
-    await app.lists.prices!(frog, null, Date.now());
+    const { data } = await app.catalog.poolPage('solana', 'trending', 1);
+    await app.catalog.search('frog');
+    await app.catalog.prices!(frog, null, Date.now());
     await settled();
 
     expect(data.pools[0]).toMatchObject({ ...frog, priceUsd: '0.5' });
-    expect(app.standing()).toMatchObject({ status: 'NO_QUOTE', priceUsd: null });
+    expect(app.state()).toMatchObject({ status: 'NO_QUOTE', priceUsd: null });
     expect(await readQuotes(disk)).toEqual({});
   });
 });

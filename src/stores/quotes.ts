@@ -1,24 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { chunksOf } from '@/lib/collections';
-import { createBreather } from '@/lib/delay';
+import { createYielder } from '@/lib/delay';
 import type { Disk } from '@/lib/device/ports';
 import { poolKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
-import { afterReply, boundedQuotes, type HeldQuotes } from '@/lib/quotes/lastKnown';
+import { afterReply, boundedQuotes, type LastKnownQuotes } from '@/lib/quotes/lastKnown';
 import { withSample } from '@/lib/quotes/samples';
-import { quoteStanding, type Standing } from '@/lib/quotes/standing';
+import { quoteState, type QuoteState } from '@/lib/quotes/quoteState';
 import { readQuotes, writeQuotes } from '@/lib/storage/caches';
 import { pinnedPools } from '@/lib/trading/book';
 import type { Clock } from '@/stores/clock';
-import type { MarketLink } from '@/stores/link';
-import { sameLife, type RecordStore } from '@/stores/record';
+import type { Connection } from '@/stores/connection';
+import { samePortfolio, type RecordStore } from '@/stores/record';
 import type { PoolRef, PricePoint, Quote } from '@/types/market';
 
 const REQUESTS_AT_ONCE = 25;
 
 export interface QuotesState {
-  held: HeldQuotes;
+  held: LastKnownQuotes;
   /** The prices seen since launch, by pool key. */
   samples: Record<string, PricePoint[]>;
   /** How the latest request failed, if it did. */
@@ -32,7 +32,7 @@ export interface Quotes {
   /** Asks the provider. Resolves to the fault of a request that failed, or to null. */
   refresh(pools: readonly PoolRef[]): Promise<MarketFault | null>;
   fault(): MarketFault | null;
-  standing(pool: PoolRef, nowMs: number): Standing;
+  state(pool: PoolRef, nowMs: number): QuoteState;
   forget(): void;
 }
 
@@ -45,7 +45,7 @@ interface Answer {
 
 export function createQuotes(
   disk: Disk,
-  link: MarketLink,
+  connection: Connection,
   record: RecordStore,
   clock: Clock
 ): Quotes {
@@ -58,13 +58,13 @@ export function createQuotes(
 
   function ask(pool: PoolRef): Promise<Answer> {
     const asked = { key: poolKey(pool), request: (requests += 1) };
-    return link.market.quote(pool.chainId, pool.pairAddress).then(
+    return connection.market.quote(pool.chainId, pool.pairAddress).then(
       (quote) => ({ ...asked, quote, fault: null }),
       (error: unknown) => ({ ...asked, fault: faultOf(error) })
     );
   }
 
-  function bounded(held: HeldQuotes): HeldQuotes {
+  function bounded(held: LastKnownQuotes): LastKnownQuotes {
     const root = record.root();
     return root ? boundedQuotes(held, pinnedPools(root.book)) : held;
   }
@@ -73,7 +73,7 @@ export function createQuotes(
     const before = store.getState();
     const next = { ...before, held: { ...before.held }, samples: { ...before.samples } };
     for (const { key, request, quote, fault } of answers) {
-      // Being offline is the link's to say, so that it ends the moment the device reconnects.
+      // Being offline is the connection's to say, so that it ends the moment the device reconnects.
       if (request > faultBy && fault !== 'offline') [faultBy, next.fault] = [request, fault];
       if (!quote || request < (quotedBy.get(key) ?? 0)) continue;
       quotedBy.set(key, request);
@@ -92,15 +92,15 @@ export function createQuotes(
   }
 
   const fault = (): MarketFault | null =>
-    link.store.getState().online ? store.getState().fault : 'offline';
+    connection.store.getState().online ? store.getState().fault : 'offline';
 
   return {
     store,
     fault,
-    standing: (pool, nowMs) => quoteStanding(store.getState().held[poolKey(pool)], fault(), nowMs),
+    state: (pool, nowMs) => quoteState(store.getState().held[poolKey(pool)], fault(), nowMs),
 
     async load() {
-      const isCurrent = sameLife(record);
+      const isCurrent = samePortfolio(record);
       const stored = await readQuotes(disk);
       if (!isCurrent()) return;
       const { held } = store.getState();
@@ -112,11 +112,11 @@ export function createQuotes(
     },
 
     async refresh(pools) {
-      const isCurrent = sameLife(record);
-      const breathe = createBreather();
+      const isCurrent = samePortfolio(record);
+      const yieldToScreen = createYielder();
       const answers: Answer[] = [];
       for (const batch of chunksOf(pools, REQUESTS_AT_ONCE)) {
-        if (answers.length > 0) await breathe();
+        if (answers.length > 0) await yieldToScreen();
         const replies = await Promise.all(batch.map(ask));
         if (!isCurrent()) return null;
         takeIn(replies);

@@ -3,16 +3,17 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/lib/device/ports';
 import type { Root } from '@/lib/storage/format';
 import { createQueue } from '@/lib/storage/queue';
-import type { Claim } from '@/lib/storage/room';
+import type { WritePriority } from '@/lib/storage/spaceReserve';
 import { createVault, type Stored } from '@/lib/storage/vault';
 import { newBook } from '@/lib/trading/book';
 import type { Book, Change } from '@/types/book';
 import { done, refused, type Outcome } from '@/types/outcome';
+import type { Now } from '@/types/primitives';
 
 export type RecordState = Stored | { phase: 'loading'; root: null };
 
-/** `withdrawn`: the record that the command was meant for is gone. */
-export type WriteRefusal = { reason: 'not-saved' } | { reason: 'withdrawn' };
+/** `superseded`: the record that the command was meant for is gone. */
+export type WriteRefusal = { reason: 'not-saved' } | { reason: 'superseded' };
 export type Saved = Outcome<unknown, WriteRefusal>;
 /** Until it is `swept`, the old data is out of reach but still on the disk. */
 export type Wiped = Outcome<{ swept: boolean }, WriteRefusal>;
@@ -28,7 +29,7 @@ export interface RecordStore {
   confirmAge(): Promise<Saved>;
   /** `decide` runs inside the queue, against the book at that moment. */
   commit<Made extends Change, Refusal>(
-    claim: Claim,
+    priority: WritePriority,
     decide: (book: Book) => Outcome<Made, Refusal>
   ): Promise<Outcome<Made, Refusal | WriteRefusal>>;
   reset(): Promise<Wiped>;
@@ -37,7 +38,7 @@ export interface RecordStore {
   cacheWriter(write: () => Promise<void>): () => void;
 }
 
-export function createRecordStore({ disk, peers }: Device): RecordStore {
+export function createRecordStore({ disk, otherTabs }: Device, now: Now): RecordStore {
   const store = createStore<RecordState>(() => ({ phase: 'loading', root: null }));
   const vault = createVault(disk);
   const queue = createQueue();
@@ -45,13 +46,13 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
   let hasFailedWrite = false;
 
   async function read(): Promise<void> {
-    // On iOS a read shows a write that failed. With no peers, memory is then the truth.
-    if (peers || !hasFailedWrite) adopt(await vault.read());
+    // On iOS a read shows a write that failed. With no other tabs, memory is then the truth.
+    if (otherTabs || !hasFailedWrite) adopt(await vault.read());
   }
 
   function inQueue<Result>(task: (state: RecordState) => Promise<Result>): Promise<Result> {
     const run = (): Promise<Result> => task(store.getState());
-    return queue(peers ? () => peers.inTurn(() => read().then(run)) : run);
+    return queue(otherTabs ? () => otherTabs.inTurn(() => read().then(run)) : run);
   }
 
   function saved(write: Promise<Stored>): Promise<Saved> {
@@ -74,7 +75,7 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
     return result.ok ? done({ swept: await sweep() }) : result;
   }
 
-  const withdrawn = refused({ reason: 'withdrawn' });
+  const superseded = refused({ reason: 'superseded' });
 
   return {
     store,
@@ -84,24 +85,26 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
 
     confirmAge: () =>
       inQueue(async (state) => {
-        if (state.phase !== 'gate') return state.root ? done(null) : withdrawn;
-        const book = newBook(`portfolio-${Math.random().toString(36).slice(2)}`, Date.now());
+        if (state.phase !== 'gate') return state.root ? done(null) : superseded;
+        const book = newBook(`portfolio-${Math.random().toString(36).slice(2)}`, now());
         return saved(vault.tidy(state).then(() => vault.create(book)));
       }),
 
-    commit: (claim, decide) =>
+    commit: (priority, decide) =>
       inQueue(async ({ root }) => {
-        if (!root) return withdrawn;
+        if (!root) return superseded;
         const decision = decide(root.book);
         if (!decision.ok || decision.value.book === root.book) return decision;
-        const result = await saved(vault.commit(root, decision.value, claim));
+        const result = await saved(vault.commit(root, decision.value, priority));
         return result.ok ? decision : result;
       }),
 
-    reset: () => inQueue(async ({ root }) => (root ? wiped(vault.reset(root)) : withdrawn)),
+    reset: () => inQueue(async ({ root }) => (root ? wiped(vault.reset(root)) : superseded)),
 
     erase: () =>
-      inQueue(async ({ phase, root }) => (phase === 'gate' ? withdrawn : wiped(vault.erase(root)))),
+      inQueue(async ({ phase, root }) =>
+        phase === 'gate' ? superseded : wiped(vault.erase(root))
+      ),
 
     cacheWriter(write) {
       let waiting = false;
@@ -119,10 +122,11 @@ export function createRecordStore({ disk, peers }: Device): RecordStore {
 }
 
 /** Identifies one life of the record, from the age gate to Erase. */
-export const lifeOf = ({ root }: RecordState): string | null => root?.book.portfolio.id ?? null;
+export const portfolioId = ({ root }: RecordState): string | null =>
+  root?.book.portfolio.id ?? null;
 
 /** Gives a check that the record of this moment has not since been erased. */
-export function sameLife({ store }: RecordStore): () => boolean {
-  const life = lifeOf(store.getState());
-  return () => life !== null && life === lifeOf(store.getState());
+export function samePortfolio({ store }: RecordStore): () => boolean {
+  const life = portfolioId(store.getState());
+  return () => life !== null && life === portfolioId(store.getState());
 }

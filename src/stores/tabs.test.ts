@@ -23,7 +23,7 @@ test('tabs that trade at once, unaware of each other, lose no trade across sever
 
   const fresh = await launchApp(origin.openTab());
   expect(fresh.book().portfolio.cash).toBe(1_000_000 - 40 * 300);
-  expect(await fresh.history()).toMatchObject(
+  expect(await fresh.entries()).toMatchObject(
     Array.from({ length: 80 }, (_, index) => ({ trade: { id: `trade-${index}` } }))
   );
 });
@@ -63,14 +63,18 @@ test.each(['reset', 'erase'] as const)('%s in one tab cancels a buy in the other
   const result = right.buy();
   valueOf(await left.record[wipe]());
   await pass(3000);
-  expect(await result).toMatchObject({ refusal: { reason: 'withdrawn' } });
+  expect(await result).toMatchObject({ refusal: { reason: 'superseded' } });
 });
 
 test('a tab that has not yet heard of an Erase writes nothing, and forgets what it knew', async () => {
   const { origin, left, right } = await twoTabs();
   valueOf(await right.buy());
   valueOf(await left.record.erase());
-  await Promise.all([right.quotes.refresh([listing()]), right.lists.search('frog'), right.sell()]);
+  await Promise.all([
+    right.quotes.refresh([listing()]),
+    right.catalog.search('frog'),
+    right.sell(),
+  ]);
   await settled();
   expect([origin.disk.values.size, right.phase()]).toEqual([0, 'gate']);
   expect(right.quotes.store.getState().held).toEqual({});

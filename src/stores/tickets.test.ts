@@ -44,7 +44,7 @@ describe('confirming a buy', () => {
     expect(await ticket.buy(buyOrder(10_000, '0.5'))).toMatchObject({
       refusal: { reason: 'price-moved', fromUsd: '0.5', toUsd },
     });
-    expect([app.book().counts.trades, app.standing().priceUsd]).toEqual([0, toUsd]);
+    expect([app.book().counts.trades, app.state().priceUsd]).toEqual([0, toUsd]);
     expect(valueOf(await ticket.buy(buyOrder(10_000, toUsd))).quotePriceUsd).toBe(toUsd);
   });
 
@@ -72,7 +72,7 @@ describe('confirming a buy', () => {
       await (action === 'close' ? ticket.close() : app.record[action]());
       await app.record.confirmAge();
       await pass(3000);
-      expect(await result).toEqual({ ok: false, refusal: { reason: 'withdrawn' } });
+      expect(await result).toEqual({ ok: false, refusal: { reason: 'superseded' } });
       expect(app.book().counts.trades).toBe(0);
     }
   );
@@ -153,7 +153,7 @@ test('a ticket records one cap hit however often it is refused, and can then buy
   valueOf(await ticket.buy(buyOrder(5000)));
   await app.buy(100);
 
-  expect(await app.history()).toMatchObject([
+  expect(await app.entries()).toMatchObject([
     { trade: { grossCents: 10_000 } },
     { capHit: { attemptedCents: 5001, capCents: 15_000 } },
     { trade: { grossCents: 5000 } },

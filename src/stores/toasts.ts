@@ -4,6 +4,8 @@ export interface Toast {
   title: string;
   detail?: string;
   isProblem?: boolean;
+  /** Such as Undo. Pressing it also dismisses the toast. */
+  action?: { label: string; onPress(): void };
 }
 
 export interface Toasts {

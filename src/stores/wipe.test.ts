@@ -23,7 +23,7 @@ describe('Reset', () => {
 
     const { portfolio, positions } = app.book();
     expect(portfolio).toMatchObject({ cash: 1_000_000, realizedPnl: 0, resetCount: 1 });
-    expect([positions, await app.history(), app.drafts.size]).toEqual([{}, [], 0]);
+    expect([positions, await app.entries(), app.drafts.size]).toEqual([{}, [], 0]);
     expect([...disk.values.keys()].filter((key) => key.startsWith(PAGES_PREFIX))).toEqual([]);
     expect([...disk.values.values()].join()).not.toContain(NOTES.thesis);
   });
@@ -48,8 +48,8 @@ describe('Erase', () => {
     const inFlight = [
       app.buy(),
       app.quotes.refresh([listing(), listing(4)]),
-      app.lists.search('moth'),
-      app.lists.poolPage('base', 'all', 1),
+      app.catalog.search('moth'),
+      app.catalog.poolPage('base', 'all', 1),
     ];
 
     const erased = app.record.erase();
@@ -75,17 +75,17 @@ describe('Erase', () => {
     const { app, disk } = await busyApp();
     app.market.setDelay(3000);
     void app.quotes.refresh([listing()]);
-    void app.lists.search('moth');
+    void app.catalog.search('moth');
     valueOf(await app.record.erase());
     valueOf(await app.record.confirmAge());
     await pass(3000);
     expect([...disk.values.keys()]).toEqual([ROOT_KEY]);
-    expect(app.standing().priceUsd).toBeNull();
+    expect(app.state().priceUsd).toBeNull();
 
     app.market.setDelay(0);
     app.market.setCondition('unreachable');
-    await expect(app.lists.search('frog')).rejects.toThrow('unreachable');
-    await expect(app.lists.search('moth')).rejects.toThrow('unreachable');
+    await expect(app.catalog.search('frog')).rejects.toThrow('unreachable');
+    await expect(app.catalog.search('moth')).rejects.toThrow('unreachable');
   });
 
   test('shows the age gate before the old data is swept, and a launch finishes the sweep', async () => {
@@ -111,7 +111,7 @@ describe('the age gate', () => {
   test('writes nothing until it is confirmed', async () => {
     const disk = memoryDisk();
     const app = await launchApp({ disk });
-    await Promise.all([app.quotes.refresh([listing()]), app.lists.search('frog'), app.buy()]);
+    await Promise.all([app.quotes.refresh([listing()]), app.catalog.search('frog'), app.buy()]);
     await pass(60_000);
     expect([app.phase(), disk.log.writes]).toEqual(['gate', []]);
   });

@@ -13,6 +13,7 @@ import {
 } from '@/types/records';
 
 const tradeEntrySchema = z.object({
+  kind: z.literal('trade'),
   trade: tradeSchema,
   note: z.optional(decisionNoteSchema),
   pause: z.optional(pauseEventSchema),
@@ -20,10 +21,13 @@ const tradeEntrySchema = z.object({
 export type TradeEntry = z.infer<typeof tradeEntrySchema>;
 
 /** One line of history: a trade with all that it caused, or a buy that the cap refused. */
-export const entrySchema = z.union([tradeEntrySchema, z.object({ capHit: capHitSchema })]);
+export const entrySchema = z.discriminatedUnion('kind', [
+  tradeEntrySchema,
+  z.object({ kind: z.literal('capHit'), capHit: capHitSchema }),
+]);
 export type Entry = z.infer<typeof entrySchema>;
 
-export const isTradeEntry = (entry: Entry): entry is TradeEntry => 'trade' in entry;
+export const isTradeEntry = (entry: Entry): entry is TradeEntry => entry.kind === 'trade';
 
 /** All that the rules need to decide a trade. Its size does not depend on the history's. */
 export const bookSchema = z.object({
@@ -42,8 +46,8 @@ export const bookSchema = z.object({
 export type Book = z.infer<typeof bookSchema>;
 export type Holding = Book['positions'][string];
 
-/** The book after a command, with the line that the command adds to history. */
+/** The book after a command, with the lines that the command adds to history. */
 export interface Change {
   book: Book;
-  entry?: Entry;
+  entries?: readonly Entry[];
 }

@@ -39,25 +39,56 @@ export type Pool = z.infer<typeof poolSchema>;
 export const poolPageSchema = z.object({ pools: z.array(poolSchema), hasMore: z.boolean() });
 export type PoolPage = z.infer<typeof poolPageSchema>;
 
-export type Segment = 'trending' | 'all';
+export type Segment = 'trending' | 'new' | 'all';
 
 export const quoteSchema = z.object({
   ...marketFigures,
   fdv: z.nullable(z.number()),
+  change5m: z.nullish(z.number()),
+  change1h: z.nullish(z.number()),
+  /** When the pool was launched. */
+  createdAt: z.nullish(instantSchema),
+  /** When the pool was drained, if it has been. */
+  collapsedAt: z.nullish(instantSchema),
   /** When the price was true, which for a lagging feed is well before the reply. */
   fetchedAt: instantSchema,
 });
 export type Quote = z.infer<typeof quoteSchema>;
 
-/** The last quote that had a price. `withdrawn` says that a later reply had none. */
-export const heldQuoteSchema = z.extend(quoteSchema, {
+/** The last quote that had a price. `priceMissing` says that a later reply had none. */
+export const lastKnownQuoteSchema = z.extend(quoteSchema, {
   priceUsd: decimalSchema,
-  withdrawn: z.boolean(),
+  priceMissing: z.boolean(),
 });
-export type HeldQuote = z.infer<typeof heldQuoteSchema>;
+export type LastKnownQuote = z.infer<typeof lastKnownQuoteSchema>;
 
 export const quoteStatusSchema = z.enum(['RECENT', 'STALE', 'NO_QUOTE']);
 export type QuoteStatus = z.infer<typeof quoteStatusSchema>;
 
 export const pricePointSchema = z.object({ atMs: z.number(), priceUsd: decimalSchema });
 export type PricePoint = z.infer<typeof pricePointSchema>;
+
+/** The first, highest, lowest and last quoted price of the interval that starts at `atMs`. */
+export const candleSchema = z.object({
+  atMs: z.number(),
+  open: decimalSchema,
+  high: decimalSchema,
+  low: decimalSchema,
+  close: decimalSchema,
+});
+export type Candle = z.infer<typeof candleSchema>;
+
+export type PriceRange = Pick<Candle, 'low' | 'high'>;
+
+/** Null for a side that is not watched. */
+export interface Levels {
+  atOrBelowUsd: string | null;
+  atOrAboveUsd: string | null;
+}
+
+/** The quote that first reached a level. */
+export const touchSchema = z.extend(pricePointSchema, { liquidityUsd: marketFigures.liquidityUsd });
+export type Touch = z.infer<typeof touchSchema>;
+
+export const roundKindSchema = z.enum(['fresh', 'young', 'established']);
+export type RoundKind = z.infer<typeof roundKindSchema>;

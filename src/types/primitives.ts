@@ -9,3 +9,6 @@ export const decimalSchema = z.string().check(z.regex(/^\d{1,60}(\.\d{1,100})?$/
 export const instantSchema = z.string().check(z.refine((text) => !Number.isNaN(Date.parse(text))));
 
 export const countSchema = z.int().check(z.nonnegative());
+
+/** A clock, in milliseconds since 1970. */
+export type Now = () => number;

@@ -19,6 +19,19 @@ export const portfolioSchema = z.object({
 });
 export type Portfolio = z.infer<typeof portfolioSchema>;
 
+export const targetPercentSchema = z.literal([25, 50, 100]);
+
+/** A position's stop and target. Null for a level that is not set. */
+export const exitsSchema = z.object({
+  stopPriceUsd: z.nullable(decimalSchema),
+  targetPriceUsd: z.nullable(decimalSchema),
+  /** How much of the holding the target sells. */
+  targetPercent: z.nullable(targetPercentSchema),
+  placedAt: instantSchema,
+});
+export type Exits = z.infer<typeof exitsSchema>;
+export type ExitLevels = Omit<Exits, 'placedAt'>;
+
 export const positionSchema = z.extend(listingSchema, {
   id,
   source: z.string(),
@@ -26,6 +39,7 @@ export const positionSchema = z.extend(listingSchema, {
   costBasis: unsignedCents,
   openedAt: instantSchema,
   updatedAt: instantSchema,
+  exits: z._default(z.nullable(exitsSchema), null),
 });
 export type Position = z.infer<typeof positionSchema>;
 
@@ -43,6 +57,13 @@ export const tradeSchema = z.extend(poolRefSchema, {
   quoteStatus: quoteStatusSchema,
   quoteAgeSec: z.nullable(countSchema),
   usedLastKnown: z.boolean(),
+  trigger: z._default(z.enum(['manual', 'stop', 'target']), 'manual'),
+  /** The level that a stop or target was set at. */
+  levelUsd: z.optional(decimalSchema),
+  /** The position's stop as it stood when the trade was made, a buy's own included. */
+  stopPriceUsd: z.optional(decimalSchema),
+  /** The pool's, at the trade. */
+  liquidityUsd: z.optional(z.number()),
   createdAt: instantSchema,
 });
 export type Trade = z.infer<typeof tradeSchema>;

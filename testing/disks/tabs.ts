@@ -1,4 +1,4 @@
-import type { Disk, Peers } from '@/lib/device/ports';
+import type { Disk, OtherTabs } from '@/lib/device/ports';
 
 import { memoryDisk } from '../fakeDevice';
 
@@ -16,14 +16,14 @@ export function createOrigin(values?: Map<string, string>) {
   return {
     disk: shared,
     deliverEvents: () => unheard.splice(0).forEach((deliver) => deliver()),
-    openTab(): { disk: Disk; peers: Peers } {
+    openTab(): { disk: Disk; otherTabs: OtherTabs } {
       const disk: Disk = {
         ...shared,
         setItem: (key, value) => shared.setItem(key, value).then(() => announce(disk, key)),
         multiRemove: (keys) =>
           shared.multiRemove(keys).then(() => keys.forEach((key) => announce(disk, key))),
       };
-      const peers: Peers = {
+      const otherTabs: OtherTabs = {
         inTurn(task) {
           const turn = lock.then(task);
           lock = turn.catch(() => undefined);
@@ -34,7 +34,7 @@ export function createOrigin(values?: Map<string, string>) {
           return () => void listeners.delete(disk);
         },
       };
-      return { disk, peers };
+      return { disk, otherTabs };
     },
   };
 }

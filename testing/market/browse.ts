@@ -1,4 +1,4 @@
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import type { ChainId, Pool } from '@/types/market';
 
 /** Needs Jest's fake timers. */

@@ -53,11 +53,11 @@ export function auditBook(app: App, account: Account): void {
 }
 
 export function auditQuote(app: App, pool: number, quote: KnownQuote | null): void {
-  const { status, priceUsd } = app.standing(POOLS[pool].listing);
+  const { status, priceUsd } = app.state(POOLS[pool].listing);
   const expected = quote ? [quote.status, priceText(quote.price)] : ['NO_QUOTE', null];
   agree('A quote is what the provider last said', [status, priceUsd], expected);
 }
 
 export async function auditHistory(app: App, account: Account): Promise<void> {
-  agree('No trade is lost', (await app.history()).map(lineOf), account.lines);
+  agree('No trade is lost', (await app.entries()).map(lineOf), account.lines);
 }

@@ -7,7 +7,7 @@ import { settled, type App } from './runningApp';
 export async function fillRecord(app: App): Promise<void> {
   await app.usePack({ capCents: cents(50_000), lossPauseOn: true });
   valueOf(await app.setWatched(listing(3), true));
-  await app.lists.search('frog');
+  await app.catalog.search('frog');
   for (let count = 0; count < 70; count += 1) valueOf(await app.buy(500, listing(1 + (count % 2))));
   await app.buy(50_000);
   valueOf(await app.sell('100'));

@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { Billing } from '@/lib/billing/billing';
-import type { Disk, Peers } from '@/lib/device/ports';
+import { deviceNow } from '@/lib/device/now';
+import type { Disk, OtherTabs } from '@/lib/device/ports';
 import type { MarketData } from '@/lib/market/marketData';
 import { createSimulator } from '@/stores/simulator';
 import { done } from '@/types/outcome';
@@ -13,7 +14,7 @@ import { createStandInMarket } from '../standInMarket';
 
 export interface Parts {
   disk?: Disk;
-  peers?: Peers;
+  otherTabs?: OtherTabs;
   /** Takes the stand-in's place. */
   provider?: MarketData;
   billing?: Billing;
@@ -31,10 +32,15 @@ export const settled = (): Promise<void> => setImmediate();
 
 /** Launches the real stores on whatever the disk holds. */
 export async function launchApp(parts: Parts = {}) {
-  const { disk = memoryDisk(), peers = null, provider, billing = promptBilling } = parts;
+  const { disk = memoryDisk(), otherTabs = null, provider, billing = promptBilling } = parts;
   const market = createStandInMarket();
-  const device = { ...fakeDevice(disk), peers };
-  const simulator = createSimulator({ market: provider ?? market, billing, device });
+  const device = { ...fakeDevice(disk), otherTabs };
+  const simulator = createSimulator({
+    market: provider ?? market,
+    billing,
+    device,
+    now: deviceNow,
+  });
   const launched = simulator.launch();
   const stop = simulator.listen();
   await launched;
@@ -48,12 +54,12 @@ export async function launchApp(parts: Parts = {}) {
     root,
     book: () => root().book,
     phase: () => simulator.record.store.getState().phase,
-    standing: (pool = listing()) => simulator.quotes.standing(pool, Date.now()),
+    state: (pool = listing()) => simulator.quotes.state(pool, Date.now()),
     buy: (spendCents = 10_000, pool = listing()) =>
       simulator.openTicket().buy(buyOrder(spendCents, '0.5', pool)),
     sell: (qty = '1', pool = listing()) => simulator.openTicket().sell({ pool, qty }),
     /** Oldest first. */
-    history: async () => (await simulator.readHistory(root(), {})).entries.reverse(),
+    entries: async () => (await simulator.history.slice(root(), {})).entries.reverse(),
     async usePack(rules: Partial<PackRules> = {}) {
       valueOf(await simulator.pack.purchase());
       valueOf(await simulator.pack.saveRules({ ...root().book.settings, ...rules }));

@@ -214,7 +214,8 @@ export class World {
     const decide = (refusalOn: (account: Account) => string | null, fill: () => void) => {
       const isOpen = !taken.isClosed && taken.account !== null && taken.account === this.account;
       const refusal =
-        (isOpen ? refusalOn(taken.account!) : 'withdrawn') ?? (this.diskFails ? 'not-saved' : null);
+        (isOpen ? refusalOn(taken.account!) : 'superseded') ??
+        (this.diskFails ? 'not-saved' : null);
       if (!refusal) fill();
       taken.state = refusal ? null : step.kind;
       this.due.push({ results, expected: refusal ?? step.kind, taps: step.taps });

@@ -1,7 +1,7 @@
 import { exportFile } from '@/lib/device/exportFile';
-import { peers } from '@/lib/device/peers';
+import { otherTabs } from '@/lib/device/otherTabs';
 import type { Device } from '@/lib/device/ports';
 import { signals } from '@/lib/device/signals';
 import { disk } from '@/lib/storage/disk';
 
-export const device: Device = { disk, peers, exportFile, signals };
+export const device: Device = { disk, otherTabs, exportFile, signals };

@@ -11,7 +11,7 @@ const STYLES = {
 
 export type Touch = keyof typeof STYLES;
 
-export function feel(touch: Touch): void {
+export function playHaptic(touch: Touch): void {
   // A device with no motor rejects, which must not fail the tap.
   impactAsync(STYLES[touch]).catch(() => undefined);
 }

@@ -8,7 +8,7 @@ export interface Disk {
 }
 
 /** Other copies of the app on the same storage, as browser tabs are. */
-export interface Peers {
+export interface OtherTabs {
   /** Runs a task while no other copy writes. */
   inTurn<Result>(task: () => Promise<Result>): Promise<Result>;
   onWrite(listener: (key: string | null) => void): () => void;
@@ -29,7 +29,7 @@ export interface Signals {
 export interface Device {
   disk: Disk;
   /** Null on a phone, where the app has its storage to itself. */
-  peers: Peers | null;
+  otherTabs: OtherTabs | null;
   exportFile: ExportFile;
   signals: Signals;
 }

@@ -27,6 +27,6 @@ export function withCapHit(
   };
   return {
     book: { ...book, counts: { ...counts, entries: counts.entries + 1 } },
-    entry: { capHit },
+    entries: [{ kind: 'capHit', capHit }],
   };
 }

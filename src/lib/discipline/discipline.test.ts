@@ -33,7 +33,7 @@ describe('pack on', () => {
 
   test('without it no rule applies and no note is kept', () => {
     const unowned = set(fresh, { capCents: 100, lossPauseOn: true, rapidOn: true });
-    expect(valueOf(applyBuy(unowned, blank, moment('0.5'))).entry.note).toBeUndefined();
+    expect(valueOf(applyBuy(unowned, blank, moment('0.5'))).entries[0].note).toBeUndefined();
     expect(pauseLeftMs(valueOf(sell(bought(unowned, 0, 0, 0), '0.1')).book, NOW_MS)).toBe(0);
   });
 });
@@ -97,7 +97,7 @@ describe('cap', () => {
 
   test('a hit is a record of its own, and moves no money', () => {
     const hit = withCapHit(book, pool, { attemptedCents: 10_000, capCents: 20_000 }, NOW_MS);
-    expect(hit.entry.capHit).toMatchObject({
+    expect(hit.entries[0].capHit).toMatchObject({
       symbol: 'FROG',
       attemptedCents: 10_000,
       capCents: 20_000,
@@ -112,7 +112,10 @@ describe('loss', () => {
     ['0.5125', 0, 0],
     ['0.6', 432, 0],
   ])('a sell at %s realizes %d and pauses for %d ms', (price, realized, pauseMs) => {
-    const { book, entry } = valueOf(sell(bought(owning({ lossPauseOn: true }), 0), price));
+    const {
+      book,
+      entries: [entry],
+    } = valueOf(sell(bought(owning({ lossPauseOn: true }), 0), price));
     expect([entry.trade.realizedPnlCents, pauseLeftMs(book, NOW_MS)]).toEqual([realized, pauseMs]);
   });
 
@@ -129,7 +132,10 @@ describe('rapid buying', () => {
   const rapid = owning({ rapidOn: true, rapidPauseMin: 1 });
 
   test('the Nth buy succeeds and starts the pause', () => {
-    const { book, entry } = valueOf(buy(bought(rapid, 0, 1), 5));
+    const {
+      book,
+      entries: [entry],
+    } = valueOf(buy(bought(rapid, 0, 1), 5));
     expect([entry.pause.reason, pauseLeftMs(book, at(5))]).toEqual(['rapid', MINUTE]);
   });
 
@@ -149,7 +155,10 @@ test.each([
 ])(
   'overlap: a %d-minute trigger a minute in leaves %d minutes, and is an event',
   (lossPauseMin, left) => {
-    const { book, entry } = valueOf(sell(set(lossPaused, { lossPauseMin }), '0.4', 1));
+    const {
+      book,
+      entries: [entry],
+    } = valueOf(sell(set(lossPaused, { lossPauseMin }), '0.4', 1));
     expect(pauseLeftMs(book, at(1))).toBe(left * MINUTE);
     expect(Date.parse(entry.pause.endsAt)).toBe(at(1 + lossPauseMin));
   }
@@ -185,7 +194,7 @@ describe('notes', () => {
 
   test('are stored trimmed, with their trade', () => {
     const order = { ...buyOrder(100), notes: { ...NOTES, thesis: '\n <b>it climbs</b> ' } };
-    const { note, trade } = valueOf(applyBuy(owning(), order, moment('0.5'))).entry;
+    const { note, trade } = valueOf(applyBuy(owning(), order, moment('0.5'))).entries[0];
     expect(note).toMatchObject({ thesis: '<b>it climbs</b>', tradeId: trade.id });
   });
 });
@@ -195,10 +204,10 @@ describe('summary', () => {
     const plain = valueOf(buy(fresh));
     const noted = valueOf(buy(set(plain.book, { packOwned: true, lossPauseOn: true })));
     const sells = ['0.6', '0.5125', '0.4', '0.5'].map(
-      (price) => valueOf(sell(noted.book, price)).entry
+      (price) => valueOf(sell(noted.book, price)).entries[0]
     );
-    const hit = withCapHit(fresh, pool, { attemptedCents: 100, capCents: 100 }, NOW_MS).entry;
-    expect(summaryOf([plain.entry, noted.entry, hit, ...sells])).toEqual({
+    const hit = withCapHit(fresh, pool, { attemptedCents: 100, capCents: 100 }, NOW_MS).entries[0];
+    expect(summaryOf([plain.entries[0], noted.entries[0], hit, ...sells])).toEqual({
       tradeCount: 6,
       winPercent: 25,
       realizedCents: 432n - 556n - 62n,

@@ -2,9 +2,9 @@ import * as z from 'zod/mini';
 
 import { CHAIN_IDS, CHAINS } from '@/constants/chains';
 import { poolKey, tokenKey } from '@/lib/market/identity';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import { usablePrice } from '@/lib/money/decimal';
-import { quoteStanding } from '@/lib/quotes/standing';
+import { quoteState } from '@/lib/quotes/quoteState';
 import { poolPageSchema, poolSchema, pricePointSchema, quoteSchema } from '@/types/market';
 import { NOW_MS } from '@testing/orders';
 import { createStandInMarket } from '@testing/standInMarket';
@@ -48,7 +48,7 @@ describe.each(Object.entries(PROVIDERS))('the %s market', (_name, market) => {
     test('quotes a listed pool as RECENT, at its listed price', async () => {
       const pool = await firstPool();
       const quote = quoteSchema.parse(await market.quote(chain, pool.pairAddress));
-      expect(quoteStanding({ ...quote, withdrawn: false }, null, NOW_MS).status).toBe('RECENT');
+      expect(quoteState({ ...quote, priceMissing: false }, null, NOW_MS).status).toBe('RECENT');
       expect(usablePrice(quote.priceUsd)).toEqual(expect.any(String));
       expect(quote.priceUsd).toBe(pool.priceUsd);
     });

@@ -12,6 +12,7 @@ function setUp(overrides = {}) {
   const market = guardMarket(
     { ...provider, ...overrides },
     {
+      now: () => Date.now(),
       isOnline: () => state.online,
       busySinceMs: (role) => state[role],
       setBusySinceMs: (role, atMs) => (state[role] = atMs),

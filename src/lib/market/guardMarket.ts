@@ -8,7 +8,8 @@ import {
   readQuote,
 } from '@/lib/market/replies';
 
-export interface Link {
+export interface ConnectionReader {
+  now(): number;
   isOnline(): boolean;
   /** When the provider last answered 429. */
   busySinceMs(role: ProviderRole): number | null;
@@ -29,21 +30,22 @@ function withinTimeout<Reply>(request: Promise<Reply>): Promise<Reply> {
 }
 
 /** The same provider, but one that answers with valid data or a `MarketError` within 10 s. */
-export function guardMarket(provider: MarketData, link: Link): MarketData {
+export function guardMarket(provider: MarketData, connection: ConnectionReader): MarketData {
   async function ask(role: ProviderRole, request: () => Promise<unknown>): Promise<unknown> {
-    if (busyWaitMs(link.busySinceMs(role), Date.now()) > 0) throw new MarketError('busy');
+    if (busyWaitMs(connection.busySinceMs(role), connection.now()) > 0)
+      throw new MarketError('busy');
     try {
       return await withinTimeout(request());
     } catch (error) {
       const fault = faultOf(error);
-      if (fault === 'busy') link.setBusySinceMs(role, Date.now());
-      throw new MarketError(link.isOnline() ? fault : 'offline');
+      if (fault === 'busy') connection.setBusySinceMs(role, connection.now());
+      throw new MarketError(connection.isOnline() ? fault : 'offline');
     }
   }
 
   // A bundled provider may list its pools offline, but no provider may price them.
   const askForPrices = (request: () => Promise<unknown>): Promise<unknown> =>
-    link.isOnline() ? ask('quotes', request) : Promise.reject(new MarketError('offline'));
+    connection.isOnline() ? ask('quotes', request) : Promise.reject(new MarketError('offline'));
 
   const history = provider.history?.bind(provider);
   return {
@@ -51,7 +53,10 @@ export function guardMarket(provider: MarketData, link: Link): MarketData {
     listPools: (...args) => ask('discovery', () => provider.listPools(...args)).then(readPoolPage),
     trending: (chain) => ask('discovery', () => provider.trending(chain)).then(readPools),
     search: (text) => ask('discovery', () => provider.search(text)).then(readListings),
-    quote: (...args) => askForPrices(() => provider.quote(...args)).then(readQuote),
+    quote: (...args) =>
+      askForPrices(() => provider.quote(...args)).then((reply) =>
+        readQuote(reply, connection.now())
+      ),
     history: history && ((...args) => askForPrices(() => history(...args)).then(readHistory)),
   };
 }

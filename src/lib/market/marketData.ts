@@ -1,4 +1,20 @@
-import type { ChainId, Listing, Pool, PoolPage, PricePoint, Quote, Segment } from '@/types/market';
+import type { Interval } from '@/constants/intervals';
+import type {
+  Candle,
+  ChainId,
+  Levels,
+  Listing,
+  Pool,
+  PoolPage,
+  PoolRef,
+  PricePoint,
+  PriceRange,
+  Quote,
+  RoundKind,
+  Segment,
+  Touch,
+} from '@/types/market';
+import type { Now } from '@/types/primitives';
 
 export interface MarketSource {
   /** Stored with each trade and position. */
@@ -28,6 +44,34 @@ export interface MarketData {
     fromMs: number | null,
     toMs: number
   ): Promise<PricePoint[]>;
+  /** Those that start in [fromMs, toMs), oldest first, from prices before `toMs` alone. Gaps are left out. */
+  candles?(pool: PoolAddress, interval: Interval, fromMs: number, toMs: number): Promise<Candle[]>;
+  /** The first price in (afterMs, untilMs] at or beyond either level. */
+  firstTouch?(
+    pool: PoolAddress,
+    levels: Levels,
+    afterMs: number,
+    untilMs: number
+  ): Promise<Touch | null>;
+  /** The lowest and highest price quoted in [fromMs, toMs]. */
+  priceRange?(pool: PoolAddress, fromMs: number, toMs: number): Promise<PriceRange | null>;
+  /** The last price quoted at or before each moment. Null before launch and for the future. */
+  pricesAt?(pool: PoolAddress, momentsMs: readonly number[]): Promise<(string | null)[]>;
+  /** The pool's true figures at a past moment, even if its feed was down then. */
+  pastQuote?(pool: PoolAddress, atMs: number): Promise<Quote>;
+  /** For each pool of this one's tier that was listed at the first moment, its price at each moment. */
+  peerPrices?(pool: PoolAddress, momentsMs: readonly number[]): Promise<string[][]>;
+  /** A past that can be played again. */
+  readonly replay?: ReplaySource;
+}
+
+export type PoolAddress = Pick<PoolRef, 'chainId' | 'pairAddress'>;
+
+export interface ReplaySource {
+  /** A random pool of a kind, at a random moment at least `lengthMs` ago. It never looks at what follows. */
+  draw(kind: RoundKind, lengthMs: number, random: () => number): { pool: Listing; startMs: number };
+  /** The same market on another clock. */
+  on(now: Now): MarketData;
 }
 
 /** A provider throws `busy` for HTTP 429 and `unreachable` for a network error. */

@@ -62,7 +62,7 @@ export function readHistory(reply: unknown): PricePoint[] {
 }
 
 /** A price with no readable timestamp is no price. */
-export function readQuote(reply: unknown): Quote {
+export function readQuote(reply: unknown, nowMs: number): Quote {
   const none = { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null };
-  return quoteReply.safeParse(reply).data ?? { ...none, fetchedAt: isoOf(Date.now()) };
+  return quoteReply.safeParse(reply).data ?? { ...none, fetchedAt: isoOf(nowMs) };
 }

@@ -1,5 +1,6 @@
+import { deviceNow } from '@/lib/device/now';
 import type { MarketData } from '@/lib/market/marketData';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { createSampleMarket } from '@/lib/market/sample/sampleMarket';
 
 /** The provider that the app runs on. `build:web-test` swaps this module for the stand-in. */
-export const shippedMarket: MarketData = sampleMarket;
+export const shippedMarket: MarketData = createSampleMarket(deviceNow);

@@ -1,18 +1,24 @@
-import type { HeldQuote, Quote } from '@/types/market';
+import type { LastKnownQuote, Quote } from '@/types/market';
 
 /** By pool key. */
-export type HeldQuotes = Record<string, HeldQuote>;
+export type LastKnownQuotes = Record<string, LastKnownQuote>;
 
 const MAX_UNPINNED = 100;
 
 /** A reply with no price keeps the last good one, with that price's own timestamp. */
-export function afterReply(held: HeldQuote | undefined, reply: Quote): HeldQuote | undefined {
-  if (reply.priceUsd !== null) return { ...reply, priceUsd: reply.priceUsd, withdrawn: false };
-  return held && !held.withdrawn ? { ...held, withdrawn: true } : held;
+export function afterReply(
+  held: LastKnownQuote | undefined,
+  reply: Quote
+): LastKnownQuote | undefined {
+  if (reply.priceUsd !== null) return { ...reply, priceUsd: reply.priceUsd, priceMissing: false };
+  return held && !held.priceMissing ? { ...held, priceMissing: true } : held;
 }
 
 /** Evicts from the front, where the quotes longest without a reply are. Pinned pools all stay. */
-export function boundedQuotes(quotes: HeldQuotes, pinned: ReadonlySet<string>): HeldQuotes {
+export function boundedQuotes(
+  quotes: LastKnownQuotes,
+  pinned: ReadonlySet<string>
+): LastKnownQuotes {
   const unpinned = Object.keys(quotes).filter((key) => !pinned.has(key));
   if (unpinned.length <= MAX_UNPINNED) return quotes;
   const evicted = new Set(unpinned.slice(0, -MAX_UNPINNED));

@@ -1,6 +1,6 @@
 import { secondsInHour } from 'date-fns/constants';
 
-import { ageSecOf, type QuoteCause, type Standing } from '@/lib/quotes/standing';
+import { ageSecOf, type QuoteCause, type QuoteState } from '@/lib/quotes/quoteState';
 import { ageText } from '@/lib/text/time';
 import type { QuoteStatus } from '@/types/market';
 
@@ -56,17 +56,17 @@ export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
   },
 };
 
-function quoteAgeText(standing: Standing): string | null {
-  const ageSec = ageSecOf(standing);
+function quoteAgeText(state: QuoteState): string | null {
+  const ageSec = ageSecOf(state);
   if (ageSec === null) return null;
   return ageSec < secondsInHour ? `${ageSec}s` : ageText(ageSec * 1000);
 }
 
-export function lastKnownText(standing: Standing): string {
-  return `last known price, age ${quoteAgeText(standing) ?? 'unknown'}`;
+export function lastKnownText(state: QuoteState): string {
+  return `last known price, age ${quoteAgeText(state) ?? 'unknown'}`;
 }
 
-export function badgeText(standing: Standing): string {
-  const age = standing.status === 'NO_QUOTE' ? null : quoteAgeText(standing);
-  return STATUS_WORDS[standing.status] + (age === null ? '' : ` · ${age}`);
+export function badgeText(state: QuoteState): string {
+  const age = state.status === 'NO_QUOTE' ? null : quoteAgeText(state);
+  return STATUS_WORDS[state.status] + (age === null ? '' : ` · ${age}`);
 }

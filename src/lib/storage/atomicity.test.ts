@@ -51,13 +51,13 @@ const inMemory = (app: App) => ({ phase: app.phase(), book: app.record.root()?.b
 
 async function whole(app: App) {
   const root = app.record.root();
-  return { ...inMemory(app), history: root && (await app.readHistory(root, {})) };
+  return { ...inMemory(app), history: root && (await app.history.slice(root, {})) };
 }
 
 /** Makes a change with one of its steps broken, or with none. */
 async function attempt(medium: Medium, { make }: Change, fault?: Fault, step?: number) {
   const app = await restart(medium);
-  await app.lists.poolPage('solana', 'trending', 1);
+  await app.catalog.poolPage('solana', 'trending', 1);
   await settled();
   const first = medium.steps.count;
   if (fault) medium.steps.plan(fault, step);
@@ -123,7 +123,7 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
         valueOf(await app.buy());
         valueOf(await app.sell());
 
-        expect(await app.history()).toHaveLength(app.book().counts.entries);
+        expect(await app.entries()).toHaveLength(app.book().counts.entries);
         expect(await whole(await restart(medium))).toEqual(await whole(app));
         await expectErasable(medium, app);
       }
@@ -151,7 +151,7 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
     const medium = makeMedium(storeOf(PAGE_SIZE * 2 + 3));
     const app = await restart(medium);
     medium.steps.plan('one error');
-    expect((await app.readHistory(app.root(), {})).damagedPages).toBe(1);
+    expect((await app.history.slice(app.root(), {})).damagedPages).toBe(1);
 
     valueOf(await app.record[wipe]());
     expect(holdsNotes(medium)).toBe(false);

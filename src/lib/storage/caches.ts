@@ -3,10 +3,11 @@ import * as z from 'zod/mini';
 import { without } from '@/lib/collections';
 import type { Disk } from '@/lib/device/ports';
 import { usablePrice } from '@/lib/money/decimal';
-import type { HeldQuotes } from '@/lib/quotes/lastKnown';
+import type { LastKnownQuotes } from '@/lib/quotes/lastKnown';
 import { encoded, jsonOf } from '@/lib/storage/format';
 import { LISTS_KEY, QUOTES_KEY } from '@/lib/storage/keys';
-import { heldQuoteSchema } from '@/types/market';
+import { upgraded } from '@/lib/storage/upgrade';
+import { lastKnownQuoteSchema } from '@/types/market';
 
 const cachedListSchema = z.object({ json: z.string(), fetchedAtMs: z.number() });
 export type CachedList = z.infer<typeof cachedListSchema>;
@@ -16,7 +17,7 @@ export type CachedLists = Record<string, CachedList>;
 const MAX_LISTS_LENGTH = 120_000;
 
 const cacheSchema = z.object({ items: z.record(z.string(), z.unknown()) });
-const usableQuoteSchema = heldQuoteSchema.check(
+const usableQuoteSchema = lastKnownQuoteSchema.check(
   z.refine(({ priceUsd }) => usablePrice(priceUsd) !== null)
 );
 
@@ -27,7 +28,7 @@ async function readCache<Item>(
   schema: z.ZodMiniType<Item>
 ): Promise<Record<string, Item>> {
   const text = await disk.getItem(key).catch(() => null);
-  const items = Object.entries(cacheSchema.safeParse(jsonOf(text)).data?.items ?? {});
+  const items = Object.entries(cacheSchema.safeParse(upgraded(jsonOf(text))).data?.items ?? {});
   return Object.fromEntries(
     items.flatMap(([name, raw]) => {
       const item = schema.safeParse(raw).data;
@@ -36,13 +37,13 @@ async function readCache<Item>(
   );
 }
 
-export const readQuotes = (disk: Disk): Promise<HeldQuotes> =>
+export const readQuotes = (disk: Disk): Promise<LastKnownQuotes> =>
   readCache(disk, QUOTES_KEY, usableQuoteSchema);
 
 export const readLists = (disk: Disk): Promise<CachedLists> =>
   readCache(disk, LISTS_KEY, cachedListSchema);
 
-export const writeQuotes = (disk: Disk, items: HeldQuotes): Promise<void> =>
+export const writeQuotes = (disk: Disk, items: LastKnownQuotes): Promise<void> =>
   disk.setItem(QUOTES_KEY, encoded({ items }));
 
 export const writeLists = (disk: Disk, items: CachedLists): Promise<void> =>

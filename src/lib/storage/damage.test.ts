@@ -35,7 +35,7 @@ const ANY_VALUE: [string, Damage][] = [
 describe('a cache', () => {
   test.each(ANY_VALUE)('of quotes that is %s is dropped quietly', async (_how, damage) => {
     const app = await launchApp({ disk: diskWith(QUOTES_KEY, damage) });
-    expect([app.phase(), app.standing().status]).toEqual(['ready', 'NO_QUOTE']);
+    expect([app.phase(), app.state().status]).toEqual(['ready', 'NO_QUOTE']);
     expect(await app.sell()).toMatchObject({ refusal: { reason: 'no-price' } });
     expect((await app.buy()).ok).toBe(true);
   });
@@ -43,7 +43,7 @@ describe('a cache', () => {
   test.each(['"0"', '"1e9999999"', '0.5'])('loses only the quote priced %s', async (price) => {
     const disk = diskWith(QUOTES_KEY, (text) => text.replace('"0.5"', price));
     const app = await launchApp({ disk });
-    expect([1, 2].map((index) => app.standing(listing(index)).priceUsd)).toEqual([null, '0.5']);
+    expect([1, 2].map((index) => app.state(listing(index)).priceUsd)).toEqual([null, '0.5']);
   });
 
   test.each<[string, Damage]>([
@@ -52,7 +52,7 @@ describe('a cache', () => {
   ])('of lists that is %s gives way to the provider', async (_how, damage) => {
     const app = await launchApp({ disk: diskWith(LISTS_KEY, damage) });
     app.device.setOnline(false);
-    expect((await app.lists.search('frog')).data[0].symbol).toBe('FROG');
+    expect((await app.catalog.search('frog')).data[0].symbol).toBe('FROG');
   });
 });
 
@@ -62,10 +62,10 @@ test.each<[string, Damage]>([
   ['short of an entry', (text) => text.replace('"trade-33":', '"trade-34":')],
 ])('a page that is %s costs only that page', async (_how, damage) => {
   const app = await launchApp({ disk: diskWith(pageKey(0, 1), damage) });
-  const slice = await app.readHistory(app.root(), {});
+  const slice = await app.history.slice(app.root(), {});
   expect([slice.damagedPages, slice.entries.length]).toEqual([1, TRADES - PAGE_SIZE]);
   expect(slice.entries.at(-1)).toMatchObject({ trade: { id: 'trade-0' } });
-  expect(await app.readEntry(app.root(), PAGE_SIZE)).toBeNull();
+  expect(await app.history.entry(app.root(), PAGE_SIZE)).toBeNull();
 
   expect(valueOf(await app.exporter.record(() => {}))).toEqual({ damagedPages: 1 });
   const { damagedPages, trades } = JSON.parse(app.device.exportFile.text!);
@@ -78,7 +78,7 @@ describe.each<[string, Damage, string?]>([
   ['out of balance', (text) => text.replace('"cash":', '"cash":1')],
   ['holding a bad quantity', (text) => text.replace('"qty":"', '"qty":"-')],
   ['miscounting its history', (text) => text.replace(`"entries":${TRADES}`, '"entries":7')],
-  ['from a newer version', () => '{"formatVersion":2,"ledger":[]}', 'newer'],
+  ['from a newer version', () => '{"formatVersion":3,"ledger":[]}', 'newer'],
 ])('a root that is %s', (...[_how, damage, problem = 'damaged']) => {
   test('opens recovery, where no command writes', async () => {
     const disk = diskWith(ROOT_KEY, damage);
@@ -87,8 +87,8 @@ describe.each<[string, Damage, string?]>([
     const { record, pack } = app;
     const commands = [record.confirmAge(), record.reset(), pack.purchase(), app.buy(), app.sell()];
     for (const result of await Promise.all([...commands, app.setWatched(listing(), true)]))
-      expect(result).toMatchObject({ refusal: { reason: 'withdrawn' } });
-    await Promise.all([app.lists.search('frog'), app.launch()]);
+      expect(result).toMatchObject({ refusal: { reason: 'superseded' } });
+    await Promise.all([app.catalog.search('frog'), app.launch()]);
     await pass(60_000);
 
     expect(record.store.getState()).toEqual({ phase: 'recovery', root: null, problem });

@@ -1,4 +1,4 @@
-import { createBreather } from '@/lib/delay';
+import { createYielder } from '@/lib/delay';
 import type { Disk } from '@/lib/device/ports';
 import { pageCountOf, type Root } from '@/lib/storage/format';
 import { readPage } from '@/lib/storage/history';
@@ -25,14 +25,14 @@ export async function exportParts(
     if (record) list.push((list.length > 1 ? ',\n' : '\n') + JSON.stringify(record));
   };
 
-  const breathe = createBreather();
+  const yieldToScreen = createYielder();
   const lastPage = pageCountOf(root);
   let damagedPages = 0;
   for (let index = 0; index <= lastPage; index += 1) {
     const page = await readPage(disk, root, index);
     if (!page) damagedPages += 1;
     for (const entry of page?.entries ?? []) {
-      if ('capHit' in entry) {
+      if (entry.kind === 'capHit') {
         add(lists.capHits, entry.capHit);
       } else {
         add(lists.trades, entry.trade);
@@ -41,7 +41,7 @@ export async function exportParts(
       }
     }
     onProgress(index / (lastPage + 1));
-    await breathe();
+    await yieldToScreen();
   }
 
   const { portfolio, settings, positions, watchlist } = root.book;

@@ -91,13 +91,13 @@ describe('a store written by format version 1', () => {
   test('keeps a position’s note, the last known prices and the saved lists', async () => {
     const { app } = await openFixture();
     const { noteAt } = Object.values(app.book().positions)[1];
-    expect(await app.readEntry(app.root(), noteAt!)).toMatchObject({
+    expect(await app.history.entry(app.root(), noteAt!)).toMatchObject({
       note: { thesis: 'One last add before the close.' },
     });
 
     app.device.setOnline(false);
-    expect(app.standing(listing(3))).toMatchObject({ priceUsd: '0.00000921', ageMs: 1_350_000 });
-    expect(await app.lists.poolPage('solana', 'all', 1)).toMatchObject({
+    expect(app.state(listing(3))).toMatchObject({ priceUsd: '0.00000921', ageMs: 1_350_000 });
+    expect(await app.catalog.poolPage('solana', 'all', 1)).toMatchObject({
       fault: 'offline',
       data: { pools: [{ symbol: 'FROG' }, { symbol: 'MOTH' }, { symbol: 'FROG' }] },
     });

@@ -28,7 +28,7 @@ async function longHistory() {
   app.stop();
   async function read(query: HistoryQuery) {
     disk.log.reads.length = 0;
-    const { entries, next } = await app.readHistory(app.root(), query);
+    const { entries, next } = await app.history.slice(app.root(), query);
     const pagesRead = disk.log.reads.filter((key) => key.startsWith(PAGES_PREFIX));
     return { ids: entries.map((entry) => subjectOf(entry).id), pagesRead, next };
   }

@@ -1,9 +1,9 @@
-import { createBreather } from '@/lib/delay';
+import { createYielder } from '@/lib/delay';
 import type { Disk } from '@/lib/device/ports';
 import { tokenKey } from '@/lib/market/identity';
 import {
   entriesSchema,
-  epochOf,
+  resetCount,
   jsonOf,
   PAGE_SIZE,
   pageCountOf,
@@ -13,6 +13,7 @@ import {
   type Root,
 } from '@/lib/storage/format';
 import { pageKey } from '@/lib/storage/keys';
+import { upgraded } from '@/lib/storage/upgrade';
 import { isTradeEntry, type Entry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
 
@@ -52,8 +53,8 @@ export async function readPage(
 ): Promise<Page | null> {
   if (index === pageCountOf(root))
     return { entries: Object.values(root.recent), olderUntilMs: root.olderUntilMs };
-  const text = await disk.getItem(pageKey(epochOf(root.book), index)).catch(() => null);
-  const page = pageSchema.safeParse(jsonOf(text)).data;
+  const text = await disk.getItem(pageKey(resetCount(root.book), index)).catch(() => null);
+  const page = pageSchema.safeParse(upgraded(jsonOf(text))).data;
   if (!page || text === null) return null;
   if (mention && !mention.test(text)) return { ...page, entries: [] };
   const entries = Object.values(entriesSchema.safeParse(page.entries).data ?? {});
@@ -87,7 +88,7 @@ export async function readHistorySlice(
     (!wantedToken || tokenKey(subjectOf(entry)) === wantedToken) &&
     (sinceMs === undefined || timeOf(entry) >= sinceMs);
 
-  const breathe = createBreather();
+  const yieldToScreen = createYielder();
   const slice: HistorySlice = { entries: [], damagedPages: 0, next: from };
   while (slice.next !== null && slice.entries.length < atLeast && !signal?.aborted) {
     const page = await readPage(disk, root, slice.next, mention);
@@ -96,7 +97,7 @@ export async function readHistorySlice(
     const restIsTooOld =
       page && sinceMs !== undefined && (page.olderUntilMs ?? -Infinity) < sinceMs;
     slice.next = slice.next === 0 || restIsTooOld ? null : slice.next - 1;
-    await breathe();
+    await yieldToScreen();
   }
   return slice;
 }

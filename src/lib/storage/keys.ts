@@ -8,8 +8,8 @@ export const QUOTES_KEY = `${PREFIX}cache:quotes`;
 export const LISTS_KEY = `${PREFIX}cache:lists`;
 export const PAGES_PREFIX = `${PREFIX}history:`;
 
-export const epochPrefix = (epoch: number): string => `${PAGES_PREFIX}${epoch}:`;
-export const pageKey = (epoch: number, page: number): string => epochPrefix(epoch) + page;
+export const resetPrefix = (resets: number): string => `${PAGES_PREFIX}${resets}:`;
+export const pageKey = (resets: number, page: number): string => resetPrefix(resets) + page;
 
 /** In a browser the origin may hold other apps' keys too. */
 export async function appKeys(disk: Disk): Promise<string[]> {

@@ -54,7 +54,7 @@ export function resetBook({ portfolio, settings, watchlist, pauseLengthMs }: Boo
 }
 
 /** Changes with every Reset and Erase, so that work begun before one can tell. */
-export const eraOf = ({ portfolio }: Book): string => `${portfolio.id}/${portfolio.resetCount}`;
+export const resetKey = ({ portfolio }: Book): string => `${portfolio.id}/${portfolio.resetCount}`;
 
 export function isBalanced({ portfolio, positions }: Book): boolean {
   const basis = Object.values(positions).reduce((sum, held) => sum + held.costBasis, 0);

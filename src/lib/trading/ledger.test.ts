@@ -32,9 +32,8 @@ describe('the quote gate', () => {
   test.each(['STALE', 'NO_QUOTE'])(
     'sells on %s at the last known price, and records that',
     (status) => {
-      const { trade } = valueOf(
-        sell(base, 50, moment('0.6', NOW_MS, { status, ageMs: 90_500 }))
-      ).entry;
+      const { trade } = valueOf(sell(base, 50, moment('0.6', NOW_MS, { status, ageMs: 90_500 })))
+        .entries[0];
       expect(trade).toMatchObject({
         quoteStatus: status,
         quoteAgeSec: 90,
@@ -58,7 +57,7 @@ describe('the quote gate', () => {
   ])('with a preview at 0.5, a price of %s gives %s', (price, reason) => {
     const result = applyBuy(fresh, buyOrder(10_000, '0.5'), moment(price));
     expect(result.refusal?.reason).toBe(reason);
-    expect(result.value?.entry.trade.quotePriceUsd).toBe(reason ? undefined : price);
+    expect(result.value?.entries[0].trade.quotePriceUsd).toBe(reason ? undefined : price);
   });
 });
 
@@ -212,7 +211,7 @@ test('any run of trades balances to the cent, and can be stored', () => {
         );
         book = change.book;
         expect(isBalanced(book)).toBe(true);
-        expect(entrySchema.safeParse(change.entry).success).toBe(true);
+        expect(entrySchema.safeParse(change.entries[0]).success).toBe(true);
       }
     })
   );

@@ -6,17 +6,17 @@ import { pauseLeftMs, withPauseRules } from '@/lib/discipline/pauses';
 import { listingOf, poolKey, poolRefOf, tokenKey } from '@/lib/market/identity';
 import { cents, fitsCents } from '@/lib/money/cents';
 import { compare, isPositive } from '@/lib/money/decimal';
-import { ageSecOf, type Standing } from '@/lib/quotes/standing';
+import { ageSecOf, type QuoteState } from '@/lib/quotes/quoteState';
 import { isoOf } from '@/lib/text/time';
 import {
   buyFill,
   movedTooFar,
   sellFill,
-  stakeAfterBuy,
-  stakeAfterSell,
+  sizeAfterBuy,
+  sizeAfterSell,
   type Fill,
   type SellFill,
-  type Stake,
+  type PositionSize,
 } from '@/lib/trading/pricing';
 import type { Refusal } from '@/lib/trading/refusals';
 import type { Book, Change, TradeEntry } from '@/types/book';
@@ -39,25 +39,26 @@ export interface SellOrder {
 }
 
 /** The world at the moment of a trade. */
-export interface Moment {
+export interface TradeContext {
   nowMs: number;
-  quote: Standing;
+  quote: QuoteState;
   source: string;
 }
 
-export type Traded = Outcome<Change & { entry: TradeEntry }, Refusal>;
+export type Traded = Outcome<Change & { entries: [TradeEntry] }, Refusal>;
 
-function tradeOf(book: Book, side: Side, pool: PoolRef, fill: Fill, moment: Moment): Trade {
+function tradeOf(book: Book, side: Side, pool: PoolRef, fill: Fill, context: TradeContext): Trade {
   return {
     id: `trade-${book.counts.entries}`,
     side,
     ...poolRefOf(pool),
     ...fill,
-    quoteStatus: moment.quote.status,
-    quoteAgeSec: ageSecOf(moment.quote),
-    usedLastKnown: moment.quote.status !== 'RECENT',
-    source: moment.source,
-    createdAt: isoOf(moment.nowMs),
+    quoteStatus: context.quote.status,
+    quoteAgeSec: ageSecOf(context.quote),
+    usedLastKnown: context.quote.status !== 'RECENT',
+    trigger: 'manual',
+    source: context.source,
+    createdAt: isoOf(context.nowMs),
   };
 }
 
@@ -86,7 +87,7 @@ function posted(
     },
   };
   const { book: ruled, pause } = withPauseRules(after, trade, `pause-${counts.entries}`, nowMs);
-  return done({ book: ruled, entry: pause ? { ...entry, pause } : entry });
+  return done({ book: ruled, entries: [pause ? { ...entry, pause } : entry] });
 }
 
 /** The rules that weigh a buy's size, in the order that their refusals are reported. */
@@ -106,9 +107,9 @@ function sizeRefusal(book: Book, pool: PoolRef, fill: Fill): Refusal | null {
   return null;
 }
 
-export function applyBuy(book: Book, order: BuyOrder, moment: Moment): Traded {
+export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Traded {
   const { pool, previewPriceUsd } = order;
-  const { nowMs, quote, source } = moment;
+  const { nowMs, quote, source } = context;
   const id = tokenKey(pool);
   const held = book.positions[id];
 
@@ -126,24 +127,28 @@ export function applyBuy(book: Book, order: BuyOrder, moment: Moment): Traded {
     return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: quote.priceUsd });
   }
 
-  const trade = tradeOf(book, 'buy', pool, fill, moment);
+  const trade = tradeOf(book, 'buy', pool, fill, context);
   const { createdAt } = trade;
   const sequence = book.counts.entries;
   const position = {
-    ...(held ?? { id, ...listingOf(pool), source, openedAt: createdAt }),
-    ...stakeAfterBuy(held, fill),
+    ...(held ?? { id, ...listingOf(pool), source, openedAt: createdAt, exits: null }),
+    ...sizeAfterBuy(held, fill),
     updatedAt: createdAt,
     ...(notes && { noteAt: sequence }),
   };
-  const entry = notes
-    ? { trade, note: { id: `note-${sequence}`, tradeId: trade.id, ...notes.value, createdAt } }
-    : { trade };
+  const entry: TradeEntry = notes
+    ? {
+        kind: 'trade',
+        trade,
+        note: { id: `note-${sequence}`, tradeId: trade.id, ...notes.value, createdAt },
+      }
+    : { kind: 'trade', trade };
   return posted(book, { ...book.positions, [id]: position }, entry, nowMs);
 }
 
 /** The figures of a sell, for its preview and for the trade alike. */
 export function plannedSell(
-  held: Stake,
+  held: PositionSize,
   qty: string,
   priceUsd: string | null
 ): Outcome<SellFill, Refusal> {
@@ -154,12 +159,12 @@ export function plannedSell(
   return fill ? done(fill) : refused({ reason: 'too-large' });
 }
 
-export function applySell(book: Book, { pool, qty }: SellOrder, moment: Moment): Traded {
+export function applySell(book: Book, { pool, qty }: SellOrder, context: TradeContext): Traded {
   const id = tokenKey(pool);
   const held = book.positions[id];
   if (!held) return refused({ reason: 'no-position' });
   if (poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
-  const plan = plannedSell(held, qty, moment.quote.priceUsd);
+  const plan = plannedSell(held, qty, context.quote.priceUsd);
   if (!plan.ok) return plan;
   const fill = plan.value;
   // Cash plus all cost basis bounds every stored amount, so that sum has to stay exact.
@@ -168,10 +173,10 @@ export function applySell(book: Book, { pool, qty }: SellOrder, moment: Moment):
     return refused({ reason: 'too-large' });
   }
 
-  const trade = tradeOf(book, 'sell', held, fill, moment);
-  const left = stakeAfterSell(held, fill);
+  const trade = tradeOf(book, 'sell', held, fill, context);
+  const left = sizeAfterSell(held, fill);
   const positions = isPositive(left.qty)
     ? { ...book.positions, [id]: { ...held, ...left, updatedAt: trade.createdAt } }
     : without(book.positions, id);
-  return posted(book, positions, { trade }, moment.nowMs);
+  return posted(book, positions, { kind: 'trade', trade }, context.nowMs);
 }

@@ -1,6 +1,6 @@
 import { nearestCents } from '@/lib/money/decimal';
 import { NO_FIGURE, percentText, signedUsdText } from '@/lib/money/display';
-import type { Stake } from '@/lib/trading/pricing';
+import type { PositionSize } from '@/lib/trading/pricing';
 import type { Portfolio } from '@/types/records';
 
 /** Marks are never stored, so they are bigints and no price can overflow them. */
@@ -20,19 +20,19 @@ export interface Totals {
 }
 
 // Rows and totals share each mark, so one new price costs one multiplication.
-const latestMarks = new WeakMap<Stake, { priceUsd: string; mark: Mark }>();
+const latestMarks = new WeakMap<PositionSize, { priceUsd: string; mark: Mark }>();
 
-export function markOf(stake: Stake, priceUsd: string | null): Mark | null {
+export function markOf(size: PositionSize, priceUsd: string | null): Mark | null {
   if (priceUsd === null) return null;
-  const latest = latestMarks.get(stake);
+  const latest = latestMarks.get(size);
   if (latest?.priceUsd === priceUsd) return latest.mark;
-  const valueCents = nearestCents(priceUsd, stake.qty);
-  const unrealizedCents = valueCents - BigInt(stake.costBasis);
-  const unrealizedPercent = stake.costBasis
-    ? (Number(unrealizedCents) / stake.costBasis) * 100
+  const valueCents = nearestCents(priceUsd, size.qty);
+  const unrealizedCents = valueCents - BigInt(size.costBasis);
+  const unrealizedPercent = size.costBasis
+    ? (Number(unrealizedCents) / size.costBasis) * 100
     : null;
   const mark = { valueCents, unrealizedCents, unrealizedPercent };
-  latestMarks.set(stake, { priceUsd, mark });
+  latestMarks.set(size, { priceUsd, mark });
   return mark;
 }
 

@@ -19,7 +19,7 @@ import type { Position, Trade } from '@/types/records';
 const BUY_FACTOR = plus('1', SLIPPAGE_RATE);
 const SELL_FACTOR = minus('1', SLIPPAGE_RATE);
 
-export type Stake = Pick<Position, 'qty' | 'costBasis'>;
+export type PositionSize = Pick<Position, 'qty' | 'costBasis'>;
 export type Fill = Pick<
   Trade,
   | 'qty'
@@ -45,39 +45,39 @@ export function buyFill(spendCents: Cents, quotePriceUsd: string): Fill {
 }
 
 /** Null where the proceeds are too large to count exactly. */
-export function sellFill(stake: Stake, qty: string, quotePriceUsd: string): SellFill | null {
+export function sellFill(size: PositionSize, qty: string, quotePriceUsd: string): SellFill | null {
   const effectivePriceUsd = times(quotePriceUsd, SELL_FACTOR);
   const gross = nearestCents(effectivePriceUsd, qty);
   if (!fitsCents(gross)) return null;
   const amounts = afterFee(cents(Number(gross)));
-  const basisOut = Number(wholeQuotient(times(BigInt(stake.costBasis), qty), stake.qty));
+  const basisOut = Number(wholeQuotient(times(BigInt(size.costBasis), qty), size.qty));
   const realizedPnlCents = cents(amounts.netCents - basisOut);
   return { qty, quotePriceUsd, effectivePriceUsd, ...amounts, realizedPnlCents };
 }
 
-export function stakeAfterBuy(stake: Stake | undefined, fill: Fill): Stake {
+export function sizeAfterBuy(size: PositionSize | undefined, fill: Fill): PositionSize {
   return {
-    qty: plus(stake?.qty ?? '0', fill.qty),
-    costBasis: cents((stake?.costBasis ?? 0) + fill.grossCents),
+    qty: plus(size?.qty ?? '0', fill.qty),
+    costBasis: cents((size?.costBasis ?? 0) + fill.grossCents),
   };
 }
 
-export function stakeAfterSell(stake: Stake, fill: SellFill): Stake {
+export function sizeAfterSell(size: PositionSize, fill: SellFill): PositionSize {
   const basisOut = fill.netCents - fill.realizedPnlCents;
-  return { qty: minus(stake.qty, fill.qty), costBasis: cents(stake.costBasis - basisOut) };
+  return { qty: minus(size.qty, fill.qty), costBasis: cents(size.costBasis - basisOut) };
 }
 
 export function portionOf(qty: string, percent: number): string {
   return quantityQuotient(times(qty, String(percent)), '100');
 }
 
-export function averageCost({ qty, costBasis }: Stake): string {
+export function averageCost({ qty, costBasis }: PositionSize): string {
   return fineQuotient(dollarsOf(costBasis), qty);
 }
 
 /** The quote at which selling everything returns the cost basis. */
-export function breakEvenPrice(stake: Stake): string {
-  return fineQuotient(averageCost(stake), times(SELL_FACTOR, minus('1', FEE_RATE)));
+export function breakEvenPrice(size: PositionSize): string {
+  return fineQuotient(averageCost(size), times(SELL_FACTOR, minus('1', FEE_RATE)));
 }
 
 export function movedTooFar(previewPriceUsd: string, priceUsd: string): boolean {

@@ -8,7 +8,7 @@ import {
   priceText,
   usdText,
 } from '@/lib/money/display';
-import type { QuoteCause } from '@/lib/quotes/standing';
+import type { QuoteCause } from '@/lib/quotes/quoteState';
 import { CAUSE_WORDS } from '@/lib/quotes/wording';
 import type { Cents } from '@/types/primitives';
 
@@ -28,7 +28,7 @@ export type Refusal =
   | { reason: 'not-positive' }
   | { reason: 'more-than-held'; heldQty: string }
   | { reason: 'too-large' }
-  | { reason: 'withdrawn' }
+  | { reason: 'superseded' }
   | { reason: 'not-saved' };
 
 export interface RefusalWords {
@@ -95,7 +95,7 @@ export function refusalWords(refusal: Refusal): RefusalWords {
       );
     case 'too-large':
       return amount('The proceeds are too large to count to the cent. Sell a smaller part.');
-    case 'withdrawn':
+    case 'superseded':
       return { title: 'This ticket is no longer open', detail: 'Close it and start a new one.' };
     case 'not-saved':
       return NOT_SAVED;

@@ -26,7 +26,7 @@ test.each(scenarios)('$name', ({ steps }) => {
     book = result.value.book;
     const held = book.positions[tokenKey(pool)];
     expect({
-      ...result.value.entry.trade,
+      ...result.value.entries[0].trade,
       cashCents: book.portfolio.cash,
       heldQty: held?.qty ?? '0',
       costBasisCents: held?.costBasis ?? 0,

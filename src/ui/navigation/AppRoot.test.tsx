@@ -21,7 +21,7 @@ test('declining the age gate shows the exit message and writes nothing', async (
 
 test.each([
   ['{"formatVersion":1,"book"', 'damaged'],
-  ['{"formatVersion":2}', 'newer version'],
+  ['{"formatVersion":3}', 'newer version'],
 ])(
   'a root of %s opens recovery, which writes nothing and can save or erase',
   async (root, words) => {

@@ -11,14 +11,14 @@ import { useStore } from 'zustand';
 
 import { useQueryClientSetup } from '@/hooks/useQueryClientSetup';
 import { SimulatorContext, useSimulator } from '@/hooks/useSimulator';
-import { lifeOf } from '@/stores/record';
+import { portfolioId } from '@/stores/record';
 import type { Simulator } from '@/stores/simulator';
 import { AppStack } from '@/ui/navigation/AppStack';
 import { styles } from '@/ui/navigation/styles/AppRoot.styles';
 import { AgeGateScreen } from '@/ui/screens/age_gate/AgeGateScreen';
 import { CrashScreen } from '@/ui/screens/crash/CrashScreen';
 import { RecoveryScreen } from '@/ui/screens/recovery/RecoveryScreen';
-import { ToastHost } from '@/ui/shared/components/ToastHost';
+import { ToastHost } from '@/ui/shared/connected/ToastHost';
 import { FONT_FILES } from '@/ui/shared/styles/fonts';
 
 function Queries({ children }: { children: ReactNode }): ReactNode {
@@ -28,7 +28,7 @@ function Queries({ children }: { children: ReactNode }): ReactNode {
 function Stage({ isReady }: { isReady: boolean }): ReactNode {
   const { store } = useSimulator().record;
   const phase = useStore(store, (state) => state.phase);
-  const life = useStore(store, lifeOf);
+  const life = useStore(store, portfolioId);
   // Navigation history and query caches live under this key, and so end with the record.
   if (phase === 'ready') return <Queries key={life}>{isReady && <AppStack />}</Queries>;
   return isReady && (phase === 'gate' ? <AgeGateScreen /> : <RecoveryScreen />);

@@ -2,13 +2,16 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
+import { ExitsSheet } from '@/ui/modals/exits/ExitsSheet';
 import { TradeTicket } from '@/ui/modals/trade_ticket/TradeTicket';
 import { MainTabs } from '@/ui/navigation/MainTabs';
 import type { StackRoutes } from '@/ui/navigation/routes';
 import { TradeListScreen } from '@/ui/screens/history/TradeListScreen';
 import { ProcessSummaryScreen } from '@/ui/screens/process_summary/ProcessSummaryScreen';
+import { ReviewScreen } from '@/ui/screens/review/ReviewScreen';
 import { TokenDetailScreen } from '@/ui/screens/token_detail/TokenDetailScreen';
 import { TradeDetailScreen } from '@/ui/screens/trade_detail/TradeDetailScreen';
+import { TripScreen } from '@/ui/screens/trip/TripScreen';
 import { palette } from '@/ui/shared/styles/palette';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -27,6 +30,13 @@ export function AppStack(): ReactNode {
         <Stack.Screen name="History" getComponent={() => TradeListScreen} />
         <Stack.Screen name="Trade" getComponent={() => TradeDetailScreen} />
         <Stack.Screen name="Summary" getComponent={() => ProcessSummaryScreen} />
+        <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+        <Stack.Screen name="Trip" getComponent={() => TripScreen} />
+        <Stack.Screen
+          name="Exits"
+          getComponent={() => ExitsSheet}
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
         {/* Full screen, because an iOS page sheet throws off the keyboard's measurements. */}
         <Stack.Screen
           name="Ticket"

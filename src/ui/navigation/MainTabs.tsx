@@ -6,9 +6,9 @@ import { enableScreens } from 'react-native-screens';
 import type { TabRoutes } from '@/ui/navigation/routes';
 import { TabStrip } from '@/ui/navigation/TabStrip';
 import { DiscoverScreen } from '@/ui/screens/discover/DiscoverScreen';
-import { PortfolioTab } from '@/ui/screens/portfolio/PortfolioTab';
-import { SearchTab } from '@/ui/screens/search/SearchTab';
-import { SettingsTab } from '@/ui/screens/settings/SettingsTab';
+import { PortfolioScreen } from '@/ui/screens/portfolio/PortfolioScreen';
+import { SearchScreen } from '@/ui/screens/search/SearchScreen';
+import { SettingsScreen } from '@/ui/screens/settings/SettingsScreen';
 import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
 
 // A phone does this by default. A browser would keep drawing hidden tabs under the visible one.
@@ -23,10 +23,10 @@ export function MainTabs(): ReactNode {
       tabBar={(props) => <TabStrip {...props} />}
     >
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
-      <Tabs.Screen name="Search" getComponent={() => SearchTab} />
-      <Tabs.Screen name="Portfolio" getComponent={() => PortfolioTab} />
+      <Tabs.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tabs.Screen name="Portfolio" getComponent={() => PortfolioScreen} />
       <Tabs.Screen name="Watchlist" getComponent={() => WatchlistScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsTab} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -17,6 +17,10 @@ export type StackRoutes = {
   History: { token: PoolRef } | undefined;
   Trade: { entry: TradeEntry };
   Summary: undefined;
+  Exits: { pool: Listing };
+  Review: undefined;
+  /** The round trip that holds this trade, or else the token's latest. */
+  Trip: { token: PoolRef; tradeId?: string };
 };
 
 export type StackProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -1,7 +1,7 @@
 import { addressOf } from '@/lib/market/sample/addresses';
 import { historyOf } from '@/lib/market/sample/history';
 import { quoteAt } from '@/lib/market/sample/quotes';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import { listedPools, poolInSlot } from '@/lib/market/sample/schedule';
 import { DAY_MS, HOUR_MS } from '@/lib/market/sample/time';
 import { setClock } from '@testing/market/browse';

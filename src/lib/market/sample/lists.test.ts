@@ -4,7 +4,7 @@ import { uniqueBy } from '@/lib/collections';
 import { poolKey, tokenKey } from '@/lib/market/identity';
 import { readAddress } from '@/lib/market/sample/addresses';
 import { feedMomentMs } from '@/lib/market/sample/feeds';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import { listedPools, poolById } from '@/lib/market/sample/schedule';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/market/sample/time';
 import { type Pool, poolSchema } from '@/types/market';

@@ -43,7 +43,7 @@ export function factorReturn(fromTick: number, toTick: number): number {
  * A clock that runs fast when the factor is volatile and slow when it is calm. Established pools
  * take their own walks by it, so they have their stormy hours together, as the large coins do.
  */
-export function marketTick(tick: number): number {
+export function volatilityTick(tick: number): number {
   const { block, spentShare } = blockAt(tick);
   return floor((block + spentShare) * FACTOR_BLOCK_TICKS);
 }

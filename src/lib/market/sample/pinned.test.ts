@@ -7,7 +7,7 @@ import { CHAIN_IDS } from '@/constants/chains';
 import { snapshot } from '@/lib/market/sample/bundled';
 import { listingFor } from '@/lib/market/sample/listings';
 import { priceAt } from '@/lib/market/sample/prices';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import { listedPools } from '@/lib/market/sample/schedule';
 import { DAY_MS } from '@/lib/market/sample/time';
 import { setClock } from '@testing/market/browse';

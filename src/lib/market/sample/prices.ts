@@ -1,6 +1,6 @@
 import { MAX_PRICE_USD, MIN_PRICE_USD } from '@/constants/limits';
 import { DRAW } from '@/lib/market/sample/draws';
-import { factorReturn, marketTick } from '@/lib/market/sample/marketFactor';
+import { factorReturn, volatilityTick } from '@/lib/market/sample/marketFactor';
 import { between, exponential, hash } from '@/lib/market/sample/portableMath';
 import { isSecondPool } from '@/lib/market/sample/schedule';
 import { tickOf, TICKS_PER_DAY } from '@/lib/market/sample/time';
@@ -38,7 +38,7 @@ export function logReturnAt(pool: SamplePool, atMs: number): number {
   const fadingTick = tickOf(pool.endsAtMs);
   const dormantTick = fadingTick + FADING_TICKS;
   const isEstablished = slot.tier === 'established';
-  const ownTick = isEstablished ? marketTick(tick) : tick;
+  const ownTick = isEstablished ? volatilityTick(tick) : tick;
   const stage = (draw: number, hourlySd: number, fromTick: number, toTick: number): number =>
     walk(hash(tokenSeed, draw), hourlySd, toTick - fromTick, ownTick - fromTick).logReturn;
   return (

@@ -1,7 +1,7 @@
 import { addressOf } from '@/lib/market/sample/addresses';
 import { plainDecimal } from '@/lib/market/sample/prices';
 import { quoteAt } from '@/lib/market/sample/quotes';
-import { sampleMarket } from '@/lib/market/sample/sampleMarket';
+import { sampleMarket } from '@testing/market/sampleMarket';
 import { listedPools, poolInSlot } from '@/lib/market/sample/schedule';
 import { DAY_MS, TICK_MS } from '@/lib/market/sample/time';
 import { loadAllPools, setClock } from '@testing/market/browse';

@@ -7,14 +7,15 @@ import { poolById } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
 import type { SamplePool } from '@/lib/market/sample/types';
 import type { ChainId } from '@/types/market';
+import type { Now } from '@/types/primitives';
 
 function poolByPair(chainId: ChainId, pairAddress: string): SamplePool | null {
   const found = readAddress(chainId, pairAddress);
   return found?.kind === 'pair' ? poolById(found.id) : null;
 }
 
-/** An invented market, computed from the bundled snapshot and the device's clock. */
-export const sampleMarket: MarketData = {
+/** An invented market, computed from the bundled snapshot and a clock. */
+export const createSampleMarket = (now: Now): MarketData => ({
   source: {
     id: 'sample',
     label: 'Sample data',
@@ -25,26 +26,26 @@ export const sampleMarket: MarketData = {
   },
 
   async listPools(chain, segment, page) {
-    if (segment === 'all') return allPoolsPage(chain, page, Date.now());
-    return { pools: page === 1 ? trendingRows(chain, Date.now()) : [], hasMore: false };
+    if (segment === 'all') return allPoolsPage(chain, page, now());
+    return { pools: page === 1 ? trendingRows(chain, now()) : [], hasMore: false };
   },
 
   async trending(chain) {
-    return trendingRows(chain, Date.now());
+    return trendingRows(chain, now());
   },
 
   async search(text) {
-    return searchAt(text, Date.now());
+    return searchAt(text, now());
   },
 
   async quote(chain, pairAddress) {
     const pool = poolByPair(chain, pairAddress);
-    return pool ? quoteAt(pool, Date.now()) : emptyQuote(Date.now());
+    return pool ? quoteAt(pool, now()) : emptyQuote(now());
   },
 
   async history(chain, pairAddress, fromMs, toMs) {
     const pool = poolByPair(chain, pairAddress);
     // Future prices can be computed, but are never told.
-    return pool ? historyOf(pool, fromMs, Math.min(toMs, Date.now())) : [];
+    return pool ? historyOf(pool, fromMs, Math.min(toMs, now())) : [];
   },
-};
+});

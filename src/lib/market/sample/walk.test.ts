@@ -38,9 +38,9 @@ it.each([1, 9, 20])('gives no expected gain after a rise or a fall up to hour %d
     const gains = paths.filter(({ past }) => past * side > 0).map(({ gain }) => gain);
     expect(Math.abs(mean(gains))).toBeLessThan(3.5 * standardError(gains));
   }
-  const link = correlation(
+  const connection = correlation(
     paths.map(({ past }) => past),
     paths.map(({ gain }) => gain)
   );
-  expect(Math.abs(link)).toBeLessThan(0.03);
+  expect(Math.abs(connection)).toBeLessThan(0.03);
 });

@@ -16,8 +16,8 @@ import { SideSwitch } from '@/ui/modals/trade_ticket/components/SideSwitch';
 import { TicketSheet } from '@/ui/modals/trade_ticket/components/TicketSheet';
 import { styles } from '@/ui/modals/trade_ticket/styles/TradeTicket.styles';
 import type { StackProps } from '@/ui/navigation/routes';
-import { LatestNoteCard } from '@/ui/shared/components/NoteCard';
-import { QuoteLine } from '@/ui/shared/components/QuoteLine';
+import { LatestNoteCard } from '@/ui/shared/connected/NoteCard';
+import { QuoteLine } from '@/ui/shared/connected/QuoteLine';
 import { Scroller } from '@/ui/shared/components/Scroller';
 
 export function TradeTicket({ route, navigation }: StackProps<'Ticket'>): ReactNode {

@@ -11,7 +11,7 @@ import { MoreButton } from '@/ui/screens/discover/components/MoreButton';
 import { PoolRow } from '@/ui/screens/discover/components/PoolRow';
 import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { ChipRow } from '@/ui/shared/components/ChipRow';
-import { ListNotice } from '@/ui/shared/components/ListNotice';
+import { ListNotice } from '@/ui/shared/connected/ListNotice';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
 import { Placeholder } from '@/ui/shared/components/Placeholder';

@@ -11,7 +11,7 @@ import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { Page } from '@/ui/shared/components/Page';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { RowList } from '@/ui/shared/components/RowList';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
 
 export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {

@@ -4,7 +4,7 @@ import { useProcessSummary } from '@/hooks/useHistory';
 import { useBook } from '@/hooks/useLive';
 import { SummaryFigures } from '@/ui/screens/process_summary/components/SummaryFigures';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
-import { PackOffer } from '@/ui/shared/components/PackOffer';
+import { PackOffer } from '@/ui/shared/connected/PackOffer';
 import { Page } from '@/ui/shared/components/Page';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { Scroller } from '@/ui/shared/components/Scroller';

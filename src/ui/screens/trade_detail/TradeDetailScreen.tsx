@@ -13,12 +13,12 @@ import { exactMomentText } from '@/lib/text/time';
 import type { StackProps } from '@/ui/navigation/routes';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
-import { NoteCard } from '@/ui/shared/components/NoteCard';
+import { NoteCard } from '@/ui/shared/connected/NoteCard';
 import { Page } from '@/ui/shared/components/Page';
 import { PoolFacts } from '@/ui/shared/components/PoolFacts';
 import { Scroller } from '@/ui/shared/components/Scroller';
 import { SideTag } from '@/ui/shared/components/SideTag';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
 

@@ -7,7 +7,7 @@ import { WatchRow } from '@/ui/screens/watchlist/components/WatchRow';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
-import { PricesNotice } from '@/ui/shared/components/PricesNotice';
+import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
 import { RowList } from '@/ui/shared/components/RowList';
 
 export function WatchlistScreen(): ReactNode {

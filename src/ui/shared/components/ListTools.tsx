@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Task } from '@/hooks/useTask';
 import { IconButton } from '@/ui/shared/components/IconButton';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { styles } from '@/ui/shared/components/styles/ListTools.styles';
 
 /** Over a list of prices. Refresh does what pulling does, for a mouse, keyboard or screen reader. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
-import { feel, type Touch } from '@/lib/device/haptics';
+import { playHaptic, type Touch } from '@/lib/device/haptics';
 import { styles } from '@/ui/shared/components/styles/Tap.styles';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -26,7 +26,7 @@ export function Tap({
   ...rest
 }: Props): ReactNode {
   const press = (): void => {
-    feel(touch);
+    playHaptic(touch);
     onPress();
   };
   // In a browser, Pressable answers the space bar only on buttons.

@@ -64,7 +64,11 @@ export function BuyInputs({ pool, form, isLocked }: Props): ReactNode {
       />
       <BuyPresets form={form} isLocked={isLocked} maxCents={Math.min(cash, roomCents ?? cash)} />
       {roomCents !== null && (
-        <FactRow label="Room under your cap" testID="ticket-cap" value={briefUsdText(roomCents)} />
+        <FactRow
+          label="SpaceReserve under your cap"
+          testID="ticket-cap"
+          value={briefUsdText(roomCents)}
+        />
       )}
       {needsNotes &&
         NOTES.map(([name, label, placeholder]) => (

@@ -3,12 +3,12 @@ import { useWatch } from 'react-hook-form';
 
 import { LARGE_ORDER_PERCENT } from '@/constants/limits';
 import { useBook } from '@/hooks/useLive';
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useLastKnownQuote } from '@/hooks/useQuote';
 import type { BuyForm } from '@/hooks/useTicket';
 import { isPositive } from '@/lib/money/decimal';
 import { NO_FIGURE, quantityText, shareText, usdText } from '@/lib/money/display';
 import { parseUsd } from '@/lib/money/typedAmount';
-import { buyFill, stakeAfterBuy } from '@/lib/trading/pricing';
+import { buyFill, sizeAfterBuy } from '@/lib/trading/pricing';
 import type { PoolRef } from '@/types/market';
 import { FillFacts } from '@/ui/modals/trade_ticket/components/FillFacts';
 import { ExitFacts } from '@/ui/shared/components/ExitFacts';
@@ -31,7 +31,7 @@ export const BuyPreview = memo(function BuyPreview({
 }): ReactNode {
   const spend = parseUsd(useWatch({ control: form.control, name: 'amount' }));
   const cash = useBook(({ portfolio }) => portfolio.cash);
-  const { priceUsd, liquidityUsd } = useHeldQuote(pool, (held) => ({
+  const { priceUsd, liquidityUsd } = useLastKnownQuote(pool, (held) => ({
     priceUsd: held?.priceUsd ?? null,
     liquidityUsd: held?.liquidityUsd ?? null,
   }));
@@ -57,7 +57,7 @@ export const BuyPreview = memo(function BuyPreview({
         />
         <FillFacts priceUsd={priceUsd} fill={fill} />
         <ExitFacts
-          stake={fill && isPositive(fill.qty) ? stakeAfterBuy(undefined, fill) : null}
+          size={fill && isPositive(fill.qty) ? sizeAfterBuy(undefined, fill) : null}
           priceUsd={priceUsd}
         />
         <FactRow label="Share of liquidity" value={poolShareText(poolPercent)} />

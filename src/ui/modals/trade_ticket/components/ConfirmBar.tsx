@@ -11,7 +11,7 @@ import type { Side } from '@/types/records';
 import { SellNotice } from '@/ui/modals/trade_ticket/components/SellNotice';
 import { styles } from '@/ui/modals/trade_ticket/styles/ConfirmBar.styles';
 import { Button } from '@/ui/shared/components/Button';
-import { BuyNotice } from '@/ui/shared/components/BuyNotice';
+import { BuyNotice } from '@/ui/shared/connected/BuyNotice';
 import { CheckRow } from '@/ui/shared/components/CheckRow';
 import { Notice } from '@/ui/shared/components/Notice';
 import { layout } from '@/ui/shared/styles/layout';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { PoolList } from '@/hooks/usePoolList';
 import { Button } from '@/ui/shared/components/Button';
-import { ListNotice } from '@/ui/shared/components/ListNotice';
+import { ListNotice } from '@/ui/shared/connected/ListNotice';
 import { layout } from '@/ui/shared/styles/layout';
 
 export function MoreButton({ list }: { list: PoolList }): ReactNode {

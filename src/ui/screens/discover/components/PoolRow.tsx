@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import type { ListedPool } from '@/hooks/usePoolList';
 import { NO_FIGURE, percentText, roughUsdText, rowPriceText } from '@/lib/money/display';
 import { ageText } from '@/lib/text/time';
-import { StatusTag } from '@/ui/shared/components/QuoteBadge';
+import { StatusTag } from '@/ui/shared/connected/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
 import { toneOf } from '@/ui/shared/styles/palette';

@@ -5,7 +5,7 @@ import { NO_FIGURE, rowPriceText, rowQuantityText, usdText } from '@/lib/money/d
 import { markOf, unrealizedText } from '@/lib/trading/marks';
 import { averageCost } from '@/lib/trading/pricing';
 import type { Holding } from '@/types/book';
-import { QuoteBadge } from '@/ui/shared/components/QuoteBadge';
+import { QuoteBadge } from '@/ui/shared/connected/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
 import { toneOf } from '@/ui/shared/styles/palette';

@@ -6,7 +6,7 @@ import type { Refresh } from '@/hooks/usePolling';
 import { EquityPanel } from '@/ui/screens/portfolio/components/EquityPanel';
 import { styles } from '@/ui/screens/portfolio/styles/PortfolioHead.styles';
 import { OptionRow } from '@/ui/shared/components/OptionRow';
-import { PricesNotice } from '@/ui/shared/components/PricesNotice';
+import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
 import { SectionHeading } from '@/ui/shared/components/SectionHeading';
 import { layout } from '@/ui/shared/styles/layout';
 

@@ -9,7 +9,7 @@ import { faultOf } from '@/lib/market/marketData';
 import { shortAddress } from '@/lib/text/address';
 import type { Listing } from '@/types/market';
 import { BlankPanel } from '@/ui/shared/components/BlankPanel';
-import { ListNotice } from '@/ui/shared/components/ListNotice';
+import { ListNotice } from '@/ui/shared/connected/ListNotice';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { RowList } from '@/ui/shared/components/RowList';

@@ -5,7 +5,7 @@ import { useBook } from '@/hooks/useLive';
 import { useUnlock } from '@/hooks/useUnlock';
 import { RulesForm } from '@/ui/screens/settings/components/RulesForm';
 import { OptionRow } from '@/ui/shared/components/OptionRow';
-import { PackOffer } from '@/ui/shared/components/PackOffer';
+import { PackOffer } from '@/ui/shared/connected/PackOffer';
 import { SectionHeading } from '@/ui/shared/components/SectionHeading';
 import { layout } from '@/ui/shared/styles/layout';
 

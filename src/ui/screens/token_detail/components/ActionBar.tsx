@@ -7,7 +7,7 @@ import type { Refresh } from '@/hooks/usePolling';
 import type { Listing } from '@/types/market';
 import type { Side } from '@/types/records';
 import { Button } from '@/ui/shared/components/Button';
-import { BuyNotice } from '@/ui/shared/components/BuyNotice';
+import { BuyNotice } from '@/ui/shared/connected/BuyNotice';
 import { layout } from '@/ui/shared/styles/layout';
 
 interface Props {

@@ -46,7 +46,7 @@ function RangeChart({ pool, holding, range }: Props & { range: Range }): ReactNo
 
 /** The star, and the chart where the provider has price history. */
 export function ChartPanel({ pool, holding }: Props): ReactNode {
-  const hasHistory = useSimulator().lists.prices !== null;
+  const hasHistory = useSimulator().catalog.prices !== null;
   const [range, setRange] = useState<Range>('24H');
   return (
     <>

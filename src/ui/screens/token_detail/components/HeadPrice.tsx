@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useLastKnownQuote } from '@/hooks/useQuote';
 import { percentText, priceText } from '@/lib/money/display';
 import type { PoolRef } from '@/types/market';
 import { styles } from '@/ui/screens/token_detail/styles/HeadPrice.styles';
@@ -14,7 +14,7 @@ import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 const WIDTH_SHARE = 0.47;
 
 export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
-  const { priceUsd = null, change24h = null } = useHeldQuote(pool, (held) => held) ?? {};
+  const { priceUsd = null, change24h = null } = useLastKnownQuote(pool, (held) => held) ?? {};
   const price = priceText(priceUsd);
   const room = useContentWidth() * WIDTH_SHARE;
   return (

@@ -8,7 +8,7 @@ import type { Holding } from '@/types/book';
 import { ExitFacts } from '@/ui/shared/components/ExitFacts';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
-import { LatestNoteCard } from '@/ui/shared/components/NoteCard';
+import { LatestNoteCard } from '@/ui/shared/connected/NoteCard';
 import { toneOf } from '@/ui/shared/styles/palette';
 
 export function HoldingCard({ holding }: { holding: Holding }): ReactNode {
@@ -27,7 +27,7 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactNode {
           value={unrealizedText(mark)}
           tone={toneOf(mark?.unrealizedCents)}
         />
-        <ExitFacts stake={holding} priceUsd={priceUsd} />
+        <ExitFacts size={holding} priceUsd={priceUsd} />
       </FactCard>
       <LatestNoteCard holding={holding} />
     </>

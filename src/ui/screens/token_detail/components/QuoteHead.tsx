@@ -2,16 +2,16 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHAINS } from '@/constants/chains';
-import { useHeldQuote } from '@/hooks/useQuote';
+import { useLastKnownQuote } from '@/hooks/useQuote';
 import { roughUsdText } from '@/lib/money/display';
 import type { PoolRef } from '@/types/market';
 import { styles } from '@/ui/screens/token_detail/styles/QuoteHead.styles';
 import { FactRow } from '@/ui/shared/components/FactRow';
-import { QuoteLine } from '@/ui/shared/components/QuoteLine';
+import { QuoteLine } from '@/ui/shared/connected/QuoteLine';
 import { layout } from '@/ui/shared/styles/layout';
 
 export const QuoteHead = memo(function QuoteHead({ pool }: { pool: PoolRef }): ReactNode {
-  const { liquidityUsd = null, fdv = null } = useHeldQuote(pool, (held) => held) ?? {};
+  const { liquidityUsd = null, fdv = null } = useLastKnownQuote(pool, (held) => held) ?? {};
   return (
     <View style={layout.gutter}>
       <QuoteLine testID="token-badge" pool={pool} />

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { usePoolPolling } from '@/hooks/usePolling';
-import { useHeldQuote, useKnownPrice } from '@/hooks/useQuote';
+import { useLastKnownQuote, useKnownPrice } from '@/hooks/useQuote';
 import { useSetWatched } from '@/hooks/useWatching';
 import { percentText, rowPriceText } from '@/lib/money/display';
 import type { WatchItem } from '@/types/records';
 import { styles } from '@/ui/screens/watchlist/styles/WatchRow.styles';
 import { AppText } from '@/ui/shared/components/AppText';
-import { QuoteBadge } from '@/ui/shared/components/QuoteBadge';
+import { QuoteBadge } from '@/ui/shared/connected/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
 import { toneOf } from '@/ui/shared/styles/palette';
@@ -30,7 +30,7 @@ function RemoveHint(): ReactNode {
 export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): ReactNode {
   usePoolPolling(item);
   const priceUsd = useKnownPrice(item);
-  const change24h = useHeldQuote(item, (held) => held?.change24h ?? null);
+  const change24h = useLastKnownQuote(item, (held) => held?.change24h ?? null);
   const setWatched = useSetWatched();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);

@@ -11,7 +11,7 @@ import { SectionHeading } from '@/ui/shared/components/SectionHeading';
 import { TextFact } from '@/ui/shared/components/TextFact';
 import { layout } from '@/ui/shared/styles/layout';
 
-export function SettingsTab(): ReactNode {
+export function SettingsScreen(): ReactNode {
   const { credits } = useSimulator().source;
   return (
     <Page title="Settings">

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Refresh } from '@/hooks/usePolling';
 import { useQuoteFault } from '@/hooks/useQuote';
-import { CauseNotice } from '@/ui/shared/components/CauseNotice';
+import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 import { layout } from '@/ui/shared/styles/layout';
 
 /** The banner over prices that could not be refreshed. */

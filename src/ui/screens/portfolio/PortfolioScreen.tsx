@@ -10,7 +10,7 @@ import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
 import { RowList } from '@/ui/shared/components/RowList';
 
-export function PortfolioTab(): ReactNode {
+export function PortfolioScreen(): ReactNode {
   const positions = useBook((book) => book.positions);
   const holdings = useMemo(() => Object.values(positions).reverse(), [positions]);
   const poll = usePolling('positions', holdings);

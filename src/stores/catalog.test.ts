@@ -12,13 +12,13 @@ test.each(['offline', 'unreachable', 'busy'] as const)(
   'after a restart, a saved list stands in with its age when the provider is %s',
   async (fault) => {
     const disk = memoryDisk();
-    const { data } = await (await enterApp({ disk })).lists.poolPage('base', 'all', 2);
+    const { data } = await (await enterApp({ disk })).catalog.poolPage('base', 'all', 2);
     await pass(90_000);
 
     const app = await launchApp({ disk });
     if (fault === 'offline') app.device.setOnline(false);
     else app.market.setCondition(fault);
-    expect(await app.lists.poolPage('base', 'all', 2)).toEqual({
+    expect(await app.catalog.poolPage('base', 'all', 2)).toEqual({
       data,
       fetchedAtMs: NOW_MS,
       fault,
@@ -29,7 +29,7 @@ test.each(['offline', 'unreachable', 'busy'] as const)(
 test('offline with no saved copy, a bundled provider still lists its pools', async () => {
   const app = await enterApp();
   app.device.setOnline(false);
-  expect((await app.lists.poolPage('solana', 'trending', 1)).data.pools).toHaveLength(5);
+  expect((await app.catalog.poolPage('solana', 'trending', 1)).data.pools).toHaveLength(5);
 });
 
 test('the saved lists are bounded, and the oldest go first', async () => {
@@ -38,7 +38,7 @@ test('the saved lists are bounded, and the oldest go first', async () => {
   app.market.setPools(Array.from({ length: 200 }, () => ({})));
   for (let page = 1; page <= 50; page += 1) {
     for (const chain of ['solana', 'base', 'bsc'] as const)
-      await app.lists.poolPage(chain, 'all', page);
+      await app.catalog.poolPage(chain, 'all', page);
   }
   await settled();
 
@@ -51,9 +51,9 @@ test('the saved lists are bounded, and the oldest go first', async () => {
 test('a list too long to save does not push out the others', async () => {
   const disk = memoryDisk();
   const app = await enterApp({ disk });
-  await app.lists.search('frog');
+  await app.catalog.search('frog');
   app.market.setPools(Array.from({ length: 500 }, () => ({})));
-  await app.lists.poolPage('solana', 'trending', 1);
+  await app.catalog.poolPage('solana', 'trending', 1);
   await settled();
   expect(Object.keys(await readLists(disk))).toEqual(['search:frog']);
 });

@@ -1,11 +1,11 @@
 import { CLOCK_SKEW_MS, RECENT_MS } from '@/constants/limits';
 import type { MarketFault } from '@/lib/market/marketData';
-import type { HeldQuote, Pool, QuoteStatus } from '@/types/market';
+import type { LastKnownQuote, Pool, QuoteStatus } from '@/types/market';
 
 /** Why a quote is not RECENT. */
 export type QuoteCause = MarketFault | 'no-price' | 'lagging' | 'clock';
 
-export interface Standing {
+export interface QuoteState {
   status: QuoteStatus;
   /** The last known price, which outlives a reply that has none. */
   priceUsd: string | null;
@@ -14,21 +14,21 @@ export interface Standing {
   cause: QuoteCause | null;
 }
 
-type Dated = Pick<HeldQuote, 'priceUsd' | 'fetchedAt' | 'withdrawn'>;
+type Dated = Pick<LastKnownQuote, 'priceUsd' | 'fetchedAt' | 'priceMissing'>;
 
 /** The one place that decides a quote's status. `fault` is how the latest request failed. */
-export function quoteStanding(
+export function quoteState(
   held: Dated | undefined,
   fault: MarketFault | null,
   nowMs: number
-): Standing {
+): QuoteState {
   if (!held) return { status: 'NO_QUOTE', priceUsd: null, ageMs: null, cause: fault ?? 'no-price' };
   const elapsedMs = nowMs - Date.parse(held.fetchedAt);
   const ageMs = elapsedMs >= -CLOCK_SKEW_MS ? Math.max(0, elapsedMs) : null;
   const known = { priceUsd: held.priceUsd, ageMs };
 
   if (isCutOff(fault)) return { ...known, status: 'STALE', cause: fault };
-  if (held.withdrawn) return { ...known, status: 'NO_QUOTE', cause: fault ?? 'no-price' };
+  if (held.priceMissing) return { ...known, status: 'NO_QUOTE', cause: fault ?? 'no-price' };
   if (ageMs === null) return { ...known, status: 'STALE', cause: fault ?? 'clock' };
   if (ageMs > RECENT_MS) return { ...known, status: 'STALE', cause: fault ?? 'lagging' };
   return { ...known, status: 'RECENT', cause: null };
@@ -36,8 +36,9 @@ export function quoteStanding(
 
 /** A listed pool's status at the moment of listing. */
 export function listedStatus({ priceUsd, pricedAt }: Pool, listedAtMs: number): QuoteStatus {
-  const held = priceUsd === null ? undefined : { priceUsd, fetchedAt: pricedAt, withdrawn: false };
-  return quoteStanding(held, null, listedAtMs).status;
+  const held =
+    priceUsd === null ? undefined : { priceUsd, fetchedAt: pricedAt, priceMissing: false };
+  return quoteState(held, null, listedAtMs).status;
 }
 
 function isCutOff(fault: MarketFault | null): fault is 'offline' | 'unreachable' {
@@ -45,7 +46,7 @@ function isCutOff(fault: MarketFault | null): fault is 'offline' | 'unreachable'
 }
 
 /** Whole seconds. A STALE 60.4 s counts as 61, so that the age never contradicts the status. */
-export function ageSecOf({ ageMs }: Standing): number | null {
+export function ageSecOf({ ageMs }: QuoteState): number | null {
   if (ageMs === null) return null;
   return ageMs > RECENT_MS
     ? Math.max(RECENT_MS / 1000 + 1, Math.floor(ageMs / 1000))

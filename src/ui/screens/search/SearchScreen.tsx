@@ -5,9 +5,9 @@ import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
 import { QueryField } from '@/ui/screens/search/components/QueryField';
 import { SearchResults } from '@/ui/screens/search/components/SearchResults';
 import { Page } from '@/ui/shared/components/Page';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
+import { SourceTag } from '@/ui/shared/connected/SourceTag';
 
-export function SearchTab(): ReactNode {
+export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [text] = useDebounce(typed.trim(), SEARCH_DEBOUNCE_MS);
   return (

@@ -27,7 +27,7 @@ async function expectAllSold(medium: Medium, app: App): Promise<void> {
   for (const held of Object.values(app.book().positions)) valueOf(await app.sell(held.qty, held));
   const restarted = await launchApp({ disk: medium.boot() });
   expect(restarted.book().positions).toEqual({});
-  expect(await restarted.history()).toHaveLength(app.book().counts.entries);
+  expect(await restarted.entries()).toHaveLength(app.book().counts.entries);
 }
 
 describe.each(PLATFORMS)('full storage on %s', (_platform, makeMedium) => {
@@ -35,7 +35,7 @@ describe.each(PLATFORMS)('full storage on %s', (_platform, makeMedium) => {
     const medium = makeMedium();
     const app = await appOn(medium);
     for (let index = 1; index <= 8; index += 1) valueOf(await app.buy(100, listing(index)));
-    await app.lists.poolPage('solana', 'trending', 1);
+    await app.catalog.poolPage('solana', 'trending', 1);
     await settled();
     expect(await tracesOn(medium)).toContain(LISTS_KEY);
 
@@ -81,7 +81,7 @@ describe.each(PLATFORMS)('full storage on %s', (_platform, makeMedium) => {
 
     expect(await app.buy(100)).toEqual(NOT_SAVED);
     expect(await app.setWatched(listing(), true)).toEqual(NOT_SAVED);
-    await app.lists.poolPage('solana', 'trending', 1);
+    await app.catalog.poolPage('solana', 'trending', 1);
     await app.quotes.refresh(app.market.pools('solana'));
     await expectAllSold(medium, app);
   });

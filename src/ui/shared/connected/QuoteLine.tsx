@@ -7,9 +7,9 @@ import { quoteStatusSchema, type PoolRef } from '@/types/market';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Dialog } from '@/ui/shared/components/Dialog';
 import { Icon } from '@/ui/shared/components/Icon';
-import { StatusTag } from '@/ui/shared/components/QuoteBadge';
-import { SourceTag } from '@/ui/shared/components/SourceTag';
-import { styles } from '@/ui/shared/components/styles/QuoteLine.styles';
+import { StatusTag } from '@/ui/shared/connected/QuoteBadge';
+import { SourceTag } from '@/ui/shared/connected/SourceTag';
+import { styles } from '@/ui/shared/connected/styles/QuoteLine.styles';
 import { Tap } from '@/ui/shared/components/Tap';
 import { layout } from '@/ui/shared/styles/layout';
 

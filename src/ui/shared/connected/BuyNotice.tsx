@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useIsPaused, usePause } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
 import { useIsAsking, type Refresh } from '@/hooks/usePolling';
-import { useQuoteFault, useStanding } from '@/hooks/useQuote';
-import type { QuoteCause } from '@/lib/quotes/standing';
+import { useQuoteFault, useQuoteState } from '@/hooks/useQuote';
+import type { QuoteCause } from '@/lib/quotes/quoteState';
 import { countdownText } from '@/lib/text/time';
 import type { PoolRef } from '@/types/market';
-import { CauseNotice } from '@/ui/shared/components/CauseNotice';
+import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 import { Notice } from '@/ui/shared/components/Notice';
 
 interface Props {
@@ -40,7 +40,7 @@ function BlockedNotice({ pool, cause, onRetry }: Props & { cause: QuoteCause }):
 /** Why a buy is blocked, or about to be. Draws nothing when all is well. */
 export function BuyNotice({ pool, onRetry }: Props): ReactNode {
   const isPaused = useIsPaused();
-  const cause = useStanding(pool, (standing) => standing.cause);
+  const cause = useQuoteState(pool, (state) => state.cause);
   const fault = useQuoteFault();
   if (isPaused) return <PauseNotice />;
   if (cause) return <BlockedNotice pool={pool} cause={cause} onRetry={onRetry} />;

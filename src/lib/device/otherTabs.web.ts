@@ -1,4 +1,4 @@
-import type { Peers } from '@/lib/device/ports';
+import type { OtherTabs } from '@/lib/device/ports';
 
 const LOCK = 'memesim:writer';
 /** A browser may hand on a lock before the write has reached the other tab's localStorage. */
@@ -15,7 +15,7 @@ function takeLock(): Promise<() => void> {
   });
 }
 
-export const peers: Peers | null = {
+export const otherTabs: OtherTabs | null = {
   async inTurn(task) {
     clearTimeout(expiry);
     const release = await (lease ??= takeLock());

@@ -4,7 +4,7 @@ import type { Refresh } from '@/hooks/usePolling';
 import { useBusySeconds } from '@/hooks/useQuote';
 import { useTask } from '@/hooks/useTask';
 import type { ProviderRole } from '@/lib/market/marketData';
-import type { QuoteCause } from '@/lib/quotes/standing';
+import type { QuoteCause } from '@/lib/quotes/quoteState';
 import { CAUSE_WORDS } from '@/lib/quotes/wording';
 import { Notice } from '@/ui/shared/components/Notice';
 

@@ -4,7 +4,7 @@ import { useTicking } from '@/hooks/useLive';
 import type { Refresh } from '@/hooks/usePolling';
 import type { MarketFault } from '@/lib/market/marketData';
 import { ageText } from '@/lib/text/time';
-import { CauseNotice } from '@/ui/shared/components/CauseNotice';
+import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 
 interface Props {
   fault: MarketFault;

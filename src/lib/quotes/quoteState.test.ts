@@ -2,15 +2,15 @@ import * as fc from 'fast-check';
 
 import { afterReply } from '@/lib/quotes/lastKnown';
 import { endingAt } from '@/lib/quotes/samples';
-import { quoteStanding } from '@/lib/quotes/standing';
+import { quoteState } from '@/lib/quotes/quoteState';
 import { badgeText, lastKnownText } from '@/lib/quotes/wording';
 import { isoOf } from '@/lib/text/time';
 import { NOW_MS } from '@testing/orders';
 
-const aged = (ageMs, withdrawn = false) => ({
+const aged = (ageMs, priceMissing = false) => ({
   priceUsd: '0.5',
   fetchedAt: isoOf(NOW_MS - ageMs),
-  withdrawn,
+  priceMissing,
 });
 
 test.each([
@@ -26,26 +26,26 @@ test.each([
   [-5000, null, 'RECENT · 0s'],
   [-5001, null, 'STALE'],
 ])('a price %d ms old, with fault %s, is %s', (ageMs, fault, badge) => {
-  expect(badgeText(quoteStanding(aged(ageMs), fault, NOW_MS))).toBe(badge);
+  expect(badgeText(quoteState(aged(ageMs), fault, NOW_MS))).toBe(badge);
 });
 
 test('a reply with no price is NO QUOTE, and keeps the last price with its own age', () => {
-  const standing = quoteStanding(
+  const state = quoteState(
     afterReply(aged(10_000), { priceUsd: null, fetchedAt: isoOf(NOW_MS) }),
     null,
     NOW_MS
   );
-  expect(standing).toEqual({
+  expect(state).toEqual({
     status: 'NO_QUOTE',
     priceUsd: '0.5',
     ageMs: 10_000,
     cause: 'no-price',
   });
-  expect(lastKnownText(standing)).toBe('last known price, age 10s');
+  expect(lastKnownText(state)).toBe('last known price, age 10s');
 });
 
 test('a pool that never had a price is NO QUOTE, offline too', () => {
-  expect(quoteStanding(undefined, 'offline', NOW_MS)).toMatchObject({
+  expect(quoteState(undefined, 'offline', NOW_MS)).toMatchObject({
     status: 'NO_QUOTE',
     priceUsd: null,
   });
@@ -58,10 +58,10 @@ test('RECENT means a live price within the minute, and anything else has a cause
       fc.integer({ min: -20_000, max: 120_000 }),
       fc.boolean(),
       fault,
-      (ageMs, withdrawn, failure) => {
-        const { status, cause, priceUsd } = quoteStanding(aged(ageMs, withdrawn), failure, NOW_MS);
+      (ageMs, priceMissing, failure) => {
+        const { status, cause, priceUsd } = quoteState(aged(ageMs, priceMissing), failure, NOW_MS);
         const isLive =
-          !withdrawn &&
+          !priceMissing &&
           !['offline', 'unreachable'].includes(failure) &&
           ageMs >= -5000 &&
           ageMs <= 60_000;

@@ -5,8 +5,8 @@ import { poolKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
 import { readLists, withList, writeLists, type CachedLists } from '@/lib/storage/caches';
 import { jsonOf } from '@/lib/storage/format';
-import type { MarketLink } from '@/stores/link';
-import { sameLife, type RecordStore } from '@/stores/record';
+import type { Connection } from '@/stores/connection';
+import { samePortfolio, type RecordStore } from '@/stores/record';
 import {
   listingSchema,
   poolPageSchema,
@@ -18,6 +18,7 @@ import {
   type PricePoint,
   type Segment,
 } from '@/types/market';
+import type { Now } from '@/types/primitives';
 
 export interface Fetched<Data> {
   data: Data;
@@ -27,7 +28,7 @@ export interface Fetched<Data> {
 }
 
 /** Provider data that is read but never traded on. Each falls back on its saved copy. */
-export interface Lists {
+export interface Catalog {
   poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
   search(text: string): Promise<Fetched<Listing[]>>;
   /** Null where the provider has no price history. A null span is the pool's whole life. */
@@ -39,11 +40,12 @@ export interface Lists {
 const listingsSchema = z.array(listingSchema);
 const pointsSchema = z.array(pricePointSchema);
 
-export function createLists(
+export function createCatalog(
   disk: Disk,
-  { market, store: link }: MarketLink,
-  record: RecordStore
-): Lists {
+  { market, store: connection }: Connection,
+  record: RecordStore,
+  now: Now
+): Catalog {
   // Read on first use, so that launch does not wait for it.
   let cache: Promise<CachedLists> | null = null;
   const cached = (): Promise<CachedLists> => (cache ??= readLists(disk));
@@ -54,18 +56,18 @@ export function createLists(
     schema: z.ZodMiniType<Data>,
     ask: () => Promise<Data>
   ): Promise<Fetched<Data>> {
-    const isCurrent = sameLife(record);
+    const isCurrent = samePortfolio(record);
     const savedCopy = async (fault: MarketFault): Promise<Fetched<Data> | null> => {
       const list = isCurrent() ? (await cached())[key] : undefined;
       const data = list && schema.safeParse(jsonOf(list.json)).data;
       return list && data ? { data, fetchedAtMs: list.fetchedAtMs, fault } : null;
     };
 
-    const offlineCopy = link.getState().online ? null : await savedCopy('offline');
+    const offlineCopy = connection.getState().online ? null : await savedCopy('offline');
     if (offlineCopy) return offlineCopy;
     try {
       const data = await ask();
-      const fetchedAtMs = Date.now();
+      const fetchedAtMs = now();
       if (isCurrent()) {
         cache = cached().then((lists) =>
           withList(lists, key, { json: JSON.stringify(data), fetchedAtMs })

@@ -8,15 +8,15 @@ import type { Book } from '@/types/book';
  * reserve behind, and only an `exit` (a sell, Reset or Erase) may use it up. No platform says how
  * much room is left, so the reserve is a real value that holds the room.
  */
-export type Claim = 'growth' | 'routine' | 'exit';
+export type WritePriority = 'growth' | 'routine' | 'exit';
 
 const BLOCK_LENGTH = 64 * 1024;
 const SELL_BYTES = 1024;
 /** Android saves a row of over 2 MB, and then cannot read it. */
 const MAX_ROOT_BYTES = 1_750_000;
 
-export interface Room {
-  withRoom(claim: Claim, write: () => Promise<void>): Promise<void>;
+export interface SpaceReserve {
+  withRoom(priority: WritePriority, write: () => Promise<void>): Promise<void>;
   /** Holds the room to sell every position of a root that is about to be written. */
   reserveFor(rootText: string, book: Book): Promise<void>;
   /** Another tab, or Erase, may have removed the reserve. */
@@ -34,16 +34,16 @@ export function reserveLength(rootText: string, { positions }: Book): number {
   return BLOCK_LENGTH * Math.ceil(bytes / BLOCK_LENGTH);
 }
 
-export function createRoom(disk: Disk): Room {
+export function createSpaceReserve(disk: Disk): SpaceReserve {
   let reservedLength: number | null = null;
 
   return {
     // Platforms word "full" differently, or not at all, so every failure is treated as that.
-    withRoom: (claim, write) =>
+    withRoom: (priority, write) =>
       write()
         .catch(() => disk.multiRemove([LISTS_KEY]).then(write))
         .catch((error: unknown) => {
-          if (claim !== 'exit') throw error;
+          if (priority !== 'exit') throw error;
           reservedLength = 0;
           return disk.multiRemove([RESERVE_KEY]).then(write);
         }),

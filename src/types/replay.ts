@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+
+import { listingSchema, roundKindSchema } from '@/types/market';
+import { centsSchema, countSchema, instantSchema } from '@/types/primitives';
+import { tradeSchema } from '@/types/records';
+
+/** A finished replay. Its start, end and trades are dated in the round's own time. */
+export const replayRoundSchema = z.extend(listingSchema, {
+  id: z.string(),
+  kind: roundKindSchema,
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  /** When the user finished it. */
+  playedAt: instantSchema,
+  resultCents: centsSchema,
+  costsCents: countSchema,
+  drawdownCents: countSchema,
+  /** The result of holding the first buy to the round's full length. Zero with no buy. */
+  holdingCents: centsSchema,
+  trades: z.array(tradeSchema),
+});
+export type ReplayRound = z.infer<typeof replayRoundSchema>;
