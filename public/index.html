@@ -35,6 +35,9 @@
         * {
           transition: none !important;
         }
+        :not([role='progressbar'] *) {
+          animation: none !important;
+        }
       }
       :focus-visible {
         outline: 2px solid #e4e7e7;

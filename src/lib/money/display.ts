@@ -44,28 +44,34 @@ export const briefUsdText = (amountCents: number): string =>
 
 /** Liquidity and FDV, which providers give as floats. */
 export function roughUsdText(usd: number | null): string {
-  return usd === null ? NO_FIGURE : `$${abbreviated(String(Math.round(usd)), 3)}`;
+  if (usd === null) return NO_FIGURE;
+  if (usd > 0 && usd < 0.005) return '<$0.01';
+  if (usd < 100) return briefUsdText(Math.round(usd * 100));
+  return `$${abbreviated(String(Math.round(usd)), 3)}`;
 }
 
 export const exactPriceText = (priceUsd: string): string => `$${grouped(priceUsd, 2)}`;
 
+/** Four or more zeros after the point are folded, as in $0.0₈1220. */
 export function priceText(priceUsd: string | null, digits = 6): string {
-  return priceUsd === null ? NO_FIGURE : exactPriceText(roundedTo(priceUsd, digits, 2));
-}
-
-/** For rows. Millions are abbreviated, and a long run of zeros is folded, as in $0.0₈1220. */
-export function rowPriceText(priceUsd: string | null, digits = 4): string {
   if (priceUsd === null) return NO_FIGURE;
-  if (MILLIONS.test(priceUsd)) return `$${abbreviated(priceUsd, 4)}`;
-  const [, zeros, rest] = /^0\.(0{6,})(\d+)$/.exec(roundedTo(priceUsd, 4, 2)) ?? [];
-  if (!zeros || !rest) return priceText(priceUsd, digits);
+  const rounded = roundedTo(priceUsd, digits, 2);
+  const [, zeros, rest] = /^0\.(0{4,})(\d+)$/.exec(rounded) ?? [];
+  if (!zeros || !rest) return exactPriceText(rounded);
   const count = String(zeros.length).replace(/\d/g, (digit) => SUBSCRIPTS.charAt(Number(digit)));
   return `$0.0${count}${rest.padEnd(4, '0')}`;
 }
 
+/** For rows, which also abbreviate millions. */
+export function rowPriceText(priceUsd: string | null, digits = 4): string {
+  return priceUsd !== null && MILLIONS.test(priceUsd)
+    ? `$${abbreviated(priceUsd, 4)}`
+    : priceText(priceUsd, digits);
+}
+
 /** Spells a folded price out again, for a screen reader. Undefined where nothing is folded. */
 export function unfolded(text: string): string | undefined {
-  const spelled = text.replace(/(\$0\.)0([₀-₉]{1,2})/, (_, lead: string, count: string) => {
+  const spelled = text.replace(/(\$0\.)0([₀-₉]{1,2})/g, (_, lead: string, count: string) => {
     const zeros = Array.from(count, (digit) => SUBSCRIPTS.indexOf(digit)).join('');
     return lead + '0'.repeat(Number(zeros));
   });
@@ -88,11 +94,13 @@ export function shareText(percent: number): string {
   return `${grouped(size.toFixed(size >= 1000 ? 0 : 2))}%`;
 }
 
+/** False for a change that shows as 0.00%. */
+export const showsAsChange = (percent: number): boolean => shareText(percent) !== '0.00%';
+
 /** A change in percent. One that rounds to nothing has no sign. */
 export function percentText(percent: number | null): string {
   if (percent === null) return NO_FIGURE;
-  const text = shareText(percent);
-  return (text === '0.00%' ? '' : signOf(percent)) + text;
+  return (showsAsChange(percent) ? signOf(percent) : '') + shareText(percent);
 }
 
 export function countText(count: number, singular: string, plural = `${singular}s`): string {

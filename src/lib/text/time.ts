@@ -4,7 +4,11 @@ import {
   millisecondsInMinute,
   millisecondsInSecond,
 } from 'date-fns/constants';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
+
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** Each unit takes over once two of it have passed. */
 const UNITS = [
@@ -29,10 +33,44 @@ export function countdownText(seconds: number): string {
   return `${lead}:${twoDigits(seconds % 60)}`;
 }
 
-export const momentText = (at: string | number): string =>
-  lightFormat(new Date(at), 'yyyy-MM-dd HH:mm');
+/** The two largest units, as in 3h 20m. */
+export function durationText(lengthMs: number): string {
+  const units = [...UNITS.slice(1), ['s', millisecondsInSecond] as const];
+  const counts = units.map(([unit, unitMs], index) => ({
+    unit,
+    count: Math.floor((Math.max(0, lengthMs) % (units[index - 1]?.[1] ?? Infinity)) / unitMs),
+  }));
+  const first = counts.findIndex(({ count }) => count > 0);
+  if (first < 0) return '0s';
+  return counts
+    .slice(first, first + 2)
+    .flatMap(({ unit, count }) => (count ? `${count}${unit}` : []))
+    .join(' ');
+}
 
-export const exactMomentText = (at: string): string =>
-  lightFormat(new Date(at), 'yyyy-MM-dd HH:mm:ss');
+/** A moment as the time since an origin, for where dates are hidden. */
+export function sinceText(at: Time, originMs: number): string {
+  const sinceMs = new Date(at).getTime() - originMs;
+  if (Math.abs(sinceMs) < millisecondsInSecond) return 'Start';
+  return `${durationText(Math.abs(sinceMs))} ${sinceMs < 0 ? 'before' : 'in'}`;
+}
+
+type Time = string | number;
+
+export const monthText = (at: Time): string => MONTHS[new Date(at).getMonth()] ?? '';
+export const timeOfDayText = (at: Time): string => lightFormat(new Date(at), 'HH:mm');
+export const monthDayText = (at: Time): string => `${monthText(at)} ${new Date(at).getDate()}`;
+const dateText = (at: Time): string => `${monthDayText(at)}, ${new Date(at).getFullYear()}`;
+
+/** Today, Yesterday, Jan 6, or Jan 6, 2026 in another year. */
+export function dayText(at: Time, nowMs: number): string {
+  const near = ['Today', 'Yesterday'][differenceInCalendarDays(nowMs, at)];
+  return near ?? (isSameYear(at, nowMs) ? monthDayText(at) : dateText(at));
+}
+
+export const momentText = (at: Time, nowMs?: number): string =>
+  `${nowMs === undefined ? dateText(at) : dayText(at, nowMs)}, ${timeOfDayText(at)}`;
+export const exactMomentText = (at: Time): string =>
+  `${dateText(at)}, ${lightFormat(new Date(at), 'HH:mm:ss')}`;
 
 export const isoOf = (atMs: number): string => new Date(atMs).toISOString();

@@ -18,6 +18,7 @@ import { styles } from '@/ui/navigation/styles/AppRoot.styles';
 import { AgeGateScreen } from '@/ui/screens/age_gate/AgeGateScreen';
 import { CrashScreen } from '@/ui/screens/crash/CrashScreen';
 import { RecoveryScreen } from '@/ui/screens/recovery/RecoveryScreen';
+import { TapShield } from '@/ui/shared/components/TapShield';
 import { ToastHost } from '@/ui/shared/connected/ToastHost';
 import { FONT_FILES } from '@/ui/shared/styles/fonts';
 
@@ -57,6 +58,7 @@ export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
             <ToastHost />
           </SafeAreaProvider>
         </View>
+        <TapShield />
       </GestureHandlerRootView>
     </SimulatorContext>
   );

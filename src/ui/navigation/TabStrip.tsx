@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import type { TabRoutes } from '@/ui/navigation/routes';
 import { styles } from '@/ui/navigation/styles/TabStrip.styles';
 import { AppText } from '@/ui/shared/components/AppText';
@@ -18,6 +19,12 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 };
 
 export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  useBrowserBack(() => navigation.navigate('Discover'), state.index > 0);
+  function choose(target: string, name: string): void {
+    // A list that is already showing hears this, and scrolls to its top.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
   return (
     <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
@@ -30,7 +37,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
             touch="act"
             label={name}
             aria-selected={index === state.index}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => choose(key, name)}
             style={styles.tab}
           >
             <Icon name={ICONS[name as keyof TabRoutes]} tone={tone} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { unfolded } from '@/lib/money/display';
 import type { Tone } from '@/ui/shared/styles/palette';
 import { inks } from '@/ui/shared/styles/tones';
 import { typeScale, type TypeVariant } from '@/ui/shared/styles/typeScale';
@@ -16,5 +17,6 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactNode {
-  return <Text {...rest} style={[typeScale[variant], inks[tone], style]} />;
+  const spelled = typeof rest.children === 'string' ? unfolded(rest.children) : undefined;
+  return <Text aria-label={spelled} {...rest} style={[typeScale[variant], inks[tone], style]} />;
 }

@@ -3,9 +3,11 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Button } from '@/ui/shared/components/Button';
 import { Scroller } from '@/ui/shared/components/Scroller';
+import { TapShield } from '@/ui/shared/components/TapShield';
 import { styles } from '@/ui/shared/components/styles/Dialog.styles';
 import { layout } from '@/ui/shared/styles/layout';
 
@@ -22,6 +24,7 @@ interface Props {
 export function Dialog({ title, onClose, action, pinned, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const close = (): void => void (action?.busy || onClose());
+  useBrowserBack(close);
   return (
     <Modal
       transparent
@@ -63,6 +66,7 @@ export function Dialog({ title, onClose, action, pinned, children }: Props): Rea
           </View>
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -31,6 +31,8 @@ export function Field({ label, aside, error, ...rest }: FieldProps): ReactNode {
       </View>
       <TextInput
         {...INPUT_DEFAULTS}
+        // iOS scrolls a multiline field clear of the keyboard only if the field itself cannot scroll.
+        scrollEnabled={rest.multiline ? false : undefined}
         {...rest}
         aria-label={label}
         aria-invalid={error !== undefined}

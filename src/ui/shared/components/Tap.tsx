@@ -3,12 +3,15 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { playHaptic, type Touch } from '@/lib/device/haptics';
 import { styles } from '@/ui/shared/components/styles/Tap.styles';
+import { admitTap, type TapEvent } from '@/ui/shared/components/tapGuard';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   /** What a screen reader says. */
   label: string;
   onPress(): void;
   touch?: Touch;
+  /** For a control that is meant to be tapped quickly again, and stays where it is. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -22,10 +25,12 @@ export function Tap({
   onPress,
   touch = 'browse',
   role = 'button',
+  repeats = false,
   style,
   ...rest
 }: Props): ReactNode {
-  const press = (): void => {
+  const press = (event?: TapEvent): void => {
+    if (!repeats && !admitTap(event)) return;
     playHaptic(touch);
     onPress();
   };

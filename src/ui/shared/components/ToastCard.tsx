@@ -1,40 +1,39 @@
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Toast } from '@/stores/toasts';
 import { AppText } from '@/ui/shared/components/AppText';
+import { FadeIn } from '@/ui/shared/components/FadeIn';
 import { styles } from '@/ui/shared/components/styles/ToastCard.styles';
+import { Tap } from '@/ui/shared/components/Tap';
 
-const FADE_IN: CSSStyle<ViewStyle> = {
-  animationName: { from: { opacity: 0 } },
-  animationDuration: 150,
-};
-
-export function ToastCard({ title, detail, isProblem }: Toast): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const isStill = useReducedMotion();
+export function ToastCard({ title, detail, isProblem, action }: Toast): ReactNode {
+  const { top } = useSafeAreaInsets();
   const tone = isProblem ? 'warning' : 'text';
   return (
-    <Animated.View
+    <FadeIn
       testID="toast"
       role="alert"
-      style={[
-        styles.toast,
-        isProblem && styles.problem,
-        { marginBottom: bottom },
-        !isStill && FADE_IN,
-      ]}
+      style={[styles.toast, isProblem && styles.problem, { marginTop: top }]}
     >
-      <AppText variant="chip" tone={tone}>
-        {title}
-      </AppText>
-      {detail !== undefined && (
-        <AppText variant="caption" tone={tone}>
-          {detail}
+      <View style={styles.words}>
+        <AppText variant="chip" tone={tone}>
+          {title}
         </AppText>
+        {detail !== undefined && (
+          <AppText variant="caption" tone={tone}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && (
+        <Tap testID="toast-action" {...action}>
+          <AppText variant="chip" tone="mint">
+            {action.label}
+          </AppText>
+        </Tap>
       )}
-    </Animated.View>
+    </FadeIn>
   );
 }

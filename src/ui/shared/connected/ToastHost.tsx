@@ -17,5 +17,11 @@ export function ToastHost(): ReactNode {
     const timer = setTimeout(toasts.dismiss, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast, toasts]);
-  return toast && <ToastCard {...toast} />;
+  if (!toast) return null;
+  const { action } = toast;
+  function act(): void {
+    toasts.dismiss();
+    action?.onPress();
+  }
+  return <ToastCard {...toast} action={action && { ...action, onPress: act }} />;
 }

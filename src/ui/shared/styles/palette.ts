@@ -1,3 +1,5 @@
+import { showsAsChange } from '@/lib/money/display';
+
 export const palette = {
   page: '#0b0f13',
   card: '#0f1a1f',
@@ -7,6 +9,7 @@ export const palette = {
   text: '#e4e7e7',
   muted: '#949e9c',
   mint: '#6dcabe',
+  selection: 'rgba(109, 202, 190, 0.4)',
   teal: '#17453f',
   noticeFill: '#03251f',
   rose: '#d35a71',
@@ -24,5 +27,8 @@ export function toneOf(change: number | bigint | null | undefined): Tone {
   if (!change) return 'muted';
   return change > 0 ? 'mint' : 'rose';
 }
+
+export const changeTone = (percent: number | null | undefined): Tone =>
+  toneOf(percent && showsAsChange(percent) ? percent : 0);
 
 export const SIDE_TONES = { buy: 'mint', sell: 'rose' } as const;

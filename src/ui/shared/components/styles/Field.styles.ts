@@ -1,4 +1,4 @@
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
 import { radii } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
@@ -7,7 +7,10 @@ export const INPUT_DEFAULTS: TextInputProps = {
   autoComplete: 'off',
   keyboardAppearance: 'dark',
   placeholderTextColor: palette.muted,
-  selectionColor: palette.mint,
+  cursorColor: palette.mint,
+  selectionHandleColor: palette.mint,
+  // Android paints this colour as it is, over the text. iOS thins it, and takes it for the cursor.
+  selectionColor: Platform.OS === 'android' ? palette.selection : palette.mint,
 };
 
 export const styles = StyleSheet.create({

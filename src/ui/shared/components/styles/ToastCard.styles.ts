@@ -1,22 +1,26 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps, radii } from '@/ui/shared/styles/gaps';
+import { gaps, MIN_TOUCH, radii } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: gaps.gutter,
-    right: gaps.gutter,
-    // Above the tab bar and the action bar.
-    bottom: 88,
-    gap: 2,
-    padding: 12,
+    // Over the title and beside the back chevron: clear of the keyboard, the position and any notice.
+    top: 2,
+    left: MIN_TOUCH,
+    right: gaps.sm,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gaps.sm,
+    paddingHorizontal: 12,
     borderWidth: 1,
     borderColor: palette.mint,
     borderRadius: radii.control,
     backgroundColor: palette.teal,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
+  words: { flex: 1, paddingVertical: 6, pointerEvents: 'none' },
   problem: { borderColor: palette.rose, backgroundColor: palette.warningFill },
 });

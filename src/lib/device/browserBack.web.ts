@@ -1,0 +1,38 @@
+// The browser's history gets one entry for each open screen or dialog. An entry holds only its depth,
+// and the address never changes, so a reload needs no server and the history tells nothing.
+let layers: { close: () => void }[] = [];
+let isTravelling = false;
+let matching: ReturnType<typeof setTimeout> | undefined;
+
+const browserDepth = (): number => (history.state as { depth?: number } | null)?.depth ?? 0;
+
+function matchHistory(): void {
+  if (isTravelling) return;
+  while (browserDepth() < layers.length) history.pushState({ depth: browserDepth() + 1 }, '');
+  isTravelling = browserDepth() > layers.length;
+  if (isTravelling) history.go(layers.length - browserDepth());
+}
+
+function matchSoon(): void {
+  clearTimeout(matching);
+  matching = setTimeout(matchHistory);
+}
+
+addEventListener('popstate', () => {
+  if (!isTravelling) for (const { close } of layers.slice(browserDepth()).reverse()) close();
+  isTravelling = false;
+  matchSoon();
+});
+// A reload starts on Discover, wherever the history stood.
+matchSoon();
+
+/** Makes the browser's Back call `close`, newest first, until the returned function is called. */
+export function onBrowserBack(close: () => void): () => void {
+  const layer = { close };
+  layers.push(layer);
+  matchSoon();
+  return () => {
+    layers = layers.filter((open) => open !== layer);
+    matchSoon();
+  };
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { useBrowserBack } from '@/hooks/useBrowserBack';
+import { TapShield } from '@/ui/shared/components/TapShield';
+
+interface Props {
+  navigation: { goBack(): void };
+  children: ReactNode;
+}
+
+/** Wraps each screen that lies over another. */
+export function Layer({ navigation, children }: Props): ReactNode {
+  useBrowserBack(navigation.goBack);
+  return (
+    <>
+      {children}
+      {/* iOS presents a modal screen above the app's own shield. */}
+      {Platform.OS === 'ios' && <TapShield />}
+    </>
+  );
+}
