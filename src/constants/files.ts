@@ -1,2 +1,15 @@
-/** One name for every export, so that there is only ever one file to delete. */
-export const EXPORT_FILE_NAME = 'meme-coin-simulator.json';
+const JSON_FILE = { mimeType: 'application/json', UTI: 'public.json' };
+
+/** Each kind has one name, so that Erase knows every file to delete. */
+export const EXPORT_FILES = {
+  record: { name: 'meme-coin-simulator.json', ...JSON_FILE },
+  trades: {
+    name: 'meme-coin-simulator-trades.csv',
+    mimeType: 'text/csv',
+    UTI: 'public.comma-separated-values-text',
+  },
+  recovery: { name: 'meme-coin-simulator-recovery.json', ...JSON_FILE },
+};
+export type FileKind = keyof typeof EXPORT_FILES;
+
+export const MAX_IMPORT_MB = 100;

@@ -13,7 +13,7 @@ jest.mock('expo-file-system', () => ({
       uri,
       exists: mockFiles.has(uri),
       create: () => mockFiles.set(uri, ''),
-      write: (text) => mockFiles.set(uri, text),
+      write: (text) => mockFiles.set(uri, mockFiles.get(uri) + text),
       delete: () => mockFiles.delete(uri),
     };
   },

@@ -1,20 +1,28 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { EXPORT_FILE_NAME } from '@/constants/files';
-import type { ExportFile } from '@/lib/device/ports';
-
-const locate = (): File => new File(Paths.cache, EXPORT_FILE_NAME);
+import { EXPORT_FILES } from '@/constants/files';
+import type { ExportFile } from '@/lib/device/filePorts';
 
 export const exportFile: ExportFile = {
   async share(parts) {
-    const file = locate();
+    const draft = exportFile.create('record');
+    parts.forEach(draft.append);
+    await draft.share();
+  },
+  create(kind) {
+    const { name, ...type } = EXPORT_FILES[kind];
+    const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(parts.join(''));
-    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+    return {
+      append: (text) => file.write(text, { append: true }),
+      share: () => shareAsync(file.uri, type),
+    };
   },
   async remove() {
-    const file = locate();
-    if (file.exists) file.delete();
+    for (const { name } of Object.values(EXPORT_FILES)) {
+      const file = new File(Paths.cache, name);
+      if (file.exists) file.delete();
+    }
   },
 };

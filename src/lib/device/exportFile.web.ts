@@ -1,5 +1,5 @@
-import { EXPORT_FILE_NAME } from '@/constants/files';
-import type { ExportFile } from '@/lib/device/ports';
+import { EXPORT_FILES } from '@/constants/files';
+import type { ExportFile } from '@/lib/device/filePorts';
 
 let url: string | null = null;
 
@@ -10,9 +10,22 @@ async function remove(): Promise<void> {
 
 export const exportFile: ExportFile = {
   async share(parts) {
-    await remove();
-    url = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
-    Object.assign(document.createElement('a'), { href: url, download: EXPORT_FILE_NAME }).click();
+    const draft = exportFile.create('record');
+    parts.forEach(draft.append);
+    await draft.share();
+  },
+  create(kind) {
+    const { name, mimeType } = EXPORT_FILES[kind];
+    // A Blob of Blobs refers to their bytes, where one of strings would copy them all at once.
+    const pieces: Blob[] = [];
+    return {
+      append: (text) => void pieces.push(new Blob([text])),
+      async share() {
+        await remove();
+        url = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+        Object.assign(document.createElement('a'), { href: url, download: name }).click();
+      },
+    };
   },
   remove,
 };
