@@ -1,12 +1,19 @@
 import { CHAIN_IDS, CHAINS } from '@/constants/chains';
+import { RECENT_MS } from '@/constants/limits';
 import { comparableAddress } from '@/lib/market/identity';
-import { MarketError, type MarketData } from '@/lib/market/marketData';
-import type { ChainId, Pool, Quote } from '@/types/market';
+import { MarketError, type MarketData, type PoolAddress } from '@/lib/market/marketData';
+import type { ChainId, Pool, Quote, Segment } from '@/types/market';
+
+import { sampleMarket } from './market/sampleMarket';
+import { standInPast, type Stretch } from './market/standInPast';
 
 export type Condition = 'ok' | 'slow' | 'unreachable' | 'busy' | 'failing';
 
 export interface StandInMarket extends MarketData {
-  /** Sets every pool's next quotes. `fetchedAt` is `ageSec` before the moment of each call. */
+  /**
+   * Sets every pool's next quotes. `fetchedAt` is `ageSec` before the moment of each call. Candles,
+   * touches and past prices remember each price from now until the next, unless it is stale.
+   */
   setQuote(quote: { priceUsd?: string | null; ageSec?: number }): void;
   setCondition(condition: Condition): void;
   setDelay(delayMs: number): void;
@@ -14,6 +21,13 @@ export interface StandInMarket extends MarketData {
   setPools(pools: Partial<Pool>[]): void;
   pools(chain: ChainId): Pool[];
   calls: Record<string, number>;
+}
+
+interface Setting {
+  fromMs: number;
+  priceUsd: string | null;
+  ageSec: number;
+  tokens: Partial<Pool>[];
 }
 
 const PAGE_SIZE = 3;
@@ -32,25 +46,26 @@ export function standInAddress(chainId: ChainId, kind: 'Ab' | 'Cd', index: numbe
 }
 
 export function createStandInMarket(): StandInMarket {
-  const state = {
-    priceUsd: '0.5' as string | null,
-    ageSec: 0,
-    condition: 'ok',
-    delayMs: 0,
-    tokens: TOKENS,
-  };
+  const state = { condition: 'ok', delayMs: 0 };
+  let setting: Setting = { fromMs: -Infinity, priceUsd: '0.5', ageSec: 0, tokens: TOKENS };
+  let timeline = [setting];
   const calls: Record<string, number> = {};
-  const pricedAt = (): string => new Date(Date.now() - state.ageSec * 1000).toISOString();
+  const pricedAt = (): string => new Date(Date.now() - setting.ageSec * 1000).toISOString();
 
-  const pools = (chainId: ChainId): Pool[] =>
-    state.tokens.map((token, index) => ({
+  function change(changes: Partial<Setting>): void {
+    setting = { ...setting, ...changes, fromMs: Date.now() };
+    timeline = [...timeline.filter(({ fromMs }) => fromMs < setting.fromMs), setting];
+  }
+
+  const pools = (chainId: ChainId, { tokens, priceUsd } = setting): Pool[] =>
+    tokens.map((token, index) => ({
       chainId,
       tokenAddress: standInAddress(chainId, 'Ab', index + 1),
       pairAddress: standInAddress(chainId, 'Cd', index + 1),
       symbol: 'TOKEN',
       name: 'Token',
       pairedWith: 'USDC',
-      priceUsd: state.priceUsd,
+      priceUsd,
       pricedAt: pricedAt(),
       change24h: 12.5,
       liquidityUsd: 250_000,
@@ -72,16 +87,34 @@ export function createStandInMarket(): StandInMarket {
   const isAddress = (pool: Pool, address: string, typed: string): boolean =>
     comparableAddress(pool.chainId, address) === comparableAddress(pool.chainId, typed);
 
-  function quoteFor(chain: ChainId, pairAddress: string): Quote {
-    const pool = pools(chain).find((listed) => isAddress(listed, listed.pairAddress, pairAddress));
-    const { priceUsd = null, liquidityUsd = null, change24h = null } = pool ?? {};
+  function quoteFor(chain: ChainId, pairAddress: string, then = setting): Quote {
+    const pool = pools(chain, then).find((listed) =>
+      isAddress(listed, listed.pairAddress, pairAddress)
+    );
+    const { priceUsd = null, liquidityUsd = null, change24h = null, createdAt = null } = pool ?? {};
     return {
       priceUsd,
       liquidityUsd,
       change24h,
+      change5m: pool ? 0.4 : null,
+      change1h: pool ? -3.2 : null,
+      createdAt,
       fdv: 5_000_000,
       fetchedAt: pool?.pricedAt ?? pricedAt(),
     };
+  }
+
+  const stretchesOf = ({ chainId, pairAddress }: PoolAddress): Stretch[] =>
+    timeline.map((then) => {
+      const quote = quoteFor(chainId, pairAddress, then);
+      const isLive = quote.priceUsd !== null && then.ageSec * 1000 <= RECENT_MS;
+      return { fromMs: then.fromMs, quote, isLive };
+    });
+
+  function listed(chain: ChainId, segment: Segment): Pool[] {
+    const newestFirst = (a: Pool, b: Pool): number =>
+      (b.createdAt ?? '').localeCompare(a.createdAt ?? '');
+    return segment === 'new' ? pools(chain).sort(newestFirst) : pools(chain);
   }
 
   return {
@@ -91,23 +124,22 @@ export function createStandInMarket(): StandInMarket {
       credits: { discovery: 'Stand-in sample data', quotes: 'Stand-in sample data' },
     },
     calls,
-    pools,
-    setQuote: ({ priceUsd = state.priceUsd, ageSec = 0 }) =>
-      void Object.assign(state, { priceUsd, ageSec }),
+    pools: (chain) => pools(chain),
+    setQuote: ({ priceUsd = setting.priceUsd, ageSec = 0 }) => change({ priceUsd, ageSec }),
     setCondition: (condition) => void Object.assign(state, { condition }),
     setDelay: (delayMs) => void Object.assign(state, { delayMs }),
-    setPools: (tokens) => void Object.assign(state, { tokens }),
+    setPools: (tokens) => change({ tokens }),
 
     trending: (chain) => answer('trending', pools(chain)),
-    listPools: (chain, _segment, page) =>
+    listPools: (chain, segment, page) =>
       answer('listPools', {
-        pools: pools(chain).slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
-        hasMore: page * PAGE_SIZE < state.tokens.length,
+        pools: listed(chain, segment).slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE),
+        hasMore: page * PAGE_SIZE < setting.tokens.length,
       }),
     search: (text) =>
       answer(
         'search',
-        CHAIN_IDS.flatMap(pools).filter(
+        CHAIN_IDS.flatMap((chain) => pools(chain)).filter(
           (pool) =>
             `${pool.symbol} ${pool.name}`.toLowerCase().includes(text.toLowerCase()) ||
             isAddress(pool, pool.tokenAddress, text) ||
@@ -115,6 +147,8 @@ export function createStandInMarket(): StandInMarket {
         )
       ),
     quote: (chain, pairAddress) => answer('quote', quoteFor(chain, pairAddress)),
+    ...standInPast(stretchesOf, ({ chainId }) => pools(chainId), answer),
+    replay: sampleMarket.replay,
     history(chain, pairAddress, fromMs, toMs) {
       const { priceUsd } = quoteFor(chain, pairAddress);
       const times = [fromMs ?? toMs - 30 * 86_400_000, toMs];

@@ -1,4 +1,5 @@
 import { BUSY_WAIT_MS, PROVIDER_TIMEOUT_MS } from '@/constants/limits';
+import { readCandles, readPeerPrices, readPrices, readRange } from '@/lib/market/bulkReplies';
 import { faultOf, MarketError, type MarketData, type ProviderRole } from '@/lib/market/marketData';
 import {
   readHistory,
@@ -6,7 +7,9 @@ import {
   readPoolPage,
   readPools,
   readQuote,
+  readTouch,
 } from '@/lib/market/replies';
+import type { Pool } from '@/types/market';
 
 export interface ConnectionReader {
   now(): number;
@@ -29,6 +32,10 @@ function withinTimeout<Reply>(request: Promise<Reply>): Promise<Reply> {
   });
 }
 
+function withoutFigures(pool: Pool): Pool {
+  return { ...pool, priceUsd: null, liquidityUsd: null, change24h: null };
+}
+
 /** The same provider, but one that answers with valid data or a `MarketError` within 10 s. */
 export function guardMarket(provider: MarketData, connection: ConnectionReader): MarketData {
   async function ask(role: ProviderRole, request: () => Promise<unknown>): Promise<unknown> {
@@ -47,16 +54,48 @@ export function guardMarket(provider: MarketData, connection: ConnectionReader):
   const askForPrices = (request: () => Promise<unknown>): Promise<unknown> =>
     connection.isOnline() ? ask('quotes', request) : Promise.reject(new MarketError('offline'));
 
-  const history = provider.history?.bind(provider);
+  const listed = (pools: Pool[]): Pool[] =>
+    connection.isOnline() ? pools : pools.map(withoutFigures);
+
+  /** Guards an optional ability, if the provider has it. */
+  function ability<Args extends unknown[], Reply>(
+    call: ((...args: Args) => Promise<Reply>) | undefined,
+    read: (reply: unknown, ...args: Args) => Reply
+  ): typeof call {
+    return (
+      call &&
+      (async (...args) => read(await askForPrices(() => call.apply(provider, args)), ...args))
+    );
+  }
+
   return {
     source: provider.source,
-    listPools: (...args) => ask('discovery', () => provider.listPools(...args)).then(readPoolPage),
-    trending: (chain) => ask('discovery', () => provider.trending(chain)).then(readPools),
+    async listPools(...args) {
+      const page = readPoolPage(await ask('discovery', () => provider.listPools(...args)));
+      return { ...page, pools: listed(page.pools) };
+    },
+    trending: (chain) =>
+      ask('discovery', () => provider.trending(chain))
+        .then(readPools)
+        .then(listed),
     search: (text) => ask('discovery', () => provider.search(text)).then(readListings),
     quote: (...args) =>
       askForPrices(() => provider.quote(...args)).then((reply) =>
         readQuote(reply, connection.now())
       ),
-    history: history && ((...args) => askForPrices(() => history(...args)).then(readHistory)),
+    history: ability(provider.history, (reply, ..._args) => readHistory(reply)),
+    candles: ability(provider.candles, (reply, _pool, _interval, ...span) =>
+      readCandles(reply, ...span)
+    ),
+    firstTouch: ability(provider.firstTouch, (reply, _pool, ...asked) =>
+      readTouch(reply, ...asked)
+    ),
+    priceRange: ability(provider.priceRange, readRange),
+    pricesAt: ability(provider.pricesAt, (reply, _pool, { length }) => readPrices(reply, length)),
+    pastQuote: ability(provider.pastQuote, (reply, _pool, atMs) => readQuote(reply, atMs)),
+    peerPrices: ability(provider.peerPrices, (reply, _pool, { length }) =>
+      readPeerPrices(reply, length)
+    ),
+    replay: provider.replay,
   };
 }

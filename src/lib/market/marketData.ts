@@ -59,7 +59,7 @@ export interface MarketData {
   pricesAt?(pool: PoolAddress, momentsMs: readonly number[]): Promise<(string | null)[]>;
   /** The pool's true figures at a past moment, even if its feed was down then. */
   pastQuote?(pool: PoolAddress, atMs: number): Promise<Quote>;
-  /** For each pool of this one's tier that was listed at the first moment, its price at each moment. */
+  /** For each pool of this one's chain and tier listed at the first moment, its price at each. None if one is to come. */
   peerPrices?(pool: PoolAddress, momentsMs: readonly number[]): Promise<string[][]>;
   /** A past that can be played again. */
   readonly replay?: ReplaySource;

@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
 
+import { listOf } from '@/lib/market/bulkReplies';
 import { MarketError } from '@/lib/market/marketData';
+import { isBeyond } from '@/lib/market/series';
 import { usablePrice } from '@/lib/money/decimal';
 import { clipped } from '@/lib/text/symbol';
 import { isoOf } from '@/lib/text/time';
@@ -9,11 +11,14 @@ import {
   poolSchema,
   pricePointSchema,
   quoteSchema,
+  touchSchema,
+  type Levels,
   type Listing,
   type Pool,
   type PoolPage,
   type PricePoint,
   type Quote,
+  type Touch,
 } from '@/types/market';
 import { instantSchema } from '@/types/primitives';
 
@@ -29,6 +34,7 @@ const caption = z.pipe(
   z.catch(z.string(), ''),
   z.transform((text) => clipped(text.trim(), MAX_CAPTION_LENGTH).replace(/\s+/g, ' ') || '?')
 );
+const instant = z.catch(z.nullable(instantSchema), null);
 const captions = { symbol: caption, name: caption };
 const figures = { priceUsd: price, liquidityUsd: figureFrom(0), change24h: figureFrom(-100) };
 
@@ -37,15 +43,27 @@ const poolReply = z.extend(poolSchema, {
   ...captions,
   ...figures,
   pairedWith: caption,
-  createdAt: z.catch(z.nullable(instantSchema), null),
+  createdAt: instant,
 });
-const quoteReply = z.extend(quoteSchema, { ...figures, fdv: figureFrom(0) });
+const quoteReply = z.extend(quoteSchema, {
+  ...figures,
+  fdv: figureFrom(0),
+  change5m: z.optional(figures.change24h),
+  change1h: z.optional(figures.change24h),
+  createdAt: z.optional(instant),
+  collapsedAt: z.optional(instant),
+});
+const touchReply = z.extend(touchSchema, {
+  priceUsd: z.pipe(price, z.string()),
+  liquidityUsd: figures.liquidityUsd,
+});
 const pointReply = z.extend(pricePointSchema, { priceUsd: z.pipe(price, z.string()) });
 const pageReply = z.object({ pools: z.unknown(), hasMore: z.boolean() });
 
 function rowsOf<Row>(schema: z.ZodMiniType<Row>, reply: unknown): Row[] {
-  if (!Array.isArray(reply)) throw new MarketError('failed');
-  return reply.slice(0, MAX_ROWS).flatMap((row) => schema.safeParse(row).data ?? []);
+  return listOf(reply)
+    .slice(0, MAX_ROWS)
+    .flatMap((row) => schema.safeParse(row).data ?? []);
 }
 
 export const readPools = (reply: unknown): Pool[] => rowsOf(poolReply, reply);
@@ -65,4 +83,18 @@ export function readHistory(reply: unknown): PricePoint[] {
 export function readQuote(reply: unknown, nowMs: number): Quote {
   const none = { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null };
   return quoteReply.safeParse(reply).data ?? { ...none, fetchedAt: isoOf(nowMs) };
+}
+
+/** A trade is made from a touch, so one that is not what was asked for is an error. */
+export function readTouch(
+  reply: unknown,
+  levels: Levels,
+  afterMs: number,
+  untilMs: number
+): Touch | null {
+  if (reply === null) return null;
+  const touch = touchReply.safeParse(reply).data;
+  const isInSpan = touch && afterMs < touch.atMs && touch.atMs <= untilMs;
+  if (isInSpan && isBeyond(levels, touch.priceUsd)) return touch;
+  throw new MarketError('failed');
 }

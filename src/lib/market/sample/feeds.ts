@@ -21,3 +21,11 @@ export function feedMomentMs(pool: SamplePool, atMs: number): number | null {
   const sinceSilenceMs = wrap(sinceStallMs - ROTA_MS / 2, ROTA_MS);
   return sinceSilenceMs < FAULT_MS ? null : atMs;
 }
+
+/** The moment of the last price that the feed had shown by `atMs`. */
+export function lastQuotedMs(pool: SamplePool, atMs: number): number {
+  const momentMs = feedMomentMs(pool, atMs);
+  if (momentMs !== null) return momentMs;
+  const sinceSilenceMs = wrap(atMs - (pool.slot.faultTurn ?? 0) * TURN_MS - ROTA_MS / 2, ROTA_MS);
+  return Math.max(atMs - sinceSilenceMs, pool.listedAtMs) - 1;
+}

@@ -1,9 +1,10 @@
 import { DRAW } from '@/lib/market/sample/draws';
-import { feedMomentMs } from '@/lib/market/sample/feeds';
+import { feedMomentMs, lastQuotedMs } from '@/lib/market/sample/feeds';
 import { between, exponential } from '@/lib/market/sample/portableMath';
-import { openingPriceUsd, priceAt, rugReturn } from '@/lib/market/sample/prices';
-import { DAY_MS } from '@/lib/market/sample/time';
+import { isRugged, openingPriceUsd, priceAt, rugReturn } from '@/lib/market/sample/prices';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/market/sample/time';
 import type { SamplePool } from '@/lib/market/sample/types';
+import { isoOf } from '@/lib/text/time';
 import type { Quote } from '@/types/market';
 
 const { min, round, sqrt } = Math;
@@ -30,25 +31,38 @@ function sizeAt(
 }
 
 export function emptyQuote(atMs: number): Quote {
-  const fetchedAt = new Date(atMs).toISOString();
-  return { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null, fetchedAt };
+  return { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null, fetchedAt: isoOf(atMs) };
 }
 
-/** A pool under a day old reports its change since launch. */
-export function quoteAt(pool: SamplePool, atMs: number): Quote {
-  const momentMs = feedMomentMs(pool, atMs);
-  if (momentMs === null) return emptyQuote(atMs);
-  const priceUsd = priceAt(pool, momentMs);
+/** The pool's figures whatever its feed showed. A change over more than its age is since launch. */
+export function trueQuoteAt(pool: SamplePool, atMs: number): Quote {
+  const priceUsd = priceAt(pool, atMs);
+  const changeOver = (spanMs: number): number =>
+    toHundredths((+priceUsd / +priceAt(pool, atMs - spanMs) - 1) * 100);
   return {
     priceUsd,
-    ...sizeAt(pool, momentMs, +priceUsd),
-    change24h: toHundredths((+priceUsd / +priceAt(pool, momentMs - DAY_MS) - 1) * 100),
-    fetchedAt: new Date(momentMs).toISOString(),
+    ...sizeAt(pool, atMs, +priceUsd),
+    change5m: changeOver(5 * MINUTE_MS),
+    change1h: changeOver(HOUR_MS),
+    change24h: changeOver(DAY_MS),
+    createdAt: atMs < pool.createdAtMs ? null : isoOf(pool.createdAtMs),
+    collapsedAt: isRugged(pool, atMs) ? isoOf(pool.endsAtMs) : null,
+    fetchedAt: isoOf(atMs),
   };
+}
+
+export function quoteAt(pool: SamplePool, atMs: number): Quote {
+  const momentMs = feedMomentMs(pool, atMs);
+  return momentMs === null ? emptyQuote(atMs) : trueQuoteAt(pool, momentMs);
 }
 
 /** The price of `quoteAt` without the cost of its other figures. */
 export function quotedPriceAt(pool: SamplePool, atMs: number): string | null {
   const momentMs = feedMomentMs(pool, atMs);
   return momentMs === null ? null : priceAt(pool, momentMs);
+}
+
+/** Null before launch. */
+export function lastQuotedPriceAt(pool: SamplePool, atMs: number): string | null {
+  return atMs < pool.createdAtMs ? null : priceAt(pool, lastQuotedMs(pool, atMs));
 }

@@ -1,20 +1,29 @@
-import type { MarketData } from '@/lib/market/marketData';
+import { INTERVAL_MS } from '@/constants/intervals';
+import type { MarketData, PoolAddress } from '@/lib/market/marketData';
 import { readAddress } from '@/lib/market/sample/addresses';
 import { historyOf } from '@/lib/market/sample/history';
+import { listingFor } from '@/lib/market/sample/listings';
 import { allPoolsPage, trendingRows } from '@/lib/market/sample/lists';
-import { emptyQuote, quoteAt } from '@/lib/market/sample/quotes';
-import { poolById } from '@/lib/market/sample/schedule';
+import { priceAt } from '@/lib/market/sample/prices';
+import { emptyQuote, lastQuotedPriceAt, quoteAt, trueQuoteAt } from '@/lib/market/sample/quotes';
+import { candlesIn, rangeIn, touchIn } from '@/lib/market/sample/ranges';
+import { drawRound } from '@/lib/market/sample/replayDraw';
+import { listedPools, poolById } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
 import type { SamplePool } from '@/lib/market/sample/types';
-import type { ChainId } from '@/types/market';
 import type { Now } from '@/types/primitives';
 
-function poolByPair(chainId: ChainId, pairAddress: string): SamplePool | null {
+const { max, min } = Math;
+
+function poolAt({ chainId, pairAddress }: PoolAddress): SamplePool | null {
   const found = readAddress(chainId, pairAddress);
   return found?.kind === 'pair' ? poolById(found.id) : null;
 }
 
-/** An invented market, computed from the bundled snapshot and a clock. */
+/**
+ * An invented market, computed from the bundled snapshot and a clock. Later prices could be
+ * computed too, but are never told.
+ */
 export const createSampleMarket = (now: Now): MarketData => ({
   source: {
     id: 'sample',
@@ -38,14 +47,55 @@ export const createSampleMarket = (now: Now): MarketData => ({
     return searchAt(text, now());
   },
 
-  async quote(chain, pairAddress) {
-    const pool = poolByPair(chain, pairAddress);
+  async quote(chainId, pairAddress) {
+    const pool = poolAt({ chainId, pairAddress });
     return pool ? quoteAt(pool, now()) : emptyQuote(now());
   },
 
-  async history(chain, pairAddress, fromMs, toMs) {
-    const pool = poolByPair(chain, pairAddress);
-    // Future prices can be computed, but are never told.
+  async history(chainId, pairAddress, fromMs, toMs) {
+    const pool = poolAt({ chainId, pairAddress });
     return pool ? historyOf(pool, fromMs, Math.min(toMs, now())) : [];
+  },
+
+  async candles(address, interval, fromMs, toMs) {
+    const pool = poolAt(address);
+    return pool ? candlesIn(pool, INTERVAL_MS[interval], fromMs, min(toMs, now() + 1)) : [];
+  },
+
+  async firstTouch(address, levels, afterMs, untilMs) {
+    const pool = poolAt(address);
+    return pool && touchIn(pool, levels, afterMs, min(untilMs, now()));
+  },
+
+  async priceRange(address, fromMs, toMs) {
+    const pool = poolAt(address);
+    return pool && rangeIn(pool, fromMs, min(toMs, now()));
+  },
+
+  async pricesAt(address, momentsMs) {
+    const [pool, nowMs] = [poolAt(address), now()];
+    return momentsMs.map((atMs) => (pool && atMs <= nowMs ? lastQuotedPriceAt(pool, atMs) : null));
+  },
+
+  async pastQuote(address, atMs) {
+    const pool = poolAt(address);
+    const isKnown = pool && pool.createdAtMs <= atMs && atMs <= now();
+    return isKnown ? trueQuoteAt(pool, atMs) : emptyQuote(atMs);
+  },
+
+  async peerPrices(address, momentsMs) {
+    const [pool, firstMs] = [poolAt(address), momentsMs[0]];
+    if (!pool || firstMs === undefined || max(...momentsMs) > now()) return [];
+    return listedPools(pool.chainId, firstMs)
+      .filter(({ slot }) => slot.tier === pool.slot.tier)
+      .map((peer) => momentsMs.map((atMs) => priceAt(peer, atMs)));
+  },
+
+  replay: {
+    draw(kind, lengthMs, random) {
+      const { pool, startMs } = drawRound(kind, now() - lengthMs, random);
+      return { pool: listingFor(pool), startMs };
+    },
+    on: createSampleMarket,
   },
 });
