@@ -6,6 +6,7 @@ import { faultOf, type MarketFault } from '@/lib/market/marketData';
 import { readLists, withList, writeLists, type CachedLists } from '@/lib/storage/caches';
 import { jsonOf } from '@/lib/storage/format';
 import type { Connection } from '@/stores/connection';
+import type { Quotes } from '@/stores/quotes';
 import { samePortfolio, type RecordStore } from '@/stores/record';
 import {
   listingSchema,
@@ -29,6 +30,12 @@ export interface Fetched<Data> {
 
 /** Provider data that is read but never traded on. Each falls back on its saved copy. */
 export interface Catalog {
+  /** Asks, and saves the reply under `key`. Offline, or if asking fails, gives the saved copy. */
+  fetched<Data>(
+    key: string,
+    schema: z.ZodMiniType<Data>,
+    ask: () => Promise<Data>
+  ): Promise<Fetched<Data>>;
   poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
   search(text: string): Promise<Fetched<Listing[]>>;
   /** Null where the provider has no price history. A null span is the pool's whole life. */
@@ -44,7 +51,8 @@ export function createCatalog(
   disk: Disk,
   { market, store: connection }: Connection,
   record: RecordStore,
-  now: Now
+  now: Now,
+  _quotes?: Quotes
 ): Catalog {
   // Read on first use, so that launch does not wait for it.
   let cache: Promise<CachedLists> | null = null;
@@ -84,6 +92,7 @@ export function createCatalog(
 
   const { history } = market;
   return {
+    fetched,
     poolPage: (chain, segment, page) =>
       fetched(`${chain}:${segment}:${page}`, poolPageSchema, async () =>
         segment === 'trending'

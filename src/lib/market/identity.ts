@@ -1,4 +1,5 @@
 import { CHAINS } from '@/constants/chains';
+import { symbolKey } from '@/lib/text/symbol';
 import type { ChainId, Listing, PoolRef } from '@/types/market';
 
 /** The form in which two addresses on one chain are compared. */
@@ -31,7 +32,5 @@ export function listingOf(record: Listing): Listing {
 
 /** True for a different token with the same symbol. */
 export function sharesSymbol(pool: PoolRef, other: PoolRef): boolean {
-  return (
-    pool.symbol.toLowerCase() === other.symbol.toLowerCase() && tokenKey(pool) !== tokenKey(other)
-  );
+  return symbolKey(pool.symbol) === symbolKey(other.symbol) && tokenKey(pool) !== tokenKey(other);
 }

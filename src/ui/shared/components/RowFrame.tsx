@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CHAINS } from '@/constants/chains';
 import { unfolded } from '@/lib/money/display';
+import { symbolText } from '@/lib/text/symbol';
 import type { PoolRef } from '@/types/market';
 import { AppText } from '@/ui/shared/components/AppText';
 import { styles } from '@/ui/shared/components/styles/RowFrame.styles';
@@ -22,17 +23,18 @@ interface Props {
   suffix?: string;
   tags?: ReactNode;
   figure?: string;
+  figureTone?: Tone;
   lines: RowLine[];
 }
 
 /** The inside of every token row: symbol, tags and a figure, above lines of detail. */
-export function RowFrame({ pool, suffix, tags, figure, lines }: Props): ReactNode {
+export function RowFrame({ pool, suffix, tags, figure, figureTone, lines }: Props): ReactNode {
   return (
     <View style={styles.frame}>
       <View style={layout.spread}>
         <View style={styles.name}>
           <AppText variant="strong" numberOfLines={1} style={layout.shrink}>
-            {pool.symbol}
+            {symbolText(pool)}
             {suffix !== undefined && (
               <AppText variant="caption" tone="muted">{`\u200e${suffix}`}</AppText>
             )}
@@ -43,6 +45,7 @@ export function RowFrame({ pool, suffix, tags, figure, lines }: Props): ReactNod
         {figure !== undefined && (
           <AppText
             variant="strong"
+            tone={figureTone}
             aria-label={unfolded(figure)}
             numberOfLines={1}
             style={styles.right}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useBadge } from '@/hooks/useQuote';
-import { STATUS_WORDS } from '@/lib/quotes/wording';
+import { useBadge, useQuoteState } from '@/hooks/useQuote';
+import { badgeText, STATUS_WORDS } from '@/lib/quotes/wording';
 import { Tag, type TagLook } from '@/ui/shared/components/Tag';
 import type { PoolRef, QuoteStatus } from '@/types/market';
 
@@ -25,4 +25,13 @@ export function StatusTag({
 export function QuoteBadge({ pool }: { pool: PoolRef }): ReactNode {
   const badge = useBadge(pool);
   return <StatusTag {...badge} />;
+}
+
+/** For a row. While RECENT it is one plain word, so that the rows in trouble stand out. */
+export function RowBadge({ pool }: { pool: PoolRef }): ReactNode {
+  const trouble = useQuoteState(pool, (state) =>
+    state.status === 'RECENT' ? null : { status: state.status, text: badgeText(state) }
+  );
+  if (trouble) return <StatusTag {...trouble} />;
+  return <Tag text={STATUS_WORDS.RECENT} tone="muted" fill="page" />;
 }
