@@ -4,7 +4,7 @@ import { isRugged, logReturnAt } from '@/lib/market/sample/prices';
 import { quoteAt } from '@/lib/market/sample/quotes';
 import { isSecondPool, listedPools } from '@/lib/market/sample/schedule';
 import { HOUR_MS, MINUTE_MS, wrap } from '@/lib/market/sample/time';
-import type { SamplePool, Tier } from '@/lib/market/sample/types';
+import type { SamplePool } from '@/lib/market/sample/types';
 import type { ChainId, Pool, PoolPage } from '@/types/market';
 
 const PAGE_SIZE = 20;
@@ -15,7 +15,7 @@ const TRENDING_WINDOW_MS = 6 * HOUR_MS;
 const FALL_WEIGHT = 0.4;
 const MIN_TRENDING_LIQUIDITY_USD = 5000;
 /** A move in a larger pool counts for more, so that launches do not take every row. */
-const TIER_WEIGHT: Record<Tier, number> = { established: 6, small: 2, launch: 1 };
+const TIER_WEIGHT = { established: 6, small: 2, launch: 1, fresh: 0.5 };
 
 function rowAt(pool: SamplePool, atMs: number): Pool {
   const { priceUsd, liquidityUsd, change24h, fetchedAt } = quoteAt(pool, atMs);
@@ -40,6 +40,13 @@ export function allPoolsPage(chainId: ChainId, page: number, atMs: number): Pool
     pools: pools.slice(end - PAGE_SIZE, end).map((pool) => rowAt(pool, atMs)),
     hasMore: end < pools.length,
   };
+}
+
+/** One page, so that a launch cannot push a pool from one page to the next. */
+export function newPoolsPage(chainId: ChainId, page: number, atMs: number): PoolPage {
+  const pools = page === 1 ? listedPools(chainId, atMs) : [];
+  const newest = pools.sort((a, b) => b.createdAtMs - a.createdAtMs).slice(0, PAGE_SIZE);
+  return { pools: newest.map((pool) => rowAt(pool, atMs)), hasMore: false };
 }
 
 /** Unreliable feeds never trend, so a Trending row stays tradable for good. */

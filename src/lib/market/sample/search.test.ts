@@ -38,9 +38,9 @@ it('finds a dead pool by its address', () => {
   expect(search(dead.tokenAddress)).toEqual([dead]);
 });
 
-it('stops at 50 rows, drawn from every chain', () => {
+it('stops one past the 50 rows that are shown, drawn from every chain', () => {
   const found = search('o');
-  expect(found).toHaveLength(50);
+  expect(found).toHaveLength(51);
   expect(uniqueBy(found, (row) => row.chainId)).toHaveLength(CHAIN_IDS.length);
 });
 

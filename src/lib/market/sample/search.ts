@@ -1,45 +1,29 @@
 import { CHAIN_IDS } from '@/constants/chains';
+import { uniqueBy } from '@/lib/collections';
+import { tokenKey } from '@/lib/market/identity';
 import { readAddress } from '@/lib/market/sample/addresses';
-import { type Caption, captionOf, listingFor } from '@/lib/market/sample/listings';
+import { captionOf, listingFor } from '@/lib/market/sample/listings';
 import { isSecondPool, listedPools, poolById } from '@/lib/market/sample/schedule';
-import type { SamplePool } from '@/lib/market/sample/types';
+import { addressTester, byRank, captionRanker } from '@/lib/search/matching';
+import { RESULTS_TO_ASK } from '@/lib/search/results';
 import type { Listing } from '@/types/market';
 
-const MAX_RESULTS = 50;
-
-/** Lower is closer; null is no match. Both needles are lower case. */
-function matchRank(caption: Caption, symbolNeedle: string, nameNeedle: string): number | null {
-  const symbol = caption.symbol.toLowerCase();
-  if (symbol === symbolNeedle) return 0;
-  if (symbol.startsWith(symbolNeedle)) return 1;
-  if (symbol.includes(symbolNeedle)) return 2;
-  return caption.name.toLowerCase().includes(nameNeedle) ? 3 : null;
-}
-
-function poolsByCaption(text: string, atMs: number): SamplePool[] {
-  const nameNeedle = text.toLowerCase();
-  const symbolNeedle = nameNeedle.replace(/^\$/, '');
-  if (symbolNeedle === '') return [];
-  const matches: { pool: SamplePool; rank: number; order: number }[] = [];
-  for (const chainId of CHAIN_IDS) {
-    for (const pool of listedPools(chainId, atMs)) {
-      const rank = isSecondPool(pool) ? null : matchRank(captionOf(pool), symbolNeedle, nameNeedle);
-      if (rank !== null) matches.push({ pool, rank, order: matches.length });
-    }
-  }
-  // Slot order within a rank keeps one chain from filling a long result.
-  return matches
-    .sort((a, b) => a.rank - b.rank || a.pool.slotIndex - b.pool.slotIndex || a.order - b.order)
-    .slice(0, MAX_RESULTS)
-    .map(({ pool }) => pool);
-}
-
-/** An address finds its pool whether or not it is still listed. */
+/** A whole address finds its pool whether or not it is still listed. */
 export function searchAt(query: string, atMs: number): Listing[] {
-  const text = query.trim();
+  const term = query.trim();
   for (const chainId of CHAIN_IDS) {
-    const found = readAddress(chainId, text);
+    const found = readAddress(chainId, term);
     if (found) return [listingFor(poolById(found.id))];
   }
-  return poolsByCaption(text, atMs).map(listingFor);
+
+  // Slot order across the chains keeps one of them from filling a long result.
+  const pools = CHAIN_IDS.flatMap((chainId) => listedPools(chainId, atMs)).sort(
+    (a, b) => a.slotIndex - b.slotIndex
+  );
+  const rankOf = captionRanker(term);
+  const named = byRank(pools, (pool) => (isSecondPool(pool) ? null : rankOf(captionOf(pool))));
+  const hasAddress = addressTester(term);
+  // Addresses are slow to work out, so they are tried only when no name fits.
+  if (named.length > 0 || !hasAddress) return named.slice(0, RESULTS_TO_ASK).map(listingFor);
+  return uniqueBy(pools.map(listingFor).filter(hasAddress), tokenKey);
 }
