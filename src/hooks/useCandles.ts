@@ -1,0 +1,84 @@
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useEffect, useMemo } from 'react';
+
+import { INTERVAL_MS } from '@/constants/intervals';
+import { useLastKnownQuote } from '@/hooks/useQuote';
+import { useSimulator } from '@/hooks/useSimulator';
+import type { ChartView } from '@/lib/chart/drawing';
+import { candleStartMs, PAGE_CANDLES, upTo, type Series } from '@/lib/chart/series';
+import { afterFrame } from '@/lib/delay';
+import { poolKey } from '@/lib/market/identity';
+import { loadCandles, type ChartRequest, type LoadedCandles } from '@/stores/candles';
+
+/** A pan that comes this close to the first candle loads the page before it. */
+const MARGIN_CANDLES = 20;
+
+export interface Candles {
+  /** Never later than the quote on screen. Null while there is nothing to draw. */
+  series: Series | null;
+  hasEarlier: boolean;
+  /** `failed` can come with a series, which is then an earlier one. */
+  status: 'no-quote' | 'loading' | 'ready' | 'failed';
+  retry(): void;
+}
+
+export const useHasCandles = (): boolean => useSimulator().connection.market.candles !== undefined;
+
+/** Follows the quote and the view. Each move of either asks only for the candles that it adds. */
+export function useCandles(request: ChartRequest, view: ChartView | null): Candles {
+  const { pool, interval, earliestMs, untilMs } = request;
+  const simulator = useSimulator();
+  const client = useQueryClient();
+  const quote = useLastKnownQuote(pool, (held) => (untilMs === undefined ? held : undefined));
+  const stepMs = INTERVAL_MS[interval];
+  const toMs = untilMs ?? (quote && Date.parse(quote.fetchedAt));
+  const launchMs = quote?.createdAt ? Date.parse(quote.createdAt) : 0;
+  const firstMs = candleStartMs(Math.min(Math.max(launchMs, earliestMs ?? 0), toMs ?? 0), stepMs);
+  const neededMs = Math.max(
+    firstMs,
+    view?.stepMs === stepMs ? view.fromMs - MARGIN_CANDLES * stepMs : Infinity
+  );
+
+  const queryKey = ['candles', poolKey(pool), interval, earliestMs, untilMs];
+  const { data, isError, isPlaceholderData, refetch } = useQuery({
+    queryKey,
+    async queryFn() {
+      // The price, or a trade's toast, is drawn first.
+      await afterFrame();
+      const held = client.getQueryData<LoadedCandles>(queryKey)?.series;
+      const endMs = toMs ?? 0;
+      const pageEndMs = held && neededMs < held.fromMs ? neededMs : candleStartMs(endMs, stepMs);
+      const pageMs = untilMs === undefined ? pageEndMs - (PAGE_CANDLES - 1) * stepMs : firstMs;
+      const wanted = { stepMs, fromMs: Math.max(firstMs, pageMs), toMs: endMs };
+      return loadCandles(simulator, request, { held, wanted, closeUsd: quote?.priceUsd });
+    },
+    enabled: toMs !== undefined,
+    // Another interval's candles stay until these come, so that the chart never blinks.
+    placeholderData: keepPreviousData,
+    refetchOnWindowFocus: false,
+    structuralSharing: false,
+    gcTime: millisecondsInMinute,
+  });
+
+  const loaded = isPlaceholderData ? undefined : data;
+  const hasFailed = isError || Boolean(loaded?.fault);
+  const lacksCandles = loaded && (loaded.series.toMs !== toMs || loaded.series.fromMs > neededMs);
+  const isRepriced = loaded && quote && loaded.series.candles.at(-1)?.close !== quote.priceUsd;
+  const isBehind = toMs !== undefined && Boolean(hasFailed || lacksCandles || isRepriced);
+  useEffect(() => {
+    if (isBehind) void refetch();
+  }, [isBehind, quote, neededMs, refetch]);
+
+  const held = data?.series;
+  const series = useMemo(
+    () => (held && toMs !== undefined ? upTo(held, toMs) : null),
+    [held, toMs]
+  );
+  return {
+    series,
+    hasEarlier: series !== null && series.fromMs > firstMs && !hasFailed,
+    status: toMs === undefined ? 'no-quote' : hasFailed ? 'failed' : series ? 'ready' : 'loading',
+    retry: () => void refetch(),
+  };
+}

@@ -1,0 +1,70 @@
+'use dom';
+
+import type { DOMProps } from 'expo/dom';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactNode,
+  type WheelEvent,
+} from 'react';
+import { useThrottledCallback } from 'use-debounce';
+
+import type { ChartView, Drawing } from '@/lib/chart/drawing';
+import { createCandleChart, type CandleChart, type Framing } from '@/ui/chart/canvas/candleChart';
+import { Readout } from '@/ui/chart/canvas/Readout';
+
+const VIEW_EVERY_MS = 250;
+const FILL: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  userSelect: 'none',
+  WebkitUserSelect: 'none',
+};
+
+interface Props extends Framing {
+  /** Null until there are candles, so that a phone's WebView loads meanwhile. */
+  drawing: Drawing | null;
+  /** Where it is set, times read as the time since it. */
+  originMs: number | null;
+  onView(view: ChartView): void;
+  dom?: DOMProps;
+}
+
+/** A plain wheel scrolls the page. A trackpad's pinch arrives as a wheel with the control key. */
+function leaveWheelToPage(event: WheelEvent): void {
+  if (!event.ctrlKey && Math.abs(event.deltaY) > Math.abs(event.deltaX)) event.stopPropagation();
+}
+
+/** On a phone this file and its imports are a bundle of their own, shown in a WebView. */
+export default function CandleCanvas(props: Props): ReactNode {
+  const { drawing, originMs, isLog, showsAll, hasEarlier } = props;
+  const host = useRef<HTMLDivElement>(null);
+  const chart = useRef<CandleChart>(null);
+  const [pickedMs, onPick] = useState<number | null>(null);
+  const onView = useThrottledCallback(props.onView, VIEW_EVERY_MS, { leading: false });
+
+  useEffect(() => {
+    if (!host.current) return;
+    chart.current = createCandleChart(host.current, originMs, { onView, onPick });
+    return chart.current.remove;
+  }, [originMs, onView]);
+
+  useEffect(() => {
+    if (drawing) chart.current?.draw(drawing, { isLog, showsAll, hasEarlier });
+  }, [drawing, originMs, isLog, showsAll, hasEarlier]);
+
+  return (
+    <div
+      aria-hidden
+      style={{ ...FILL, opacity: drawing ? 1 : 0 }}
+      onWheelCapture={leaveWheelToPage}
+    >
+      <div ref={host} style={FILL} />
+      {drawing && pickedMs !== null && (
+        <Readout drawing={drawing} atMs={pickedMs} originMs={originMs} />
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,63 @@
+import type {
+  CandlestickSeriesPartialOptions,
+  ChartOptions,
+  DeepPartial,
+} from 'lightweight-charts';
+
+import type { LevelKind } from '@/lib/chart/drawing';
+import { palette } from '@/ui/shared/styles/palette';
+
+/** A phone's WebView has none of the app's fonts, and falls back on the system's. */
+export const FONT = 'Inter-Regular, system-ui, sans-serif';
+export const CANDLE_WIDTH = { usual: 6, widest: 20 };
+/** Keeps the last candle clear of the lines' titles. */
+export const RIGHT_ROOM = 48;
+
+const crosshairLine = { color: palette.muted, labelBackgroundColor: palette.hairline };
+
+export const CHART_LOOK: DeepPartial<ChartOptions> = {
+  autoSize: true,
+  layout: {
+    background: { color: palette.page },
+    textColor: palette.muted,
+    fontFamily: FONT,
+    fontSize: 11,
+    // The logo is a link to another host. Settings carries the credit instead.
+    attributionLogo: false,
+  },
+  grid: { vertLines: { visible: false }, horzLines: { color: palette.hairline } },
+  crosshair: { vertLine: crosshairLine, horzLine: crosshairLine },
+  rightPriceScale: {
+    borderVisible: false,
+    entireTextOnly: true,
+    minimumWidth: 56,
+    scaleMargins: { top: 0.12, bottom: 0.12 },
+  },
+  timeScale: {
+    borderColor: palette.hairline,
+    timeVisible: true,
+    allowBoldLabels: false,
+    maxBarSpacing: 2 * CANDLE_WIDTH.widest,
+    tickMarkMaxCharacterLength: 6,
+  },
+  // An upright drag scrolls the page.
+  handleScroll: { vertTouchDrag: false },
+  handleScale: { axisPressedMouseMove: { time: true, price: false } },
+};
+
+export const CANDLE_LOOK: CandlestickSeriesPartialOptions = {
+  upColor: palette.mint,
+  wickUpColor: palette.mint,
+  downColor: palette.rose,
+  wickDownColor: palette.rose,
+  borderVisible: false,
+};
+
+export const LEVEL_LOOKS: Record<
+  LevelKind,
+  { title: string; color: string; axisLabelColor: string }
+> = {
+  average: { title: 'Avg', color: palette.muted, axisLabelColor: palette.hairline },
+  stop: { title: 'Stop', color: palette.rose, axisLabelColor: palette.warningFill },
+  target: { title: 'Target', color: palette.mint, axisLabelColor: palette.teal },
+};
