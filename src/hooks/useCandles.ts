@@ -19,7 +19,7 @@ export interface Candles {
   series: Series | null;
   hasEarlier: boolean;
   /** `failed` can come with a series, which is then an earlier one. */
-  status: 'no-quote' | 'loading' | 'ready' | 'failed';
+  status: 'no-quote' | 'live' | 'failed';
   retry(): void;
 }
 
@@ -41,7 +41,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   );
 
   const queryKey = ['candles', poolKey(pool), interval, earliestMs, untilMs];
-  const { data, isError, isPlaceholderData, refetch } = useQuery({
+  const { data, isError, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey,
     async queryFn() {
       // The price, or a trade's toast, is drawn first.
@@ -62,7 +62,8 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   });
 
   const loaded = isPlaceholderData ? undefined : data;
-  const hasFailed = isError || Boolean(loaded?.fault);
+  // A first load that is tried again is no longer an error to the library.
+  const hasFailed = loaded ? isError || loaded.fault !== null : errorUpdateCount > 0;
   const lacksCandles = loaded && (loaded.series.toMs !== toMs || loaded.series.fromMs > neededMs);
   const isRepriced = loaded && quote && loaded.series.candles.at(-1)?.close !== quote.priceUsd;
   const isBehind = toMs !== undefined && Boolean(hasFailed || lacksCandles || isRepriced);
@@ -70,7 +71,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     if (isBehind) void refetch();
   }, [isBehind, quote, neededMs, refetch]);
 
-  const held = data?.series;
+  const held = (hasFailed ? loaded : data)?.series;
   const series = useMemo(
     () => (held && toMs !== undefined ? upTo(held, toMs) : null),
     [held, toMs]
@@ -78,7 +79,8 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   return {
     series,
     hasEarlier: series !== null && series.fromMs > firstMs && !hasFailed,
-    status: toMs === undefined ? 'no-quote' : hasFailed ? 'failed' : series ? 'ready' : 'loading',
+    status:
+      toMs === undefined ? 'no-quote' : hasFailed && (series || !isFetching) ? 'failed' : 'live',
     retry: () => void refetch(),
   };
 }

@@ -47,7 +47,7 @@ export function ChartStatus({
   const isOnline = useOnline();
   if (series)
     return !isFixed && (status === 'failed' || !isOnline) && <SavedNote toMs={series.toMs} />;
-  if (status === 'loading') return <ChartMessage text="Loading the chart…" />;
+  if (status === 'live') return <ChartMessage text="Loading the chart…" />;
   if (!isOnline)
     return <ChartMessage text="This chart is not saved. It loads when you reconnect." />;
   if (status === 'no-quote') return <ChartMessage text="The chart appears with the first price." />;

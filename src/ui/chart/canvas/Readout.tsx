@@ -41,12 +41,10 @@ export function Readout({ drawing, atMs, originMs }: Props): ReactNode {
   const fills = drawing.marks.filter((mark) => mark.slot === slot);
   const figures = [
     ...(bar ?? []).map((price, part) => ({ label: PARTS[part], price })),
-    ...fills
-      .slice(0, MAX_FILLS)
-      .map(({ label, count, price }) => ({
-        label: count > 1 ? `${label} ×${count}` : label,
-        price,
-      })),
+    ...fills.slice(0, MAX_FILLS).map(({ label, count, price }) => ({
+      label: count > 1 ? `${label} ×${count}` : label,
+      price,
+    })),
   ];
   return (
     <div data-testid="chart-readout" style={BOX}>
