@@ -64,7 +64,7 @@ export function drive(page: Page) {
     },
     async purchasePack() {
       await app.tap('tab-settings', 'settings-purchase');
-      await expect(app.id('rules-save')).toBeVisible();
+      await expect(app.id('rules-capCents')).toBeVisible();
     },
     async erase() {
       await app.tap('tab-settings', 'settings-erase');

@@ -12,8 +12,8 @@ import { createStandInMarket } from './standInMarket';
 /** Lets time pass, with all that it sets off. */
 export async function pass(ms = 0) {
   await act(() => jest.advanceTimersByTimeAsync(ms));
-  // A redraw can start a query, whose result needs a redraw of its own.
-  for (let round = 0; round < 3; round += 1) await act(() => jest.advanceTimersByTimeAsync(1));
+  // Screens mount a slice a frame, and a redraw can start a query that needs a redraw of its own.
+  for (let frame = 0; frame < 10; frame += 1) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 export const byId = (id: string) => screen.getAllByTestId(id)[0];

@@ -17,6 +17,10 @@ jest.mock('expo-haptics', () => ({
   ImpactFeedbackStyle: {},
 }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('@/ui/chart/CandleCanvas.dom', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+}));
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-06T12:00:00.000Z') });

@@ -117,7 +117,7 @@ test('8. Position cap', async () => {
   const app = await start();
   await purchasePack();
   await type('rules-capCents', '200');
-  await tap('rules-save', 'tab-discover', 'pool-row');
+  await tap('tab-discover', 'pool-row');
   await buy('150');
   await buy('100');
   expect(sees('Cap reached: $50 left')).toBe(true);

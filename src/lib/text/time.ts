@@ -50,8 +50,8 @@ export function durationText(lengthMs: number): string {
 
 /** A moment as the time since an origin, for where dates are hidden. */
 export function sinceText(at: Time, originMs: number): string {
-  const sinceMs = new Date(at).getTime() - originMs;
-  if (Math.abs(sinceMs) < millisecondsInSecond) return 'Start';
+  const sinceMs = Math.round((new Date(at).getTime() - originMs) / 1000) * 1000;
+  if (sinceMs === 0) return 'Start';
   return `${durationText(Math.abs(sinceMs))} ${sinceMs < 0 ? 'before' : 'in'}`;
 }
 

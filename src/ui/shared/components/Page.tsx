@@ -10,13 +10,14 @@ import { layout } from '@/ui/shared/styles/layout';
 
 interface Props {
   title: string;
+  subtitle?: ReactNode;
   /** True above the tabs: adds the back chevron, and keeps clear of the home bar. */
   isPushed?: boolean;
   accessory?: ReactNode;
   children: ReactNode;
 }
 
-export function Page({ title, isPushed = false, accessory, children }: Props): ReactNode {
+export function Page({ title, subtitle, isPushed = false, accessory, children }: Props): ReactNode {
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -33,15 +34,12 @@ export function Page({ title, isPushed = false, accessory, children }: Props): R
               style={styles.back}
             />
           )}
-          <AppText
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.25}
-            style={layout.fill}
-          >
-            {title}
-          </AppText>
+          <View style={layout.fill}>
+            <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.25}>
+              {title}
+            </AppText>
+            {subtitle}
+          </View>
           {accessory}
         </View>
         {children}
