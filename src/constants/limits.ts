@@ -11,12 +11,17 @@ export const LARGE_ORDER_PERCENT = 1;
 
 export const MAX_POSITIONS = 1000;
 export const MAX_WATCH_ITEMS = 1000;
+export const MAX_AWAY_TRADES = 20;
 export const MAX_AMOUNT_LENGTH = 60;
 export const SEARCH_LENGTH = { min: 2, max: 100 };
 
 export const RECENT_MS = 60_000;
 export const CLOCK_SKEW_MS = 5000;
+/** How far the device's clock may fall behind the record before quotes are STALE. */
+export const CLOCK_BACK_MS = 300_000;
 export const QUOTE_POLL_MS = 20_000;
+/** Often enough that a fast pool's preview is seldom over `PRICE_MOVE_RATE` from its fill. */
+export const TICKET_POLL_MS = 3000;
 export const PROVIDER_TIMEOUT_MS = 10_000;
 export const BUSY_WAIT_MS = 30_000;
 export const SEARCH_DEBOUNCE_MS = 400;

@@ -30,7 +30,7 @@ export interface Quotes {
   /** Takes in stored quotes that are newer than those in memory. */
   load(): Promise<void>;
   /** Asks the provider. Resolves to the fault of a request that failed, or to null. */
-  refresh(pools: readonly PoolRef[]): Promise<MarketFault | null>;
+  refresh(pools: readonly PoolRef[], signal?: AbortSignal): Promise<MarketFault | null>;
   fault(): MarketFault | null;
   state(pool: PoolRef, nowMs: number): QuoteState;
   forget(): void;
@@ -111,12 +111,13 @@ export function createQuotes(
       store.setState({ held: bounded({ ...held, ...Object.fromEntries(newer) }) });
     },
 
-    async refresh(pools) {
+    async refresh(pools, signal) {
       const isCurrent = samePortfolio(record);
       const yieldToScreen = createYielder();
       const answers: Answer[] = [];
       for (const batch of chunksOf(pools, REQUESTS_AT_ONCE)) {
         if (answers.length > 0) await yieldToScreen();
+        if (signal?.aborted) break;
         const replies = await Promise.all(batch.map(ask));
         if (!isCurrent()) return null;
         takeIn(replies);

@@ -49,7 +49,8 @@ export interface Simulator {
   openTicket(): Ticket;
   setWatched(
     listing: Listing,
-    on: boolean
+    on: boolean,
+    addedAtMs?: number
   ): Promise<Outcome<unknown, WriteRefusal | { reason: 'watchlist-full' }>>;
   /** Opens the stored record. Also Retry on the recovery screen. */
   launch(): Promise<void>;
@@ -63,7 +64,7 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
   const connection = createConnection(market, clock);
   const record = createRecordStore(device, now);
   const quotes = createQuotes(disk, connection, record, clock);
-  const catalog = createCatalog(disk, connection, record, now);
+  const catalog = createCatalog(disk, connection, record, now, quotes);
   const pack = createPack(billing, record, now);
   const toasts = createToasts();
   const drafts = new Map<string, NoteText>();
@@ -97,9 +98,9 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
     drafts,
     openTicket: () => openTicket(record, quotes, market.source.id, now),
 
-    setWatched: (listing, on) =>
+    setWatched: (listing, on, addedAtMs = now()) =>
       record.commit(on ? 'growth' : 'routine', (book) => {
-        const next = on ? watched(book, listing, now()) : done(unwatched(book, listing));
+        const next = on ? watched(book, listing, addedAtMs) : done(unwatched(book, listing));
         return next.ok ? done({ book: next.value }) : refused({ reason: next.refusal });
       }),
 

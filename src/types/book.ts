@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import { countSchema } from '@/types/primitives';
+import { INTERVALS } from '@/constants/intervals';
+import { centsSchema, countSchema } from '@/types/primitives';
 import {
   capHitSchema,
   decisionNoteSchema,
@@ -29,6 +30,16 @@ export type Entry = z.infer<typeof entrySchema>;
 
 export const isTradeEntry = (entry: Entry): entry is TradeEntry => entry.kind === 'trade';
 
+/** Exits that filled unseen. The totals cover them all, and `trades` are the latest, oldest first. */
+const awaySchema = z.object({
+  count: countSchema,
+  realizedPnlCents: centsSchema,
+  trades: z.array(tradeSchema),
+});
+export type Away = z.infer<typeof awaySchema>;
+
+const chartChoiceSchema = z.object({ interval: z.enum(INTERVALS), poolKey: z.string() });
+
 /** All that the rules need to decide a trade. Its size does not depend on the history's. */
 export const bookSchema = z.object({
   portfolio: portfolioSchema,
@@ -42,6 +53,17 @@ export const bookSchema = z.object({
   buyTimesMs: z.array(z.number()),
   /** The running pause's full length, which bounds it if the clock is set back. */
   pauseLengthMs: countSchema,
+  /** Names the stored history. Storage raises it at each Reset and import. */
+  generation: z._default(countSchema, 0),
+  away: z._default(z.nullable(awaySchema), null),
+  /** The latest time of any trade since the clock was last accepted. */
+  latestTradeMs: z._default(z.number(), 0),
+  /** How often a clock that was set back has been accepted since the last Reset. */
+  clockChanges: z._default(countSchema, 0),
+  /** The same count over every Reset, as the stored quotes that it dates outlive those. */
+  clockEpoch: z._default(countSchema, 0),
+  /** The chart's interval as last chosen, and the pool that it was chosen on. */
+  chartChoice: z._default(z.nullable(chartChoiceSchema), null),
 });
 export type Book = z.infer<typeof bookSchema>;
 export type Holding = Book['positions'][string];

@@ -90,6 +90,8 @@ export const pauseEventSchema = z.object({
   reason: pauseReasonSchema,
   startedAt: instantSchema,
   endsAt: instantSchema,
+  /** When buying resumes, where a longer pause was already running. */
+  resumesAt: z.optional(instantSchema),
 });
 export type PauseEvent = z.infer<typeof pauseEventSchema>;
 

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { RAPID_BUYS } from '@/constants/limits';
 import { isoOf } from '@/lib/text/time';
 import type { Book } from '@/types/book';
-import type { PauseEvent, PauseReason, Trade } from '@/types/records';
+import type { PackRules, PauseEvent, PauseReason, Trade } from '@/types/records';
 
 interface Ruled {
   book: Book;
@@ -36,16 +36,20 @@ export function withPauseSettled(book: Book, nowMs: number): Book {
     : { ...book, settings: { ...settings, pauseUntil } };
 }
 
-function paused(
-  book: Book,
-  reason: PauseReason,
-  minutes: number,
-  id: string,
-  nowMs: number
-): Ruled {
+/** Only buys made after the rapid-buy pause is switched on count toward it. */
+export function withRules(book: Book, rules: Partial<PackRules>): Book {
+  const buyTimesMs = book.settings.rapidOn ? book.buyTimesMs : [];
+  return { ...book, buyTimesMs, settings: { ...book.settings, ...rules } };
+}
+
+/** The later end wins. An exit's pause may start before the one that is running. */
+function paused(book: Book, reason: PauseReason, minutes: number, id: string, atMs: number): Ruled {
   const lengthMs = minutes * millisecondsInMinute;
-  const pause = { id, reason, startedAt: isoOf(nowMs), endsAt: isoOf(nowMs + lengthMs) };
-  if (pauseLeftMs(book, nowMs) >= lengthMs) return { book, pause };
+  const pause = { id, reason, startedAt: isoOf(atMs), endsAt: isoOf(atMs + lengthMs) };
+  const { pauseUntil } = book.settings;
+  if (pauseUntil !== null && Date.parse(pauseUntil) >= atMs + lengthMs) {
+    return { book, pause: { ...pause, resumesAt: pauseUntil } };
+  }
   const settings = { ...book.settings, pauseUntil: pause.endsAt, pauseReason: reason };
   return { book: { ...book, settings, pauseLengthMs: lengthMs }, pause };
 }
@@ -66,10 +70,11 @@ export function withPauseRules(book: Book, trade: Trade, pauseId: string, nowMs:
     const triggers = lossPauseOn && trade.realizedPnlCents < 0;
     return triggers ? paused(book, 'loss', lossPauseMin, pauseId, nowMs) : { book };
   }
+  if (!rapidOn) return { book };
   const buyTimesMs = [...book.buyTimesMs, nowMs].slice(-RAPID_BUYS.max);
   const sinceMs = nowMs - rapidWindowMin * millisecondsInMinute;
   const inWindow = buyTimesMs.filter((atMs) => atMs >= sinceMs && atMs <= nowMs);
-  return rapidOn && inWindow.length >= rapidCount
+  return inWindow.length >= rapidCount
     ? paused({ ...book, buyTimesMs: [] }, 'rapid', rapidPauseMin, pauseId, nowMs)
     : { book: { ...book, buyTimesMs } };
 }

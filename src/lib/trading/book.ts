@@ -37,11 +37,18 @@ export function newBook(id: string, nowMs: number): Book {
     counts: { entries: 0, trades: 0, notes: 0 },
     buyTimesMs: [],
     pauseLengthMs: 0,
+    generation: 0,
+    away: null,
+    latestTradeMs: 0,
+    clockChanges: 0,
+    clockEpoch: 0,
+    chartChoice: null,
   };
 }
 
 /** A fresh start that keeps the watchlist, the settings and a running pause. */
-export function resetBook({ portfolio, settings, watchlist, pauseLengthMs }: Book): Book {
+export function resetBook(book: Book): Book {
+  const { portfolio, settings, watchlist, pauseLengthMs, clockEpoch, chartChoice } = book;
   const fresh = newBook(portfolio.id, Date.parse(portfolio.createdAt));
   const resetCount = portfolio.resetCount + 1;
   return {
@@ -50,11 +57,14 @@ export function resetBook({ portfolio, settings, watchlist, pauseLengthMs }: Boo
     settings,
     watchlist,
     pauseLengthMs,
+    clockEpoch,
+    chartChoice,
   };
 }
 
-/** Changes with every Reset and Erase, so that work begun before one can tell. */
-export const resetKey = ({ portfolio }: Book): string => `${portfolio.id}/${portfolio.resetCount}`;
+/** Changes with every Reset, Erase and import, so that work begun before one can tell. */
+export const resetKey = ({ portfolio, generation }: Book): string =>
+  `${portfolio.id}/${portfolio.resetCount}/${generation}`;
 
 export function isBalanced({ portfolio, positions }: Book): boolean {
   const basis = Object.values(positions).reduce((sum, held) => sum + held.costBasis, 0);

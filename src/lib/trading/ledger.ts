@@ -3,6 +3,7 @@ import { without } from '@/lib/collections';
 import { capRoomCents } from '@/lib/discipline/cap';
 import { checkedNotes } from '@/lib/discipline/notes';
 import { pauseLeftMs, withPauseRules } from '@/lib/discipline/pauses';
+import { exitsAt, levelProblems, withoutTarget } from '@/lib/exits/levels';
 import { listingOf, poolKey, poolRefOf, tokenKey } from '@/lib/market/identity';
 import { cents, fitsCents } from '@/lib/money/cents';
 import { compare, isPositive } from '@/lib/money/decimal';
@@ -19,11 +20,11 @@ import {
   type PositionSize,
 } from '@/lib/trading/pricing';
 import type { Refusal } from '@/lib/trading/refusals';
-import type { Book, Change, TradeEntry } from '@/types/book';
+import type { Book, Change, Holding, TradeEntry } from '@/types/book';
 import type { Listing, PoolRef } from '@/types/market';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Cents } from '@/types/primitives';
-import type { NoteText, Side, Trade } from '@/types/records';
+import type { ExitLevels, NoteText, Trade } from '@/types/records';
 
 export interface BuyOrder {
   pool: Listing;
@@ -31,11 +32,15 @@ export interface BuyOrder {
   /** The price that the user saw when they confirmed. */
   previewPriceUsd: string;
   notes: NoteText;
+  /** Replaces both of the position's levels. Left out, the position keeps those that it has. */
+  exits?: ExitLevels;
 }
 
 export interface SellOrder {
   pool: PoolRef;
   qty: string;
+  /** Set where a stop or target makes the sell. */
+  exit?: Required<Pick<Trade, 'trigger' | 'levelUsd'>>;
 }
 
 /** The world at the moment of a trade. */
@@ -43,20 +48,26 @@ export interface TradeContext {
   nowMs: number;
   quote: QuoteState;
   source: string;
+  /** The pool's, at that quote. */
+  liquidityUsd?: number | null;
 }
 
 export type Traded = Outcome<Change & { entries: [TradeEntry] }, Refusal>;
 
-function tradeOf(book: Book, side: Side, pool: PoolRef, fill: Fill, context: TradeContext): Trade {
+function tradeOf(book: Book, position: Holding, fill: Fill, context: TradeContext): Trade {
+  const { liquidityUsd = null } = context;
+  const stopPriceUsd = position.exits?.stopPriceUsd;
   return {
     id: `trade-${book.counts.entries}`,
-    side,
-    ...poolRefOf(pool),
+    side: fill.realizedPnlCents === null ? 'buy' : 'sell',
+    ...poolRefOf(position),
     ...fill,
     quoteStatus: context.quote.status,
     quoteAgeSec: ageSecOf(context.quote),
     usedLastKnown: context.quote.status !== 'RECENT',
     trigger: 'manual',
+    ...(stopPriceUsd && { stopPriceUsd }),
+    ...(liquidityUsd !== null && { liquidityUsd }),
     source: context.source,
     createdAt: isoOf(context.nowMs),
   };
@@ -75,6 +86,7 @@ function posted(
   const after = {
     ...book,
     positions,
+    latestTradeMs: Math.max(book.latestTradeMs, nowMs),
     portfolio: {
       ...portfolio,
       cash: cents(portfolio.cash + cashChange),
@@ -95,16 +107,18 @@ function sizeRefusal(book: Book, pool: PoolRef, fill: Fill): Refusal | null {
   const { cash } = book.portfolio;
   const { capCents } = book.settings;
   const roomCents = capRoomCents(book, pool);
-  if (fill.grossCents < MIN_BUY_CENTS) return { reason: 'below-minimum' };
+  const overCap: Refusal | null =
+    capCents === null || roomCents === null ? null : { reason: 'cap-reached', roomCents, capCents };
+  if (fill.grossCents < MIN_BUY_CENTS) {
+    // Max asks for the room that is left, and then the cap is what stands in the way.
+    return fill.grossCents === roomCents ? overCap : { reason: 'below-minimum' };
+  }
   if (!isPositive(fill.qty)) return { reason: 'zero-tokens' };
   if (fill.grossCents > cash) return { reason: 'more-than-cash', cashCents: cash };
   if (!book.positions[tokenKey(pool)] && Object.keys(book.positions).length >= MAX_POSITIONS) {
     return { reason: 'too-many-positions' };
   }
-  if (capCents !== null && roomCents !== null && fill.grossCents > roomCents) {
-    return { reason: 'cap-reached', roomCents, capCents };
-  }
-  return null;
+  return fill.grossCents > (roomCents ?? Infinity) ? overCap : null;
 }
 
 export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Traded {
@@ -126,16 +140,19 @@ export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Tr
   if (movedTooFar(previewPriceUsd, quote.priceUsd)) {
     return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: quote.priceUsd });
   }
+  const problems = order.exits && levelProblems(order.exits, quote.priceUsd);
+  if (problems) return refused({ reason: 'levels', problems });
 
-  const trade = tradeOf(book, 'buy', pool, fill, context);
-  const { createdAt } = trade;
+  const createdAt = isoOf(nowMs);
   const sequence = book.counts.entries;
   const position = {
     ...(held ?? { id, ...listingOf(pool), source, openedAt: createdAt, exits: null }),
     ...sizeAfterBuy(held, fill),
     updatedAt: createdAt,
+    ...(order.exits && { exits: exitsAt(order.exits, nowMs) }),
     ...(notes && { noteAt: sequence }),
   };
+  const trade = tradeOf(book, position, fill, context);
   const entry: TradeEntry = notes
     ? {
         kind: 'trade',
@@ -159,7 +176,8 @@ export function plannedSell(
   return fill ? done(fill) : refused({ reason: 'too-large' });
 }
 
-export function applySell(book: Book, { pool, qty }: SellOrder, context: TradeContext): Traded {
+export function applySell(book: Book, order: SellOrder, context: TradeContext): Traded {
+  const { pool, qty, exit } = order;
   const id = tokenKey(pool);
   const held = book.positions[id];
   if (!held) return refused({ reason: 'no-position' });
@@ -173,10 +191,11 @@ export function applySell(book: Book, { pool, qty }: SellOrder, context: TradeCo
     return refused({ reason: 'too-large' });
   }
 
-  const trade = tradeOf(book, 'sell', held, fill, context);
+  const trade = { ...tradeOf(book, held, fill, context), ...exit };
+  const exits = exit?.trigger === 'target' ? withoutTarget(held.exits) : held.exits;
   const left = sizeAfterSell(held, fill);
   const positions = isPositive(left.qty)
-    ? { ...book.positions, [id]: { ...held, ...left, updatedAt: trade.createdAt } }
+    ? { ...book.positions, [id]: { ...held, ...left, exits, updatedAt: trade.createdAt } }
     : without(book.positions, id);
   return posted(book, positions, { kind: 'trade', trade }, context.nowMs);
 }

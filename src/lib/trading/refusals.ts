@@ -1,5 +1,6 @@
 import { MAX_POSITIONS, MIN_BUY_CENTS } from '@/constants/limits';
 import type { NoteProblems } from '@/lib/discipline/notes';
+import type { LevelProblems } from '@/lib/exits/levels';
 import {
   briefUsdText,
   countText,
@@ -23,6 +24,8 @@ export type Refusal =
   | { reason: 'cap-reached'; roomCents: Cents; capCents: Cents }
   | { reason: 'notes'; problems: NoteProblems }
   | { reason: 'price-moved'; fromUsd: string; toUsd: string }
+  | { reason: 'levels'; problems: LevelProblems }
+  | { reason: 'exit-filled' }
   | { reason: 'no-position' }
   | { reason: 'no-price' }
   | { reason: 'not-positive' }
@@ -83,6 +86,16 @@ export function refusalWords(refusal: Refusal): RefusalWords {
         detail: `${change}, from ${priceText(fromUsd)} to ${priceText(toUsd)}. Check the new preview and confirm again.`,
       };
     }
+    case 'levels':
+      return {
+        title: 'Check your stop and target',
+        detail: refusal.problems.stop ?? refusal.problems.target,
+      };
+    case 'exit-filled':
+      return {
+        title: 'An exit has just changed this position',
+        detail: 'Nothing else was done. Close this and look at the position first.',
+      };
     case 'no-position':
       return { title: 'You hold none of this token' };
     case 'no-price':
@@ -91,7 +104,7 @@ export function refusalWords(refusal: Refusal): RefusalWords {
       return amount('Enter a quantity above zero.');
     case 'more-than-held':
       return amount(
-        `That is more than you hold: ${exactQuantityText(refusal.heldQty)}. Tap Max to sell it all.`
+        `That is more than you hold: ${exactQuantityText(refusal.heldQty)}. Tap 100% to sell it all.`
       );
     case 'too-large':
       return amount('The proceeds are too large to count to the cent. Sell a smaller part.');

@@ -1,0 +1,78 @@
+import { MAX_AWAY_TRADES } from '@/constants/limits';
+import { exitsAt, levelProblems, withoutTarget } from '@/lib/exits/levels';
+import type { Trigger } from '@/lib/exits/triggers';
+import { poolKey, tokenKey } from '@/lib/market/identity';
+import { cents } from '@/lib/money/cents';
+import { applySell, type TradeContext } from '@/lib/trading/ledger';
+import { portionOf } from '@/lib/trading/pricing';
+import type { Refusal } from '@/lib/trading/refusals';
+import type { Book, Change, Holding, TradeEntry } from '@/types/book';
+import type { PoolRef } from '@/types/market';
+import { done, refused, type Outcome } from '@/types/outcome';
+import type { ExitLevels, Exits, Trade } from '@/types/records';
+
+export type Filled = Change & { entries: TradeEntry[] };
+
+function withExits(book: Book, held: Holding, exits: Exits | null): Book {
+  return { ...book, positions: { ...book.positions, [held.id]: { ...held, exits } } };
+}
+
+/** Like a trade, it needs a RECENT quote. Unlike a buy, no pause blocks it. */
+export function applyLevels(
+  book: Book,
+  pool: PoolRef,
+  levels: ExitLevels,
+  { nowMs, quote }: TradeContext
+): Outcome<Change, Refusal> {
+  const held = book.positions[tokenKey(pool)];
+  if (!held) return refused({ reason: 'no-position' });
+  if (poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
+  if (quote.status !== 'RECENT' || quote.priceUsd === null) {
+    return refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
+  }
+  const problems = levelProblems(levels, quote.priceUsd);
+  if (problems) return refused({ reason: 'levels', problems });
+  return done({ book: withExits(book, held, exitsAt(levels, nowMs)) });
+}
+
+export function withoutExits(book: Book, pool: PoolRef): Book {
+  const held = book.positions[tokenKey(pool)];
+  return held?.exits ? withExits(book, held, null) : book;
+}
+
+/** Sells at each trigger's quote and time, in time order. At one tick, older positions go first. */
+export function applyTriggers(book: Book, triggers: readonly Trigger[], source: string): Filled {
+  const filled: Filled = { book, entries: [] };
+  for (const trigger of [...triggers].sort((a, b) => a.atMs - b.atMs)) {
+    const { atMs: nowMs, priceUsd, liquidityUsd, kind, levelUsd, percent } = trigger;
+    const held = filled.book.positions[trigger.positionId];
+    if (!held) continue;
+    const sold = applySell(
+      filled.book,
+      { pool: held, qty: portionOf(held.qty, percent), exit: { trigger: kind, levelUsd } },
+      { nowMs, source, liquidityUsd, quote: { status: 'RECENT', priceUsd, ageMs: 0, cause: null } }
+    );
+    if (sold.ok) {
+      filled.book = sold.value.book;
+      filled.entries.push(...sold.value.entries);
+    } else {
+      // A share that rounds to nothing, or is too large to count, must not fire again and again.
+      const rest = kind === 'target' ? withoutTarget(held.exits) : null;
+      filled.book = withExits(filled.book, held, rest);
+    }
+  }
+  return filled;
+}
+
+/** Adds fills to "While you were away". */
+export function withAway(book: Book, fills: readonly Trade[]): Book {
+  if (fills.length === 0) return book;
+  const { count = 0, realizedPnlCents = 0, trades = [] } = book.away ?? {};
+  const resultCents = fills.reduce((sum, fill) => sum + (fill.realizedPnlCents ?? 0), 0);
+  const away = {
+    count: count + fills.length,
+    realizedPnlCents: cents(realizedPnlCents + resultCents),
+    trades: [...trades, ...fills].slice(-MAX_AWAY_TRADES),
+  };
+  return { ...book, away };
+}
