@@ -12,7 +12,7 @@ function follow({ online, foreground }: ConnectionState): void {
 
 /** A query client that follows the device, and forgets everything when it is unmounted. */
 export function useQueryClientSetup(): QueryClient {
-  const { connection, catalog } = useSimulator();
+  const simulator = useSimulator();
   const [client] = useState(
     () =>
       new QueryClient({
@@ -23,14 +23,15 @@ export function useQueryClientSetup(): QueryClient {
       })
   );
   useEffect(() => {
+    const { connection } = simulator;
     follow(connection.store.getState());
     // At launch this lands while the fonts load, so Discover is drawn once, with its rows.
-    void client.prefetchInfiniteQuery(poolPages(catalog, FIRST_LIST.chain, FIRST_LIST.segment));
+    void client.prefetchInfiniteQuery(poolPages(simulator, FIRST_LIST.chain, FIRST_LIST.segment));
     const stop = connection.store.subscribe(follow);
     return () => {
       stop();
       client.clear();
     };
-  }, [client, connection, catalog]);
+  }, [client, simulator]);
   return client;
 }

@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 
 import type { Disk } from '@/lib/device/ports';
-import { poolKey } from '@/lib/market/identity';
+import { poolKey, tokenKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
+import type { SearchTerms } from '@/lib/search/query';
+import { RESULTS_TO_ASK } from '@/lib/search/results';
 import { readLists, withList, writeLists, type CachedLists } from '@/lib/storage/caches';
 import { jsonOf } from '@/lib/storage/format';
 import type { Connection } from '@/stores/connection';
@@ -23,8 +25,9 @@ import type { Now } from '@/types/primitives';
 
 export interface Fetched<Data> {
   data: Data;
-  fetchedAtMs: number;
-  /** Set where the data is a saved copy, because the provider failed in this way. */
+  /** Null for what a bundled provider lists offline, which has no prices to date. */
+  fetchedAtMs: number | null;
+  /** Why the data is not the provider's latest. */
   fault: MarketFault | null;
 }
 
@@ -37,7 +40,7 @@ export interface Catalog {
     ask: () => Promise<Data>
   ): Promise<Fetched<Data>>;
   poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
-  search(text: string): Promise<Fetched<Listing[]>>;
+  search(terms: SearchTerms): Promise<Fetched<Listing[]>>;
   /** Null where the provider has no price history. A null span is the pool's whole life. */
   prices:
     ((pool: PoolRef, spanMs: number | null, toMs: number) => Promise<Fetched<PricePoint[]>>) | null;
@@ -52,7 +55,7 @@ export function createCatalog(
   { market, store: connection }: Connection,
   record: RecordStore,
   now: Now,
-  _quotes?: Quotes
+  quotes?: Quotes
 ): Catalog {
   // Read on first use, so that launch does not wait for it.
   let cache: Promise<CachedLists> | null = null;
@@ -75,6 +78,8 @@ export function createCatalog(
     if (offlineCopy) return offlineCopy;
     try {
       const data = await ask();
+      if (!connection.getState().online)
+        return (await savedCopy('offline')) ?? { data, fetchedAtMs: null, fault: 'offline' };
       const fetchedAtMs = now();
       if (isCurrent()) {
         cache = cached().then((lists) =>
@@ -90,16 +95,31 @@ export function createCatalog(
     }
   }
 
+  /** Otherwise a collapse seen in a list could be sold offline at the price from before it. */
+  function quoteHeld(listed: readonly PoolRef[]): void {
+    const positions = record.root()?.book.positions ?? {};
+    const held = listed.flatMap((pool) => positions[tokenKey(pool)] ?? []);
+    if (held.length > 0) void quotes?.refresh(held);
+  }
+
   const { history } = market;
   return {
     fetched,
     poolPage: (chain, segment, page) =>
-      fetched(`${chain}:${segment}:${page}`, poolPageSchema, async () =>
-        segment === 'trending'
-          ? { pools: await market.trending(chain), hasMore: false }
-          : market.listPools(chain, segment, page)
+      fetched(`${chain}:${segment}:${page}`, poolPageSchema, async () => {
+        const reply =
+          segment === 'trending'
+            ? { pools: await market.trending(chain), hasMore: false }
+            : await market.listPools(chain, segment, page);
+        quoteHeld(reply.pools);
+        return reply;
+      }),
+    search: (terms) =>
+      fetched(`search:${terms.join(' ')}`, listingsSchema, async () =>
+        (await Promise.all(terms.map((term) => market.search(term))))
+          .flat()
+          .slice(0, RESULTS_TO_ASK)
       ),
-    search: (text) => fetched(`search:${text}`, listingsSchema, () => market.search(text)),
     prices: history
       ? (pool, spanMs, toMs) =>
           fetched(`prices:${poolKey(pool)}:${spanMs}`, pointsSchema, () =>

@@ -32,5 +32,6 @@ export function listingOf(record: Listing): Listing {
 
 /** True for a different token with the same symbol. */
 export function sharesSymbol(pool: PoolRef, other: PoolRef): boolean {
-  return symbolKey(pool.symbol) === symbolKey(other.symbol) && tokenKey(pool) !== tokenKey(other);
+  const key = symbolKey(pool.symbol);
+  return key !== '' && key === symbolKey(other.symbol) && tokenKey(pool) !== tokenKey(other);
 }

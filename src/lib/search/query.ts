@@ -29,7 +29,7 @@ function addressesIn(text: string): string[] {
 }
 
 function phraseIn(text: string): string {
-  const sides = text.split(/(?<!<)\//).map((side) =>
+  const sides = text.split('/').map((side) =>
     side
       .split(/ |-(?=[a-z]+$)/)
       .map((word) => word.replace(PUNCTUATION_AROUND, ''))

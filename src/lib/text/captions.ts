@@ -1,8 +1,16 @@
 import { CHAINS } from '@/constants/chains';
 import { tokenKey } from '@/lib/market/identity';
 import { shortAddress } from '@/lib/text/address';
-import { shortSymbolText, symbolKey } from '@/lib/text/symbol';
-import type { PoolRef } from '@/types/market';
+import { safeText, shortSymbolText, symbolKey } from '@/lib/text/symbol';
+import type { Pool, PoolRef } from '@/types/market';
+
+const CHAIN_COIN = /^W?(?:SOL|ETH|BNB)$/;
+
+/** What follows a symbol to name its pair. The chain's badge already stands for the chain's coin. */
+export function pairSuffix({ pairedWith }: Pick<Pool, 'pairedWith'>): string | undefined {
+  const other = safeText(pairedWith);
+  return other === '' || CHAIN_COIN.test(other) ? undefined : ` / ${other}`;
+}
 
 /** The tokens whose symbol, as far as it is shown, reads like that of another of them. */
 export function lookAlikes<Token extends PoolRef>(tokens: readonly Token[]): Set<Token> {

@@ -1,19 +1,41 @@
-import { useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
+import { SEARCH_DEBOUNCE_MS, SEARCH_LENGTH } from '@/constants/limits';
+import { searchTermsOf } from '@/lib/search/query';
 import { QueryField } from '@/ui/screens/search/components/QueryField';
+import { SearchHint } from '@/ui/screens/search/components/SearchHint';
 import { SearchResults } from '@/ui/screens/search/components/SearchResults';
+import { Suggestions } from '@/ui/screens/search/components/Suggestions';
+import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { Page } from '@/ui/shared/components/Page';
+import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { SourceTag } from '@/ui/shared/connected/SourceTag';
 
 export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
-  const [text] = useDebounce(typed.trim(), SEARCH_DEBOUNCE_MS);
+  const clear = useCallback(() => setTyped(''), []);
+  const query = useMemo(() => searchTermsOf(typed), [typed]);
+  const [settled] = useDebounce(query, SEARCH_DEBOUNCE_MS);
+
+  function body(): ReactNode {
+    if (typed.trim() === '') return <Suggestions />;
+    if (query.ok)
+      return settled.ok ? <SearchResults terms={settled.value} onClear={clear} /> : <Placeholder />;
+    if (query.refusal === 'short') return <SearchHint />;
+    return (
+      <BlankPanel
+        title="That search is too long"
+        detail={`Use ${SEARCH_LENGTH.max} characters at most.`}
+        action={{ label: 'Clear search', onPress: clear }}
+      />
+    );
+  }
+
   return (
     <Page title="Search" accessory={<SourceTag />}>
       <QueryField text={typed} onChange={setTyped} />
-      <SearchResults text={text} onClear={setTyped} />
+      {body()}
     </Page>
   );
 }

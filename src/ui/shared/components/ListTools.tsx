@@ -13,8 +13,9 @@ export function ListTools({ refresh }: { refresh: Task<unknown> }): ReactNode {
       <IconButton
         icon="sync"
         size={18}
-        tone="muted"
+        tone={refresh.isRunning ? 'mint' : 'muted'}
         label="Refresh"
+        aria-busy={refresh.isRunning}
         onPress={refresh.run}
         style={styles.refresh}
       />

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CHAINS } from '@/constants/chains';
-import { unfolded } from '@/lib/money/display';
 import { symbolText } from '@/lib/text/symbol';
 import type { PoolRef } from '@/types/market';
-import { AppText } from '@/ui/shared/components/AppText';
-import { styles } from '@/ui/shared/components/styles/RowFrame.styles';
+import { AppText, type AppTextProps } from '@/ui/shared/components/AppText';
+import { HAS_LARGE_TEXT, styles } from '@/ui/shared/components/styles/RowFrame.styles';
 import { Tag } from '@/ui/shared/components/Tag';
 import { layout } from '@/ui/shared/styles/layout';
 import type { Tone } from '@/ui/shared/styles/palette';
@@ -25,55 +24,68 @@ interface Props {
   figure?: string;
   figureTone?: Tone;
   lines: RowLine[];
+  /** Fills what room is left between name and figure. Null keeps that room for later. */
+  chart?: ReactNode;
+}
+
+function cell(text: string, props: AppTextProps, key?: number): ReactNode {
+  return (
+    <AppText key={key} variant="detail" tone="muted" numberOfLines={1} {...props}>
+      {text}
+    </AppText>
+  );
 }
 
 /** The inside of every token row: symbol, tags and a figure, above lines of detail. */
-export function RowFrame({ pool, suffix, tags, figure, figureTone, lines }: Props): ReactNode {
+export function RowFrame(props: Props): ReactNode {
+  const { pool, suffix, tags, figure, figureTone = 'text', lines, chart } = props;
+  const hasColumns = chart !== undefined && !HAS_LARGE_TEXT;
+  const name = (
+    <View style={[styles.name, !hasColumns && styles.left]}>
+      <AppText variant="strong" numberOfLines={1} style={layout.shrink}>
+        {symbolText(pool)}
+        {suffix !== undefined && (
+          <AppText variant="caption" tone="muted">
+            {suffix}
+          </AppText>
+        )}
+      </AppText>
+      <Tag text={CHAINS[pool.chainId].badge} />
+      {tags}
+    </View>
+  );
+  const main =
+    figure !== undefined &&
+    cell(figure, { variant: 'strong', tone: figureTone, style: styles.right });
+  const rights = lines.map(({ right, tone = 'muted' }, index) =>
+    cell(right, { tone, style: styles.right }, index)
+  );
+
+  if (hasColumns) {
+    return (
+      <View style={[styles.frame, styles.columns]}>
+        <View style={styles.names}>
+          {name}
+          {lines.map(({ left }, index) => cell(left, {}, index))}
+        </View>
+        <View style={styles.chart}>{chart}</View>
+        <View style={styles.figures}>
+          {main}
+          {rights}
+        </View>
+      </View>
+    );
+  }
   return (
     <View style={styles.frame}>
       <View style={layout.spread}>
-        <View style={styles.name}>
-          <AppText variant="strong" numberOfLines={1} style={layout.shrink}>
-            {symbolText(pool)}
-            {suffix !== undefined && (
-              <AppText variant="caption" tone="muted">{`\u200e${suffix}`}</AppText>
-            )}
-          </AppText>
-          <Tag text={CHAINS[pool.chainId].badge} />
-          {tags}
-        </View>
-        {figure !== undefined && (
-          <AppText
-            variant="strong"
-            tone={figureTone}
-            aria-label={unfolded(figure)}
-            numberOfLines={1}
-            style={styles.right}
-          >
-            {figure}
-          </AppText>
-        )}
+        {name}
+        {main}
       </View>
-      {lines.map(({ left, right, tone = 'muted' }, index) => (
+      {lines.map(({ left }, index) => (
         <View key={index} style={layout.spread}>
-          <AppText
-            aria-label={unfolded(left)}
-            variant="detail"
-            tone="muted"
-            numberOfLines={1}
-            style={styles.left}
-          >
-            {left}
-          </AppText>
-          <AppText
-            aria-label={unfolded(right)}
-            variant="detail"
-            tone={tone}
-            numberOfLines={1}
-            style={styles.right}
-          >
-            {right}
-          </AppText>
+          {cell(left, { style: styles.left })}
+          {rights[index]}
         </View>
       ))}
     </View>

@@ -8,17 +8,17 @@ import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 
 interface Props {
   fault: MarketFault;
-  /** When the rows on screen were fetched, if there are any. */
-  fetchedAtMs: number | null;
+  /** When the rows on screen were fetched. Null for bundled ones; left out where there are none. */
+  fetchedAtMs?: number | null;
   onRetry: Refresh;
 }
 
 /** The banner over a list that the provider could not refresh. */
 export function ListNotice({ fault, fetchedAtMs, onRetry }: Props): ReactNode {
-  const effect = useTicking((nowMs) =>
-    fetchedAtMs === null
-      ? undefined
-      : `Showing cached data from ${ageText(nowMs - fetchedAtMs)} ago.`
-  );
+  const effect = useTicking((nowMs) => {
+    if (fetchedAtMs === undefined) return undefined;
+    if (fetchedAtMs === null) return 'Showing the bundled pools, without prices.';
+    return `Showing cached data from ${ageText(nowMs - fetchedAtMs)} ago.`;
+  });
   return <CauseNotice cause={fault} provider="discovery" effect={effect} onRetry={onRetry} />;
 }

@@ -1,27 +1,46 @@
 import { memo, type ReactNode } from 'react';
 
-import type { ListedPool } from '@/hooks/usePoolList';
+import { useRowPrices } from '@/hooks/useRowPrices';
+import type { ListedPool } from '@/lib/lists/rows';
 import { NO_FIGURE, percentText, roughUsdText, rowPriceText } from '@/lib/money/display';
+import { pairSuffix } from '@/lib/text/captions';
 import { ageText } from '@/lib/text/time';
-import { StatusTag } from '@/ui/shared/connected/QuoteBadge';
+import type { Pool } from '@/types/market';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
+import { Sparkline } from '@/ui/shared/components/Sparkline';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
-import { toneOf } from '@/ui/shared/styles/palette';
+import { StatusTag } from '@/ui/shared/connected/QuoteBadge';
+import { changeTone } from '@/ui/shared/styles/palette';
 
-export const PoolRow = memo(function PoolRow({ pool, status }: ListedPool): ReactNode {
-  const { priceUsd, change24h, createdAt, pricedAt } = pool;
+function PoolSparkline({ pool }: { pool: Pool }): ReactNode {
+  const prices = useRowPrices(pool);
+  return (
+    prices && <Sparkline testID="sparkline" values={prices} tone={changeTone(pool.change24h)} />
+  );
+}
+
+function factsOf({ createdAt, pricedAt, liquidityUsd }: Pool): string {
   const age =
     createdAt === null ? NO_FIGURE : ageText(Date.parse(pricedAt) - Date.parse(createdAt));
-  const liquidity = roughUsdText(pool.liquidityUsd);
-  const change = percentText(change24h);
+  return `Liq ${roughUsdText(liquidityUsd)} · Age ${age}`;
+}
+
+interface Props extends ListedPool {
+  hasSparkline: boolean;
+}
+
+export const PoolRow = memo(function PoolRow({ pool, status, hasSparkline }: Props): ReactNode {
+  const { priceUsd, change24h } = pool;
+  const facts = status === 'gone' ? 'No longer in this list' : factsOf(pool);
   return (
     <TokenTap testID="pool-row" listing={pool}>
       <RowFrame
         pool={pool}
-        suffix={` / ${pool.pairedWith}`}
-        tags={status !== 'RECENT' && <StatusTag status={status} />}
+        suffix={pairSuffix(pool)}
+        tags={status !== 'RECENT' && status !== 'gone' && <StatusTag status={status} />}
         figure={rowPriceText(priceUsd)}
-        lines={[{ left: `Liq ${liquidity} · Age ${age}`, right: change, tone: toneOf(change24h) }]}
+        lines={[{ left: facts, right: percentText(change24h), tone: changeTone(change24h) }]}
+        chart={hasSparkline && status === 'RECENT' ? <PoolSparkline pool={pool} /> : null}
       />
     </TokenTap>
   );

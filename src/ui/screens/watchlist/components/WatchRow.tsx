@@ -2,17 +2,19 @@ import { memo, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { usePoolPolling } from '@/hooks/usePolling';
-import { useLastKnownQuote, useKnownPrice } from '@/hooks/useQuote';
-import { useSetWatched } from '@/hooks/useWatching';
+import { useKnownPrice, useLastKnownQuote, useQuoteState } from '@/hooks/useQuote';
+import { useUnwatch } from '@/hooks/useWatching';
 import { percentText, rowPriceText } from '@/lib/money/display';
+import { lastKnownText } from '@/lib/quotes/wording';
+import { shortAddress } from '@/lib/text/address';
+import { nameText } from '@/lib/text/symbol';
 import type { WatchItem } from '@/types/records';
 import { styles } from '@/ui/screens/watchlist/styles/WatchRow.styles';
 import { AppText } from '@/ui/shared/components/AppText';
-import { QuoteBadge } from '@/ui/shared/connected/QuoteBadge';
+import { RowBadge } from '@/ui/shared/connected/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
-import { toneOf } from '@/ui/shared/styles/palette';
+import { changeTone } from '@/ui/shared/styles/palette';
 
 const ACTIONS = [{ name: 'remove', label: 'Remove from watchlist' }];
 
@@ -26,16 +28,25 @@ function RemoveHint(): ReactNode {
   );
 }
 
-/** Each row polls for itself, so a long watchlist asks only for the rows near the screen. */
-export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): ReactNode {
-  usePoolPolling(item);
+interface Props {
+  item: WatchItem;
+  /** Another watched token has its symbol. */
+  hasLookAlike: boolean;
+}
+
+export const WatchRow = memo(function WatchRow({ item, hasLookAlike }: Props): ReactNode {
   const priceUsd = useKnownPrice(item);
   const change24h = useLastKnownQuote(item, (held) => held?.change24h ?? null);
-  const setWatched = useSetWatched();
+  // A STALE badge gives the price's age itself.
+  const lastKnown = useQuoteState(item, (state) =>
+    state.status === 'NO_QUOTE' && state.priceUsd !== null ? lastKnownText(state) : null
+  );
+  const unwatch = useUnwatch();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
   // If the removal is not saved, the row is still here and slides back.
-  const remove = (): void => void setWatched(item, false).then(() => swipeable.current?.close());
+  const remove = (): void => void unwatch(item).then(() => swipeable.current?.close());
+  const name = (hasLookAlike ? `${shortAddress(item.tokenAddress)} · ` : '') + nameText(item);
 
   return (
     <Swipeable
@@ -56,9 +67,12 @@ export const WatchRow = memo(function WatchRow({ item }: { item: WatchItem }): R
       >
         <RowFrame
           pool={item}
-          tags={<QuoteBadge pool={item} />}
+          tags={<RowBadge pool={item} />}
           figure={rowPriceText(priceUsd)}
-          lines={[{ left: item.name, right: percentText(change24h), tone: toneOf(change24h) }]}
+          lines={[
+            { left: name, right: percentText(change24h), tone: changeTone(change24h) },
+            ...(lastKnown ? [{ left: '', right: lastKnown, tone: 'amber' as const }] : []),
+          ]}
         />
       </TokenTap>
     </Swipeable>

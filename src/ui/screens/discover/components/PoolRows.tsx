@@ -1,0 +1,62 @@
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import type { FlatList } from 'react-native';
+
+import type { DiscoverList } from '@/hooks/useDiscoverList';
+import type { Task } from '@/hooks/useTask';
+import { rowKey, type ListedPool } from '@/lib/lists/rows';
+import { MoreButton } from '@/ui/screens/discover/components/MoreButton';
+import { PoolRow } from '@/ui/screens/discover/components/PoolRow';
+import { BlankPanel } from '@/ui/shared/components/BlankPanel';
+import { Placeholder } from '@/ui/shared/components/Placeholder';
+import { RowList } from '@/ui/shared/components/RowList';
+
+/** The part of a list that was on screen. */
+export interface Place {
+  top: number;
+  bottom: number;
+}
+
+interface Props {
+  ref: RefObject<FlatList<ListedPool> | null>;
+  list: DiscoverList;
+  refresh: Task<unknown>;
+  hasSparklines: boolean;
+  /** Where the list starts when it is mounted. */
+  place: Place | undefined;
+  onMove(place: Place): void;
+}
+
+export function PoolRows({ ref, list, refresh, hasSparklines, place, onMove }: Props): ReactNode {
+  const [start] = useState(place);
+  const hasStarted = useRef(false);
+  const empty = list.rows && (
+    <BlankPanel
+      title="No pools returned"
+      detail="Try another chain, or ask again."
+      action={{ label: 'Retry', onPress: refresh.run }}
+    />
+  );
+  return (
+    <RowList
+      ref={ref}
+      data={list.rows}
+      keyExtractor={rowKey}
+      renderItem={({ item }) => <PoolRow {...item} hasSparkline={hasSparklines} />}
+      refresh={refresh}
+      // Rows are drawn only near the screen, so the room to scroll back into is made beforehand.
+      contentContainerStyle={start && { minHeight: start.bottom }}
+      onContentSizeChange={() => {
+        if (start && !hasStarted.current)
+          ref.current?.scrollToOffset({ offset: start.top, animated: false });
+        hasStarted.current = true;
+      }}
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+        onMove({ top: contentOffset.y, bottom: contentOffset.y + layoutMeasurement.height })
+      }
+      ListEmptyComponent={list.isLoading ? <Placeholder /> : empty}
+      ListFooterComponent={
+        list.hasMore ? <MoreButton fault={list.moreFault} onLoad={list.loadMore} /> : null
+      }
+    />
+  );
+}
