@@ -28,7 +28,7 @@ function useProviderSearch(terms: SearchTerms): UseQueryResult<Fetched<Listing[]
   const { catalog } = useSimulator();
   return useQuery({
     queryKey: ['search', ...terms],
-    queryFn: () => catalog.search(terms),
+    queryFn: () => catalog.search(...terms),
     enabled: terms.every(Boolean),
     subscribed: useIsFocused(),
   });

@@ -51,7 +51,7 @@ test('the saved lists are bounded, and the oldest go first', async () => {
 test('a list too long to save does not push out the others', async () => {
   const disk = memoryDisk();
   const app = await enterApp({ disk });
-  await app.catalog.search(['frog']);
+  await app.catalog.search('frog');
   app.market.setPools(Array.from({ length: 500 }, () => ({})));
   await app.catalog.poolPage('solana', 'trending', 1);
   await settled();

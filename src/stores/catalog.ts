@@ -40,7 +40,7 @@ export interface Catalog {
     ask: () => Promise<Data>
   ): Promise<Fetched<Data>>;
   poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
-  search(terms: SearchTerms): Promise<Fetched<Listing[]>>;
+  search(...terms: SearchTerms): Promise<Fetched<Listing[]>>;
   /** Null where the provider has no price history. A null span is the pool's whole life. */
   prices:
     ((pool: PoolRef, spanMs: number | null, toMs: number) => Promise<Fetched<PricePoint[]>>) | null;
@@ -114,7 +114,7 @@ export function createCatalog(
         quoteHeld(reply.pools);
         return reply;
       }),
-    search: (terms) =>
+    search: (...terms) =>
       fetched(`search:${terms.join(' ')}`, listingsSchema, async () =>
         (await Promise.all(terms.map((term) => market.search(term))))
           .flat()
