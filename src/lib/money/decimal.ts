@@ -53,6 +53,10 @@ export function roundedTo(value: string, digits: number, minPlaces: number): str
   return exact.round(Math.max(minPlaces, digits - 1 - exact.e)).toFixed();
 }
 
+/** A price of six significant digits, which every screen shows whole. */
+export const sixDigits = (price: string): string => Fine(price).prec(6).toFixed();
+export const sixDigitsUp = (price: string): string => Fine(price).prec(6, Big.roundUp).toFixed();
+
 // Form and length come first, because big.js would expand 1e9999999.
 const PRICE_FORM = /^\d{1,20}(\.\d{1,60})?(e[+-]?\d{1,2})?$/i;
 const [MIN_PRICE, MAX_PRICE] = [Fine(MIN_PRICE_USD), Fine(MAX_PRICE_USD)];

@@ -13,6 +13,7 @@ interface Digits {
 }
 
 const CURRENCY = /^(?:US)?\$\s*|\s*(?:\$|USD)$/gi;
+const PERCENT = /^[%٪]\s*|\s*[%٪]$/g;
 const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g;
 const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 /** Such as 1,000: a thousand in English, and one in German. */
@@ -60,19 +61,15 @@ function digitsOf(text: string): Typed<Digits> {
 
 const decimalOf = ({ whole, fraction }: Digits): string => plus(`0${whole}.${fraction}0`, '0');
 
-export function parseUsd(typed: string): Typed<Cents> {
-  const bare = bareNumber(typed, CURRENCY);
+/** For numbers that have no third decimal, where the comma in 1,000 can only group thousands. */
+function coarseDigits(typed: string, unit?: RegExp): Typed<Digits> {
+  const bare = bareNumber(typed, unit);
   if (!bare.ok) return bare;
-  // Dollars have no third decimal, so here the comma can only group thousands.
-  const digits = digitsOf(ONE_COMMA_GROUP.test(bare.value) ? `${bare.value}.` : bare.value);
-  if (!digits.ok) return digits;
-  if (digits.value.fraction.length > 2) return refused('Use two decimals at most.');
-  const amount = nearestCents(decimalOf(digits.value));
-  return fitsCents(amount) ? done(cents(Number(amount))) : refused('That amount is too large.');
+  return digitsOf(ONE_COMMA_GROUP.test(bare.value) ? `${bare.value}.` : bare.value);
 }
 
-export function parseQuantity(typed: string): Typed<string> {
-  const bare = bareNumber(typed);
+function parseDecimal(typed: string, unit?: RegExp): Typed<string> {
+  const bare = bareNumber(typed, unit);
   if (!bare.ok) return bare;
   const text = bare.value;
   if (ONE_COMMA_GROUP.test(text)) {
@@ -81,19 +78,43 @@ export function parseQuantity(typed: string): Typed<string> {
     );
   }
   const digits = digitsOf(text);
+  return digits.ok ? done(decimalOf(digits.value)) : digits;
+}
+
+export function parseUsd(typed: string): Typed<Cents> {
+  const digits = coarseDigits(typed, CURRENCY);
   if (!digits.ok) return digits;
-  return digits.value.fraction.replace(/0+$/, '').length > QUANTITY_PLACES
-    ? refused(`Use ${QUANTITY_PLACES} decimals at most.`)
-    : done(decimalOf(digits.value));
+  if (digits.value.fraction.length > 2) return refused('Use two decimals at most.');
+  const amount = nearestCents(decimalOf(digits.value));
+  return fitsCents(amount) ? done(cents(Number(amount))) : refused('That amount is too large.');
+}
+
+export function parseQuantity(typed: string): Typed<string> {
+  const qty = parseDecimal(typed);
+  const places = qty.ok ? (qty.value.split('.')[1]?.length ?? 0) : 0;
+  return places > QUANTITY_PLACES ? refused(`Use ${QUANTITY_PLACES} decimals at most.`) : qty;
+}
+
+export const parsePrice = (typed: string): Typed<string> => parseDecimal(typed, CURRENCY);
+
+export const parsePercent = (typed: string): Typed<string> => parseDecimal(typed, PERCENT);
+
+/** The unit that the text itself names, which outranks its field's. */
+export function typedUnit(typed: string): 'percent' | 'price' | null {
+  const text = westernised(typed.slice(0, MAX_AMOUNT_LENGTH));
+  if (text.search(PERCENT) >= 0) return 'percent';
+  return text.search(CURRENCY) >= 0 ? 'price' : null;
 }
 
 export function parseCount(
   typed: string,
   { min, max }: { min: number; max: number }
 ): Typed<number> {
-  const amount = parseUsd(typed);
-  const count = amount.ok ? amount.value / 100 : NaN;
-  return Number.isInteger(count) && count >= min && count <= max
+  const digits = coarseDigits(typed);
+  // 1.000 is a thousand to some and one to others.
+  const isWhole = digits.ok && /^0{0,2}$/.test(digits.value.fraction);
+  const count = isWhole ? Number(digits.value.whole) : NaN;
+  return count >= min && count <= max
     ? done(count)
     : refused(`Enter a whole number from ${min} to ${max}.`);
 }

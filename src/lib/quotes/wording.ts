@@ -24,7 +24,7 @@ interface CauseWords {
   remedy: string;
 }
 
-export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
+export const CAUSE_WORDS: Record<QuoteCause | 'clock-back', CauseWords> = {
   offline: {
     name: 'You are offline',
     remedy: 'Prices resume when you reconnect.',
@@ -53,6 +53,10 @@ export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
   clock: {
     name: 'The quote is dated in the future',
     remedy: 'Check this device’s date and time, then retry.',
+  },
+  'clock-back': {
+    name: 'This device’s clock is behind your record',
+    remedy: 'Correct it, or accept it as right. Review then notes the change.',
   },
 };
 

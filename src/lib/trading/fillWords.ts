@@ -1,5 +1,6 @@
 import { priceText, quantityText, signedUsdText, usdText } from '@/lib/money/display';
 import { inlineSymbol } from '@/lib/text/symbol';
+import { exitFillText } from '@/lib/trading/exitWords';
 import type { Trade } from '@/types/records';
 
 export function fillWords(trade: Trade): { title: string; detail: string } {
@@ -11,8 +12,12 @@ export function fillWords(trade: Trade): { title: string; detail: string } {
       detail: `${usdText(trade.grossCents)} ${at}, fee ${usdText(trade.feeCents)}`,
     };
   }
+  const realized = `realized ${signedUsdText(trade.realizedPnlCents)}`;
+  if (trade.trigger === 'manual') {
+    return { title: `Sold ${tokens}`, detail: `${usdText(trade.netCents)} ${at}, ${realized}` };
+  }
   return {
-    title: `Sold ${tokens}`,
-    detail: `${usdText(trade.netCents)} ${at}, realized ${signedUsdText(trade.realizedPnlCents)}`,
+    title: `Your ${trade.trigger} sold ${tokens}`,
+    detail: `${exitFillText(trade)}, ${realized}`,
   };
 }

@@ -10,6 +10,7 @@ import {
   nearestWhole,
   plus,
   quantityQuotient,
+  sixDigitsUp,
   times,
   wholeQuotient,
 } from '@/lib/money/decimal';
@@ -67,7 +68,7 @@ export function sizeAfterSell(size: PositionSize, fill: SellFill): PositionSize 
   return { qty: minus(size.qty, fill.qty), costBasis: cents(size.costBasis - basisOut) };
 }
 
-export function portionOf(qty: string, percent: number): string {
+export function portionOf(qty: string, percent: number | string): string {
   return quantityQuotient(times(qty, String(percent)), '100');
 }
 
@@ -75,9 +76,13 @@ export function averageCost({ qty, costBasis }: PositionSize): string {
   return fineQuotient(dollarsOf(costBasis), qty);
 }
 
-/** The quote at which selling everything returns the cost basis. */
-export function breakEvenPrice(size: PositionSize): string {
-  return fineQuotient(averageCost(size), times(SELL_FACTOR, minus('1', FEE_RATE)));
+/**
+ * The quote at which selling everything returns the cost basis, rounded up to what is shown. The
+ * ledger's two roundings lose under a cent together, so the whole cents never fall short.
+ */
+export function breakEvenPrice({ qty, costBasis }: PositionSize): string {
+  const keptShare = times(SELL_FACTOR, minus('1', FEE_RATE));
+  return sixDigitsUp(fineQuotient(dollarsOf(costBasis), times(qty, keptShare)));
 }
 
 export function movedTooFar(previewPriceUsd: string, priceUsd: string): boolean {

@@ -29,7 +29,7 @@ test('shows the whole contract, the true cost and a namesake, and needs the box 
   await tap('pool-row', 'token-buy', 'ticket-preset-usd-100');
   const { tokenAddress } = app.market.pools('solana')[0];
   expect(
-    [tokenAddress, '$97.53', '$0.5127', '0.04%', 'shares the symbol FROG'].filter(sees)
+    [tokenAddress, '$97.53', '$0.512659', '0.04%', 'shares the symbol FROG'].filter(sees)
   ).toHaveLength(5);
   expect(byId('ticket-confirm')).toBeDisabled();
   expect(sees('price impact')).toBe(false);

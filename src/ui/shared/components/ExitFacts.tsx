@@ -18,7 +18,7 @@ export function ExitFacts({ size, priceUsd }: Props): ReactNode {
       <FactRow
         label="Break-even price"
         term="breakEven"
-        value={priceText(size && breakEvenPrice(size), 4)}
+        value={priceText(size && breakEvenPrice(size))}
       />
     </>
   );

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { useIsPaused, usePause } from '@/hooks/useHolding';
-import { useBook } from '@/hooks/useLive';
+import { useIsPaused } from '@/hooks/useHolding';
 import { useIsAsking, type Refresh } from '@/hooks/usePolling';
 import { useQuoteFault, useQuoteState } from '@/hooks/useQuote';
 import type { QuoteCause } from '@/lib/quotes/quoteState';
-import { countdownText } from '@/lib/text/time';
 import type { PoolRef } from '@/types/market';
 import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
+import { PauseNotice } from '@/ui/shared/connected/PauseNotice';
 import { Notice } from '@/ui/shared/components/Notice';
 
 interface Props {
@@ -16,18 +15,6 @@ interface Props {
 }
 
 const NOT_RECENT = 'Quote not recent';
-
-function PauseNotice(): ReactNode {
-  const reason = useBook(({ settings }) => settings.pauseReason);
-  const left = usePause(countdownText);
-  return (
-    <Notice
-      kind="caution"
-      title={`Buying is paused after ${reason === 'loss' ? 'a loss' : 'rapid buying'}`}
-      detail={`${left} left. You can still sell.`}
-    />
-  );
-}
 
 function BlockedNotice({ pool, cause, onRetry }: Props & { cause: QuoteCause }): ReactNode {
   // An old price is not the feed's fault until the provider has had its say.
