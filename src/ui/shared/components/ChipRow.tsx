@@ -21,8 +21,9 @@ export function ChipRow<Key extends string>({
         windowSize={3}
         contentContainerStyle={styles.row}
         data={options}
-        renderItem={({ item: { key, text } }) => (
+        renderItem={({ item: { key, text, testID } }) => (
           <Tap
+            testID={testID}
             role="radio"
             label={text}
             aria-checked={key === chosen}

@@ -16,9 +16,10 @@ export function SegmentBar<Key extends string>({
   const index = options.findIndex(({ key }) => key === chosen);
   return (
     <View role="tablist" aria-label={label} style={styles.bar}>
-      {options.map(({ key, text }) => (
+      {options.map(({ key, text, testID }) => (
         <Tap
           key={key}
+          testID={testID}
           role="tab"
           touch="commit"
           label={text}

@@ -1,6 +1,7 @@
 export interface Choice<Key extends string> {
   key: Key;
   text: string;
+  testID?: string;
 }
 
 /** The props of every control that picks one of several options. */
