@@ -1,5 +1,7 @@
 import type { Disk } from '@/lib/device/ports';
 
+import { fakeFiles } from './fakeFiles';
+
 /** A disk in memory that logs the keys it reads and writes. */
 export function memoryDisk(values = new Map<string, string>()) {
   const log = { reads: [] as string[], writes: [] as string[] };
@@ -33,19 +35,15 @@ function signal(value: boolean) {
   };
 }
 
-/** A phone whose network, foreground state and export file a test controls. */
-export function fakeDevice<Storage extends Disk>(disk: Storage) {
+/** A phone whose network, foreground state and files a test controls. A disk may bring its copy. */
+export function fakeDevice<Storage extends Disk>(disk: Storage & { secondCopy?: Disk }) {
   const online = signal(true);
   const foreground = signal(true);
-  const exportFile = {
-    text: null as string | null,
-    share: async (parts: string[]) => void (exportFile.text = parts.join('')),
-    remove: async () => void (exportFile.text = null),
-  };
   return {
     disk,
+    secondCopy: disk.secondCopy,
     otherTabs: null,
-    exportFile,
+    ...fakeFiles(),
     signals: { onOnline: online.listen, onForeground: foreground.listen },
     setOnline: online.set,
     setForeground: foreground.set,

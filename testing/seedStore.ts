@@ -1,8 +1,8 @@
-import { chunksOf } from '@/lib/collections';
 import { poolKey } from '@/lib/market/identity';
-import { encoded, PAGE_SIZE, subjectOf, timeOf } from '@/lib/storage/format';
-import { pageKey, QUOTES_KEY, RESERVE_KEY, ROOT_KEY } from '@/lib/storage/keys';
-import { reserveLength } from '@/lib/storage/spaceReserve';
+import { encoded } from '@/lib/storage/format';
+import { QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
+import { laidOut } from '@/lib/storage/replacement';
+import { BLOCK, blockKey, needsOf } from '@/lib/storage/spaceReserve';
 import { newBook, watched } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
 import { portionOf } from '@/lib/trading/pricing';
@@ -62,16 +62,10 @@ export function seedStore(seed: Seed): Map<string, string> {
   }
 
   const values = new Map([[QUOTES_KEY, encoded({ items: quotes })]]);
-  const byId = (page: Entry[] = []) =>
-    Object.fromEntries(page.map((entry) => [subjectOf(entry).id, entry]));
-  const pages = chunksOf(entries, PAGE_SIZE);
-  const recent = byId(pages.pop());
-  let olderUntilMs: number | null = null;
-  pages.forEach((page, index) => {
-    values.set(pageKey(0, index), encoded({ olderUntilMs, entries: byId(page) }));
-    olderUntilMs = timeOf(page[PAGE_SIZE - 1]);
-  });
-  const root = encoded({ book, recent, olderUntilMs, orphanKeys: [] });
-  if (trades > 0) values.set(RESERVE_KEY, ' '.repeat(reserveLength(root, book)));
-  return values.set(ROOT_KEY, root);
+  const { root, values: lazy } = laidOut(book, { entries, rounds: [], damagedPages: 0 });
+  for (const [key, text] of lazy) values.set(key, text());
+  const rootText = encoded(root);
+  const blocks = trades > 0 ? needsOf(rootText, book).warning : 0;
+  for (let index = 0; index < blocks; index += 1) values.set(blockKey(index), BLOCK);
+  return values.set(ROOT_KEY, rootText);
 }

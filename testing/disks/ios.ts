@@ -47,6 +47,7 @@ export const iosMedium: MediumMaker = (values = new Map()) => {
       }
 
       return {
+        hasFragileIndex: true,
         async getItem(key) {
           if (manifest.get(key) !== null) return manifest.get(key) ?? null;
           if (cache.has(key)) return cache.get(key)!;

@@ -1,6 +1,10 @@
+import type { ExportFile, ImportFile } from '@/lib/device/filePorts';
+
 /** What the stores need from the platform, so that tests can stand in for it. */
 
 export interface Disk {
+  /** As on iOS, where a failed read or a kill can leave a value out of the list of keys. */
+  hasFragileIndex?: boolean;
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
@@ -14,12 +18,6 @@ export interface OtherTabs {
   onWrite(listener: (key: string | null) => void): () => void;
 }
 
-export interface ExportFile {
-  /** Writes the parts as one file and offers it to the user. */
-  share(parts: string[]): Promise<void>;
-  remove(): Promise<void>;
-}
-
 /** Each listener hears the current value, then every change. */
 export interface Signals {
   onOnline(listener: (online: boolean) => void): () => void;
@@ -28,8 +26,11 @@ export interface Signals {
 
 export interface Device {
   disk: Disk;
+  /** Private files outside the disk, from which a lost value comes back. */
+  secondCopy?: Disk;
   /** Null on a phone, where the app has its storage to itself. */
   otherTabs: OtherTabs | null;
   exportFile: ExportFile;
+  importFile: ImportFile;
   signals: Signals;
 }

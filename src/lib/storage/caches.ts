@@ -4,9 +4,8 @@ import { without } from '@/lib/collections';
 import type { Disk } from '@/lib/device/ports';
 import { usablePrice } from '@/lib/money/decimal';
 import type { LastKnownQuotes } from '@/lib/quotes/lastKnown';
-import { encoded, jsonOf } from '@/lib/storage/format';
+import { decoded, encoded } from '@/lib/storage/format';
 import { LISTS_KEY, QUOTES_KEY } from '@/lib/storage/keys';
-import { upgraded } from '@/lib/storage/upgrade';
 import { lastKnownQuoteSchema } from '@/types/market';
 
 const cachedListSchema = z.object({ json: z.string(), fetchedAtMs: z.number() });
@@ -27,8 +26,7 @@ async function readCache<Item>(
   key: string,
   schema: z.ZodMiniType<Item>
 ): Promise<Record<string, Item>> {
-  const text = await disk.getItem(key).catch(() => null);
-  const items = Object.entries(cacheSchema.safeParse(upgraded(jsonOf(text))).data?.items ?? {});
+  const items = Object.entries(decoded(await disk.getItem(key), cacheSchema)?.items ?? {});
   return Object.fromEntries(
     items.flatMap(([name, raw]) => {
       const item = schema.safeParse(raw).data;
@@ -37,11 +35,15 @@ async function readCache<Item>(
   );
 }
 
-export const readQuotes = (disk: Disk): Promise<LastKnownQuotes> =>
-  readCache(disk, QUOTES_KEY, usableQuoteSchema);
+/** Null where the read failed. The prices are still there, and must not be written over. */
+export const savedQuotes = (disk: Disk): Promise<LastKnownQuotes | null> =>
+  readCache(disk, QUOTES_KEY, usableQuoteSchema).catch(() => null);
+
+export const readQuotes = async (disk: Disk): Promise<LastKnownQuotes> =>
+  (await savedQuotes(disk)) ?? {};
 
 export const readLists = (disk: Disk): Promise<CachedLists> =>
-  readCache(disk, LISTS_KEY, cachedListSchema);
+  readCache(disk, LISTS_KEY, cachedListSchema).catch(() => ({}));
 
 export const writeQuotes = (disk: Disk, items: LastKnownQuotes): Promise<void> =>
   disk.setItem(QUOTES_KEY, encoded({ items }));

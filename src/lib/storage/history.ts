@@ -1,27 +1,13 @@
+import { uniqueBy } from '@/lib/collections';
 import { createYielder } from '@/lib/delay';
 import type { Disk } from '@/lib/device/ports';
-import { tokenKey } from '@/lib/market/identity';
-import {
-  entriesSchema,
-  resetCount,
-  jsonOf,
-  PAGE_SIZE,
-  pageCountOf,
-  pageSchema,
-  subjectOf,
-  timeOf,
-  type Root,
-} from '@/lib/storage/format';
-import { pageKey } from '@/lib/storage/keys';
-import { upgraded } from '@/lib/storage/upgrade';
+import { poolRefOf, tokenKey } from '@/lib/market/identity';
+import { PAGE_SIZE, sequenceOf, subjectOf, timeOf, type Root } from '@/lib/storage/format';
+import { readPage as pageOn, type Page } from '@/lib/storage/pages';
+import { createSafeDisk, type SafeDisk } from '@/lib/storage/safeDisk';
+import { PART_PAGES, type TokenIndex } from '@/lib/storage/tokenIndex';
 import { isTradeEntry, type Entry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
-
-export interface Page {
-  /** Oldest first. */
-  entries: Entry[];
-  olderUntilMs: number | null;
-}
 
 export interface HistoryQuery {
   token?: PoolRef;
@@ -37,67 +23,113 @@ export interface HistoryQuery {
 export interface HistorySlice {
   /** Newest first, by sequence. */
   entries: Entry[];
+  /** How many pages lack some or all of their entries. */
   damagedPages: number;
   next: number | null;
 }
 
-/**
- * Null for a page that is missing or damaged. The root's own entries are the last page. A page that
- * lacks `mention` comes back empty, which spares validating it.
- */
-export async function readPage(
-  disk: Disk,
-  root: Root,
-  index: number,
-  mention?: RegExp
-): Promise<Page | null> {
-  if (index === pageCountOf(root))
-    return { entries: Object.values(root.recent), olderUntilMs: root.olderUntilMs };
-  const text = await disk.getItem(pageKey(resetCount(root.book), index)).catch(() => null);
-  const page = pageSchema.safeParse(upgraded(jsonOf(text))).data;
-  if (!page || text === null) return null;
-  if (mention && !mention.test(text)) return { ...page, entries: [] };
-  const entries = Object.values(entriesSchema.safeParse(page.entries).data ?? {});
-  return entries.length === PAGE_SIZE ? { ...page, entries } : null;
+export interface HistoryStep {
+  /** Oldest first. */
+  entries: Entry[];
+  damagedPages: number;
+  nextSequence: number;
 }
 
-export async function readEntry(disk: Disk, root: Root, sequence: number): Promise<Entry | null> {
-  const page = await readPage(disk, root, Math.floor(sequence / PAGE_SIZE));
-  return page?.entries[sequence % PAGE_SIZE] ?? null;
+/** Reads the history that a root stands on. */
+export interface History {
+  /** Walks back from the newest entry, reading no more pages than the query needs. */
+  slice(root: Root, query: HistoryQuery): Promise<HistorySlice>;
+  /** Walks on to the newest entry, a page at a step. */
+  forward(root: Root, fromSequence?: number, signal?: AbortSignal): AsyncIterable<HistoryStep>;
+  entry(root: Root, sequence: number): Promise<Entry | null>;
+  /** Every token ever traded, the latest first. */
+  tokens(root: Root, signal?: AbortSignal): Promise<PoolRef[]>;
 }
 
-/** Walks back from the newest entry, reading no more pages than the query needs. */
-export async function readHistorySlice(
-  disk: Disk,
-  root: Root,
-  query: HistoryQuery
-): Promise<HistorySlice> {
-  const {
-    token,
-    sinceMs,
-    tradesOnly,
-    atLeast = Infinity,
-    from = pageCountOf(root),
-    signal,
-  } = query;
-  const wantedToken = token && tokenKey(token);
-  // An address holds only letters and digits, so it is its own pattern.
-  const mention = token && new RegExp(token.tokenAddress, 'i');
-  const isWanted = (entry: Entry): boolean =>
-    (!tradesOnly || isTradeEntry(entry)) &&
-    (!wantedToken || tokenKey(subjectOf(entry)) === wantedToken) &&
-    (sinceMs === undefined || timeOf(entry) >= sinceMs);
+const pageAt = (root: Root, sequence: number): number =>
+  Math.min(Math.floor(sequence / PAGE_SIZE), root.pageCount);
 
-  const yieldToScreen = createYielder();
-  const slice: HistorySlice = { entries: [], damagedPages: 0, next: from };
-  while (slice.next !== null && slice.entries.length < atLeast && !signal?.aborted) {
-    const page = await readPage(disk, root, slice.next, mention);
-    if (page) slice.entries.push(...page.entries.filter(isWanted).reverse());
-    else slice.damagedPages += 1;
-    const restIsTooOld =
-      page && sinceMs !== undefined && (page.olderUntilMs ?? -Infinity) < sinceMs;
-    slice.next = slice.next === 0 || restIsTooOld ? null : slice.next - 1;
-    await yieldToScreen();
+export function createHistory(disk: SafeDisk, index: TokenIndex): History {
+  /** The latest page up to `from` that may hold the token since that time. */
+  async function pageWith(
+    root: Root,
+    token: string,
+    from: number,
+    { sinceMs = -Infinity, signal }: HistoryQuery
+  ): Promise<number | null> {
+    for (let number = Math.floor(from / PART_PAGES); number >= 0; number -= 1) {
+      const { tokens, damagedPages, olderUntilMs } = await index.part(root, number);
+      const pages = [...(tokens[token]?.pages ?? []), ...damagedPages];
+      const latest = Math.max(...pages.filter((page) => page <= from));
+      if (latest >= 0) return latest;
+      if ((olderUntilMs ?? Infinity) < sinceMs || signal?.aborted) break;
+    }
+    return null;
   }
-  return slice;
+
+  return {
+    async slice(root, query) {
+      const { sinceMs, tradesOnly, atLeast = Infinity, from = root.pageCount, signal } = query;
+      const token = query.token && tokenKey(query.token);
+      const isWanted = (entry: Entry): boolean =>
+        (!tradesOnly || isTradeEntry(entry)) &&
+        (!token || tokenKey(subjectOf(entry)) === token) &&
+        (sinceMs === undefined || timeOf(entry) >= sinceMs);
+
+      const yieldToScreen = createYielder();
+      const entries: Entry[] = [];
+      let damagedPages = from === root.pageCount && sinceMs === undefined ? root.lostPages : 0;
+      let next: number | null = from;
+      while (next !== null && entries.length < atLeast && !signal?.aborted) {
+        if (token && next < root.pageCount) next = await pageWith(root, token, next, query);
+        if (next === null) break;
+        const page = await pageOn(disk, root, next);
+        entries.push(...page.entries.filter(isWanted).reverse());
+        if (page.isDamaged) damagedPages += 1;
+        const restIsTooOld = sinceMs !== undefined && (page.olderUntilMs ?? Infinity) < sinceMs;
+        next = next === 0 || restIsTooOld ? null : next - 1;
+        await yieldToScreen();
+      }
+      return { entries, damagedPages, next };
+    },
+
+    async *forward(root, fromSequence = 0, signal) {
+      const yieldToScreen = createYielder();
+      let lostPages = fromSequence === 0 ? root.lostPages : 0;
+      for (let at = pageAt(root, fromSequence); at <= root.pageCount; at += 1) {
+        if (signal?.aborted) return;
+        const page = await pageOn(disk, root, at);
+        const entries = page.entries.filter((entry) => sequenceOf(entry) >= fromSequence);
+        const nextSequence = Math.min((at + 1) * PAGE_SIZE, root.book.counts.entries);
+        // A gap before `fromSequence` was reported by the walk that got that far.
+        const hasGap = entries.length < nextSequence - Math.max(fromSequence, at * PAGE_SIZE);
+        yield { entries, damagedPages: lostPages + Number(hasGap), nextSequence };
+        lostPages = 0;
+        await yieldToScreen();
+      }
+    },
+
+    async entry(root, sequence) {
+      const { entries } = await pageOn(disk, root, pageAt(root, sequence));
+      return entries.find((entry) => sequenceOf(entry) === sequence) ?? null;
+    },
+
+    async tokens(root, signal) {
+      const yieldToScreen = createYielder();
+      const recent = Object.values(root.recent).filter(isTradeEntry);
+      const pools = recent.map(({ trade }) => poolRefOf(trade)).reverse();
+      const partCount = Math.ceil(root.pageCount / PART_PAGES);
+      for (let number = partCount - 1; number >= 0 && !signal?.aborted; number -= 1) {
+        const { tokens } = await index.part(root, number);
+        for (const { pool } of Object.values(tokens).reverse()) if (pool) pools.push(pool);
+        await yieldToScreen();
+      }
+      return uniqueBy(pools, tokenKey);
+    },
+  };
+}
+
+export async function readPage(disk: Disk, root: Root, index: number): Promise<Page | null> {
+  const page = await pageOn(createSafeDisk(disk), root, index);
+  return page.isDamaged && page.entries.length === 0 ? null : page;
 }

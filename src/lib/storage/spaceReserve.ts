@@ -1,63 +1,117 @@
-import type { Disk } from '@/lib/device/ports';
-import { PAGE_SIZE } from '@/lib/storage/format';
-import { LISTS_KEY, RESERVE_KEY } from '@/lib/storage/keys';
+import { DiskError, ignoreDiskError } from '@/lib/storage/diskError';
+import { isDispensable, RESERVE_KEY } from '@/lib/storage/keys';
+import type { SafeDisk } from '@/lib/storage/safeDisk';
 import type { Book } from '@/types/book';
 
 /**
- * What a write may do about full storage. `growth` (a buy, a cap hit or a watch item) must leave a
- * reserve behind, and only an `exit` (a sell, Reset or Erase) may use it up. No platform says how
- * much room is left, so the reserve is a real value that holds the room.
+ * `growth` is a buy, a cap hit, a watch item or a new exit, and is the first to be refused when
+ * storage fills up. `exit` is a sell or an exit's fill, and `routine` is any other change.
  */
 export type WritePriority = 'growth' | 'routine' | 'exit';
 
-const BLOCK_LENGTH = 64 * 1024;
-const SELL_BYTES = 1024;
+export const BLOCK = ' '.repeat(64 * 1024);
 /** Android saves a row of over 2 MB, and then cannot read it. */
 const MAX_ROOT_BYTES = 1_750_000;
+const SELL_BYTES = 1024;
+/** A sell's entry, less the position that it removes. */
+const CLOSE_BYTES = 512;
+/** A target's partial fill, and the notice of each fill. */
+const EXITS_BYTES = 1536;
+const PARTIAL_SELLS = { each: 4, min: 128, max: 800 };
+/** About 400 trades between the warning and the first refused buy. */
+const WARNING_BLOCKS = 4;
 
-export interface SpaceReserve {
-  withRoom(priority: WritePriority, write: () => Promise<void>): Promise<void>;
-  /** Holds the room to sell every position of a root that is about to be written. */
-  reserveFor(rootText: string, book: Book): Promise<void>;
-  /** Another tab, or Erase, may have removed the reserve. */
-  forgetReserve(): void;
+/** How many blocks hold the room for each purpose and those before it. */
+export interface Needs {
+  closing: number;
+  partialSells: number;
+  warning: number;
+  isRootFull: boolean;
 }
 
-/** At most, in UTF-8. */
-const bytesOf = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, '').length;
-
-export function reserveLength(rootText: string, { positions }: Book): number {
-  const rootBytes = bytesOf(rootText);
-  if (rootBytes > MAX_ROOT_BYTES) throw new Error('The root is full');
+export function needsOf(rootText: string, book: Book): Needs {
+  const positions = Object.values(book.positions);
+  const blocks = (bytes: number): number => Math.ceil(bytes / BLOCK.length);
+  // At most, in UTF-8.
+  const rootBytes = rootText.length + 2 * rootText.replace(/[ -~]+/g, '').length;
   // The root is briefly there twice: while iOS replaces it, and while its entries become a page.
-  const bytes = rootBytes + SELL_BYTES * (Object.keys(positions).length + PAGE_SIZE);
-  return BLOCK_LENGTH * Math.ceil(bytes / BLOCK_LENGTH);
+  const closing = blocks(
+    positions.reduce(
+      (bytes, { exits }) => bytes + CLOSE_BYTES + (exits ? EXITS_BYTES : 0),
+      rootBytes + 32 * SELL_BYTES
+    )
+  );
+  const { each, min, max } = PARTIAL_SELLS;
+  const partialSells =
+    closing + blocks(SELL_BYTES * Math.min(Math.max(each * positions.length, min), max));
+  const isRootFull = rootBytes > MAX_ROOT_BYTES;
+  return { closing, partialSells, warning: partialSells + WARNING_BLOCKS, isRootFull };
 }
 
-export function createSpaceReserve(disk: Disk): SpaceReserve {
-  let reservedLength: number | null = null;
+export const blockKey = (index: number): string => `${RESERVE_KEY}:${index}`;
+
+/** No platform says how much room is left, so real values hold it, and are removed to make room. */
+export interface SpaceReserve {
+  /** Makes a write that leaves at least `floor` blocks in place. */
+  withRoom(floor: number, write: () => Promise<void>): Promise<void>;
+  /** Holds as many of these blocks as fit. */
+  refill(blocks: number): Promise<void>;
+  /** A write has taken blocks that could not be put back. */
+  isShort(): boolean;
+  /** Another tab, or Erase, may have changed the reserve. */
+  forget(): void;
+}
+
+export function createSpaceReserve(disk: SafeDisk): SpaceReserve {
+  let held: string[] | null = null;
+  let isShort = false;
+
+  async function heldBlocks(): Promise<string[]> {
+    if (held) return held;
+    const keys = await disk.storedKeys();
+    if (keys.includes(RESERVE_KEY)) await disk.multiRemove([RESERVE_KEY]);
+    return (held = keys.filter((key) => key.startsWith(`${RESERVE_KEY}:`)));
+  }
+
+  async function hold(count: number): Promise<void> {
+    const blocks = await heldBlocks();
+    for (let index = 0; blocks.length < count; index += 1) {
+      if (blocks.includes(blockKey(index))) continue;
+      await disk.setItem(blockKey(index), BLOCK);
+      blocks.push(blockKey(index));
+    }
+  }
 
   return {
-    // Platforms word "full" differently, or not at all, so every failure is treated as that.
-    withRoom: (priority, write) =>
-      write()
-        .catch(() => disk.multiRemove([LISTS_KEY]).then(write))
-        .catch((error: unknown) => {
-          if (priority !== 'exit') throw error;
-          reservedLength = 0;
-          return disk.multiRemove([RESERVE_KEY]).then(write);
-        }),
+    async withRoom(floor, write) {
+      async function fits(): Promise<true> {
+        if (floor > 0) await hold(floor);
+        await write();
+        return true;
+      }
 
-    async reserveFor(rootText, book) {
-      const length = reserveLength(rootText, book);
-      reservedLength ??= (await disk.getItem(RESERVE_KEY).catch(() => null))?.length ?? 0;
-      if (reservedLength >= length) return;
-      await disk.setItem(RESERVE_KEY, ' '.repeat(length));
-      reservedLength = length;
+      // Platforms word "full" differently, or not at all, so every failure is treated as that.
+      if (await fits().catch(ignoreDiskError)) return;
+      isShort = true;
+      await disk.multiRemove((await disk.storedKeys()).filter(isDispensable));
+      const blocks = await heldBlocks();
+      while (!(await fits().catch(ignoreDiskError))) {
+        if (blocks.length <= floor) throw new DiskError('Storage is full');
+        await disk.multiRemove(blocks.splice(-1)).catch((error: unknown) => {
+          held = null;
+          throw error;
+        });
+      }
     },
 
-    forgetReserve() {
-      reservedLength = null;
+    async refill(count) {
+      isShort = (await hold(count).catch(ignoreDiskError)) === null;
+    },
+
+    isShort: () => isShort,
+
+    forget() {
+      held = null;
     },
   };
 }

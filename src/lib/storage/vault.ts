@@ -1,176 +1,117 @@
 import { assert } from '@/lib/assert';
-import type { Disk } from '@/lib/device/ports';
+import { createYielder } from '@/lib/delay';
+import { assertSoundChange } from '@/lib/storage/checks';
+import { ignoreDiskError } from '@/lib/storage/diskError';
+import type { Root } from '@/lib/storage/format';
 import {
-  decodedRoot,
-  encoded,
-  resetCount,
-  PAGE_SIZE,
-  pageCountOf,
-  subjectOf,
-  timeOf,
-  type Root,
-  type RootProblem,
-} from '@/lib/storage/format';
-import {
-  appKeys,
+  generationOf,
   LISTS_KEY,
   pageKey,
-  PAGES_PREFIX,
   QUOTES_KEY,
   RESERVE_KEY,
-  ROOT_KEY,
+  roundKey,
 } from '@/lib/storage/keys';
-import { createSpaceReserve, type WritePriority } from '@/lib/storage/spaceReserve';
-import { sweepEverything, sweepOldPages } from '@/lib/storage/sweep';
-import { isBalanced, resetBook } from '@/lib/trading/book';
-import { bookSchema, entrySchema, type Book, type Change } from '@/types/book';
-
-export type Stored =
-  | { phase: 'gate'; root: null; erasingKeys: string[] | null }
-  | { phase: 'ready'; root: Root }
-  | { phase: 'recovery'; root: null; problem: RootProblem };
+import { appended, emptyRoot, pageText } from '@/lib/storage/pages';
+import { laidOut, type Replacement } from '@/lib/storage/replacement';
+import { EMPTY, type Leaving, type RootFile, type Stored } from '@/lib/storage/rootFile';
+import type { SafeDisk } from '@/lib/storage/safeDisk';
+import { valueText } from '@/lib/storage/sideValues';
+import type { WritePriority } from '@/lib/storage/spaceReserve';
+import {
+  nextGeneration,
+  orphanKeysOf,
+  sweep,
+  sweepEverything,
+  sweepOtherGenerations,
+} from '@/lib/storage/sweep';
+import { tokenKey } from '@/lib/market/identity';
+import { resetBook } from '@/lib/trading/book';
+import { isTradeEntry, type Book, type Change } from '@/types/book';
+import { replayRoundSchema, type ReplayRound } from '@/types/replay';
 
 /**
- * The record on disk. Each change takes effect in one write of the root, and a method that rejects
- * has changed nothing. Callers run one method at a time.
+ * The changes to the record on disk. Each takes effect in one write of the root, and a method that
+ * rejects has changed nothing. Callers run one method at a time.
  */
 export interface Vault {
-  /** Writes nothing. An unchanged root is not parsed again, and comes back as the same object. */
-  read(): Promise<Stored>;
   create(book: Book): Promise<Stored>;
   commit(root: Root, change: Change, priority: WritePriority): Promise<Stored>;
+  addRound(root: Root, round: ReplayRound): Promise<Stored>;
   reset(root: Root): Promise<Stored>;
+  replace(root: Root | null, by: Replacement, onProgress: (share: number) => void): Promise<Stored>;
   erase(root: Root | null): Promise<Stored>;
-  /** Clears what a Reset or an Erase left behind. Safe to repeat. */
+  /** Clears what a Reset, an Erase or an import left behind. Safe to repeat. */
   tidy(stored: Stored): Promise<Stored>;
-  saveCache(write: () => Promise<void>): Promise<void>;
 }
 
-const EMPTY = { phase: 'gate', root: null, erasingKeys: null } satisfies Stored;
-const inRecovery = (problem: RootProblem): Stored => ({ phase: 'recovery', root: null, problem });
-
-const nextPageKey = (root: Root): string => pageKey(resetCount(root.book), pageCountOf(root));
-const emptyRoot = (book: Book, orphanKeys: string[]): Root => ({
-  book,
-  recent: {},
-  olderUntilMs: null,
-  orphanKeys,
-});
-
-function storedFrom(text: string): Stored {
-  const decoded = decodedRoot(text);
-  if (typeof decoded === 'string') return inRecovery(decoded);
-  return 'erasing' in decoded
-    ? { ...EMPTY, erasingKeys: decoded.orphanKeys }
-    : { phase: 'ready', root: decoded };
+/** A user can make any number of partial sells, so those never take the room for closing. */
+function leavingOf({ book, entries = [] }: Change, priority: WritePriority): Leaving {
+  if (priority === 'growth') return 'partialSells';
+  const isPartialSell = entries
+    .filter(isTradeEntry)
+    .some(({ trade }) => trade.trigger === 'manual' && tokenKey(trade) in book.positions);
+  return isPartialSell ? 'closing' : 'nothing';
 }
 
-export function createVault(disk: Disk): Vault {
-  const reserve = createSpaceReserve(disk);
-  let latest: { text: string; stored: Stored } | null = null;
-  // iOS reports a value that it once failed to read as missing, until the app is restarted.
-  let wasUnreadable = false;
-
-  async function writeRoot(
-    root: Root,
-    priority: WritePriority,
-    first?: () => Promise<void>
-  ): Promise<Stored> {
-    const text = encoded(root);
-    await reserve.withRoom(priority, async () => {
-      if (priority === 'growth') await reserve.reserveFor(text, root.book);
-      await first?.();
-      await disk.setItem(ROOT_KEY, text);
-    });
-    latest = { text, stored: { phase: 'ready', root } };
-    return latest.stored;
-  }
-
-  async function writePage(root: Root): Promise<void> {
-    // After a failed write, iOS believes that the key is already in its saved index.
-    await disk.multiRemove([nextPageKey(root)]);
-    await disk.setItem(
-      nextPageKey(root),
-      encoded({ olderUntilMs: root.olderUntilMs, entries: root.recent })
+export function createVault(disk: SafeDisk, rootFile: RootFile): Vault {
+  /** Ends the record that `before` began, in favour of one of a later generation. */
+  async function switchTo(root: Root, before: Root | null, leaving: Leaving): Promise<Stored> {
+    const orphanKeys = (await orphanKeysOf(disk, before)).filter(
+      (key) => (generationOf(key) ?? Infinity) < root.book.generation
     );
-  }
-
-  /** The pages that iOS may hold without listing them: unreadable ones, and one half written. */
-  async function orphanKeysOf(root: Root): Promise<string[]> {
-    const listed = new Set(await appKeys(disk));
-    const pages = Array.from({ length: pageCountOf(root) }, (_, index) =>
-      pageKey(resetCount(root.book), index)
-    );
-    return [...root.orphanKeys, ...pages.filter((key) => !listed.has(key)), nextPageKey(root)];
+    await disk.uncopyRoot();
+    return rootFile.write({ ...root, orphanKeys }, leaving);
   }
 
   return {
-    async read() {
-      try {
-        const text = await disk.getItem(ROOT_KEY);
-        if (wasUnreadable && text === null) return inRecovery('unreadable');
-        wasUnreadable = false;
-        if (latest?.text === text) return latest.stored;
-        reserve.forgetReserve();
-        latest = text === null ? null : { text, stored: storedFrom(text) };
-        if (latest) return latest.stored;
-        return (await appKeys(disk)).some((key) => key.startsWith(PAGES_PREFIX))
-          ? inRecovery('damaged')
-          : EMPTY;
-      } catch {
-        wasUnreadable = true;
-        return inRecovery('unreadable');
-      }
-    },
+    create: (book) => rootFile.write(emptyRoot(book), 'nothing', () => sweepEverything(disk, [])),
 
-    create: (book) => writeRoot(emptyRoot(book, []), 'routine', () => sweepEverything(disk, [])),
-
-    async commit(root, { book, entries = [] }, priority) {
-      // What could not be read back must never be written.
-      assert(isBalanced(book), 'cash plus cost basis equals starting cash plus realized P&L');
-      const fits =
-        bookSchema.safeParse(book).success &&
-        entries.every((entry) => entrySchema.safeParse(entry).success);
-      assert(fits, 'every change fits the stored format');
-
-      const fullRoots: Root[] = [];
-      let next = root;
-      for (const entry of entries) {
-        const recent = Object.values(next.recent);
-        if (recent.length === PAGE_SIZE) {
-          fullRoots.push(next);
-          const olderUntilMs = Math.max(next.olderUntilMs ?? -Infinity, ...recent.map(timeOf));
-          next = { ...next, recent: {}, olderUntilMs };
-        }
-        const counts = { ...next.book.counts, entries: next.book.counts.entries + 1 };
-        next = {
-          ...next,
-          book: { ...next.book, counts },
-          recent: { ...next.recent, [subjectOf(entry).id]: entry },
-        };
-      }
-      return writeRoot({ ...next, book }, priority, async () => {
-        for (const full of fullRoots) await writePage(full);
+    async commit(before, change, priority) {
+      assertSoundChange(change, before.book);
+      const { root, pages } = appended(before, change.book, change.entries ?? []);
+      return rootFile.write(root, leavingOf(change, priority), async () => {
+        for (const page of pages)
+          await disk.setItem(pageKey(root.book.generation, page.index), pageText(page));
       });
     },
 
-    reset: async (root) =>
-      writeRoot(emptyRoot(resetBook(root.book), await orphanKeysOf(root)), 'exit'),
+    async addRound(root, round) {
+      assert(replayRoundSchema.safeParse(round).success, 'a round fits the stored format');
+      const after = { ...root, roundCount: root.roundCount + 1, lastRoundId: round.id };
+      return rootFile.write(after, 'closing', () =>
+        disk.setItem(roundKey(root.book.generation, root.roundCount), valueText(round))
+      );
+    },
+
+    async reset(root) {
+      const book = { ...resetBook(root.book), generation: await nextGeneration(disk, root) };
+      return switchTo(emptyRoot(book), root, 'nothing');
+    },
+
+    async replace(before, replacement, onProgress) {
+      const generation = await nextGeneration(disk, before);
+      const book = { ...replacement.book(before?.book ?? null), generation };
+      const { root, values } = laidOut(book, replacement);
+      if (!before) await disk.giveUpLost();
+      const yieldToScreen = createYielder();
+      try {
+        for (const [at, [key, text]] of values.entries()) {
+          await rootFile.beside('nothing', () => disk.setItem(key, text()));
+          onProgress((at + 1) / (values.length + 1));
+          await yieldToScreen();
+        }
+        return await switchTo(root, before, 'closing');
+      } catch (error) {
+        await sweep(disk, (key) => generationOf(key) === generation).catch(ignoreDiskError);
+        throw error;
+      }
+    },
 
     async erase(root) {
-      const orphanKeys = [
-        QUOTES_KEY,
-        LISTS_KEY,
-        RESERVE_KEY,
-        ...(root ? await orphanKeysOf(root) : []),
-      ];
-      await reserve.withRoom('exit', () =>
-        disk.setItem(ROOT_KEY, encoded({ erasing: true, orphanKeys }))
-      );
-      reserve.forgetReserve();
-      latest = null;
-      wasUnreadable = false;
-      return { ...EMPTY, erasingKeys: orphanKeys };
+      const orphanKeys = [QUOTES_KEY, LISTS_KEY, RESERVE_KEY, ...(await orphanKeysOf(disk, root))];
+      if (!root) await disk.giveUpLost();
+      await disk.uncopyRoot();
+      return rootFile.writeErasing(orphanKeys);
     },
 
     async tidy(stored) {
@@ -178,14 +119,10 @@ export function createVault(disk: Disk): Vault {
         await sweepEverything(disk, stored.erasingKeys);
         return EMPTY;
       }
-      if (!stored.root?.orphanKeys.length) return stored;
-      await sweepOldPages(disk, stored.root);
-      // The next commit saves this. Until then a launch only repeats the sweep.
-      const swept: Stored = { phase: 'ready', root: { ...stored.root, orphanKeys: [] } };
-      latest &&= { text: latest.text, stored: swept };
-      return swept;
+      if (!stored.root?.orphanKeys) return stored;
+      await sweepOtherGenerations(disk, stored.root);
+      // Until the next commit saves this, a launch only repeats the sweep.
+      return rootFile.amend({ ...stored.root, orphanKeys: null });
     },
-
-    saveCache: (write) => reserve.withRoom('routine', write),
   };
 }

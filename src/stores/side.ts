@@ -1,0 +1,37 @@
+import type * as z from 'zod/mini';
+
+import type { Root } from '@/lib/storage/format';
+import { isDispensable, sideKey } from '@/lib/storage/keys';
+import type { RootFile } from '@/lib/storage/rootFile';
+import type { SafeDisk } from '@/lib/storage/safeDisk';
+import { readSideValue, valueText } from '@/lib/storage/sideValues';
+import type { RecordQueue, Saved } from '@/stores/recordQueue';
+
+/**
+ * Named JSON values beside the record, which Reset, Erase and import end with it. One whose name
+ * starts with `cache:` may vanish at any time.
+ */
+export interface SideValues {
+  /** Null for one that is missing or damaged. Rejects if the disk fails, unless it is a cache. */
+  read<Value>(root: Root, name: string, schema: z.ZodMiniType<Value>): Promise<Value | null>;
+  write(root: Root, name: string, value: unknown): Promise<Saved>;
+  remove(root: Root, name: string): Promise<Saved>;
+}
+
+export function createSideValues(
+  disk: SafeDisk,
+  rootFile: RootFile,
+  queue: RecordQueue
+): SideValues {
+  return {
+    read: (root, name, schema) => readSideValue(disk, root, name, schema),
+    write: (root, name, value) =>
+      queue.runFor(root, () => {
+        const key = sideKey(root.book.generation, name);
+        const write = (): Promise<void> => disk.setItem(key, valueText(value));
+        return isDispensable(key) ? write() : rootFile.beside('closing', write);
+      }),
+    remove: (root, name) =>
+      queue.runFor(root, () => disk.multiRemove([sideKey(root.book.generation, name)])),
+  };
+}
