@@ -24,7 +24,7 @@ interface CauseWords {
   remedy: string;
 }
 
-export const CAUSE_WORDS: Record<QuoteCause | 'clock-back', CauseWords> = {
+export const CAUSE_WORDS: Record<QuoteCause | 'clock-back' | 'asking', CauseWords> = {
   offline: {
     name: 'You are offline',
     remedy: 'Prices resume when you reconnect.',
@@ -45,6 +45,10 @@ export const CAUSE_WORDS: Record<QuoteCause | 'clock-back', CauseWords> = {
   'no-price': {
     name: 'The provider has no price for this pool',
     remedy: 'Buying opens when it sends one.',
+  },
+  asking: {
+    name: 'Asking the provider for a price',
+    remedy: 'Buying opens when one arrives.',
   },
   lagging: {
     name: 'This pool’s feed is lagging',
