@@ -51,7 +51,10 @@ export function useUnwatch(): (item: WatchItem) => Promise<void> {
     if (!(await setWatched(item, false))) return;
     toasts.show({
       title: `Removed ${shortSymbolText(item)}`,
-      action: { label: 'Undo', onPress: () => void setWatched(item, true) },
+      action: {
+        label: 'Undo',
+        onPress: () => void setWatched(item, true, Date.parse(item.addedAt)),
+      },
     });
   };
 }

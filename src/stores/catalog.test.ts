@@ -1,7 +1,7 @@
 import { memoryDisk } from '@testing/fakeDevice';
 import { freezeTime, pass } from '@testing/model/fakeTime';
 import { enterApp, launchApp, settled } from '@testing/model/runningApp';
-import { NOW_MS } from '@testing/orders';
+import { listing, NOW_MS } from '@testing/orders';
 
 import { readLists } from '@/lib/storage/caches';
 import { LISTS_KEY } from '@/lib/storage/keys';
@@ -26,10 +26,24 @@ test.each(['offline', 'unreachable', 'busy'] as const)(
   }
 );
 
-test('offline with no saved copy, a bundled provider still lists its pools', async () => {
-  const app = await enterApp();
+test('offline with no saved copy, the bundled pools have no prices, and are not saved', async () => {
+  const disk = memoryDisk();
+  const app = await enterApp({ disk });
   app.device.setOnline(false);
-  expect((await app.catalog.poolPage('solana', 'trending', 1)).data.pools).toHaveLength(5);
+  const { data, ...rest } = await app.catalog.poolPage('solana', 'trending', 1);
+  await settled();
+  expect(data.pools.map(({ priceUsd }) => priceUsd)).toEqual(Array(5).fill(null));
+  expect([rest, await readLists(disk)]).toEqual([{ fetchedAtMs: null, fault: 'offline' }, {}]);
+});
+
+test('a held token that a list shows is quoted at once, and no other', async () => {
+  const app = await enterApp();
+  await app.buy();
+  app.market.setQuote({ priceUsd: '0.005' });
+  await app.catalog.poolPage('solana', 'trending', 1);
+  await settled();
+  app.device.setOnline(false);
+  expect([app.state().priceUsd, app.state(listing(2)).priceUsd]).toEqual(['0.005', null]);
 });
 
 test('the saved lists are bounded, and the oldest go first', async () => {

@@ -55,7 +55,7 @@ export function createCatalog(
   { market, store: connection }: Connection,
   record: RecordStore,
   now: Now,
-  quotes?: Quotes
+  quotes: Quotes
 ): Catalog {
   // Read on first use, so that launch does not wait for it.
   let cache: Promise<CachedLists> | null = null;
@@ -99,7 +99,7 @@ export function createCatalog(
   function quoteHeld(listed: readonly PoolRef[]): void {
     const positions = record.root()?.book.positions ?? {};
     const held = listed.flatMap((pool) => positions[tokenKey(pool)] ?? []);
-    if (held.length > 0) void quotes?.refresh(held);
+    if (held.length > 0) void quotes.refresh(held);
   }
 
   const { history } = market;
