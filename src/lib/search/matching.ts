@@ -35,7 +35,7 @@ export function captionRanker(term: string): (caption: Caption) => number | null
 
 /** Gives a test for a whole address, its start, or its two ends. Null if the term is none of those. */
 export function addressTester(term: string): ((pool: PoolRef) => boolean) | null {
-  const [, start, end = ''] = /^([\da-z]+)(?:\.{2,}([\da-z]+))?$/i.exec(term) ?? [];
+  const [, start, end = ''] = /^([\da-z]+)(?:[.…]+([\da-z]+))?$/i.exec(term) ?? [];
   if (!start || start.length + end.length < MIN_ADDRESS_PART) return null;
   return ({ chainId, tokenAddress, pairAddress }) => {
     const comparable = (text: string): string =>

@@ -9,6 +9,7 @@ import { PoolRow } from '@/ui/screens/discover/components/PoolRow';
 import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { RowList } from '@/ui/shared/components/RowList';
+import { AwayCard } from '@/ui/shared/connected/AwayCard';
 
 /** The part of a list that was on screen. */
 export interface Place {
@@ -53,6 +54,7 @@ export function PoolRows({ ref, list, refresh, hasSparklines, place, onMove }: P
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
         onMove({ top: contentOffset.y, bottom: contentOffset.y + layoutMeasurement.height })
       }
+      ListHeaderComponent={AwayCard}
       ListEmptyComponent={list.isLoading ? <Placeholder /> : empty}
       ListFooterComponent={
         list.hasMore ? <MoreButton fault={list.moreFault} onLoad={list.loadMore} /> : null
