@@ -22,6 +22,7 @@ export const CLOCK_BACK_MS = 300_000;
 export const QUOTE_POLL_MS = 20_000;
 /** Often enough that a fast pool's preview is seldom over `PRICE_MOVE_RATE` from its fill. */
 export const TICKET_POLL_MS = 3000;
+export const REQUESTS_AT_ONCE = 25;
 export const PROVIDER_TIMEOUT_MS = 10_000;
 export const BUSY_WAIT_MS = 30_000;
 export const SEARCH_DEBOUNCE_MS = 400;

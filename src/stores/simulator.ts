@@ -1,13 +1,15 @@
 import type { Billing } from '@/lib/billing/billing';
 import type { Device } from '@/lib/device/ports';
 import type { MarketData, MarketSource } from '@/lib/market/marketData';
+import { withClockAccepted } from '@/lib/quotes/clockBack';
+import type { History } from '@/lib/storage/history';
 import { QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
 import { resetKey, unwatched, watched } from '@/lib/trading/book';
 import { createClock, type Clock } from '@/stores/clock';
+import { createExits, type ExitCommands } from '@/stores/exits';
 import { createExporter, type Exporter } from '@/stores/exporter';
 import { createConnection, type Connection } from '@/stores/connection';
 import { createCatalog, type Catalog } from '@/stores/catalog';
-import { createHistory, type History } from '@/stores/history';
 import { createPack, type Pack } from '@/stores/pack';
 import { createQuotes, type Quotes } from '@/stores/quotes';
 import {
@@ -15,10 +17,13 @@ import {
   portfolioId,
   type RecordState,
   type RecordStore,
+  type Saved,
   type WriteRefusal,
 } from '@/stores/record';
+import { createSettlement } from '@/stores/settlement';
 import { openTicket, type Ticket } from '@/stores/tickets';
 import { createToasts, type Toasts } from '@/stores/toasts';
+import { createTrades, type Trades } from '@/stores/trades';
 import type { Listing } from '@/types/market';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
@@ -40,6 +45,8 @@ export interface Simulator {
   record: RecordStore;
   history: History;
   quotes: Quotes;
+  trades: Trades;
+  exits: ExitCommands;
   catalog: Catalog;
   pack: Pack;
   exporter: Exporter;
@@ -52,6 +59,8 @@ export interface Simulator {
     on: boolean,
     addedAtMs?: number
   ): Promise<Outcome<unknown, WriteRefusal | { reason: 'watchlist-full' }>>;
+  /** Takes the present time as right, after the device's clock was set back. */
+  acceptClock(): Promise<Saved>;
   /** Opens the stored record. Also Retry on the recovery screen. */
   launch(): Promise<void>;
   /** Follows the device and the clock until the returned function is called. */
@@ -59,14 +68,16 @@ export interface Simulator {
 }
 
 export function createSimulator({ market, billing, device, now, originMs }: Services): Simulator {
-  const { disk, otherTabs, signals, exportFile } = device;
+  const { otherTabs, signals, exportFile } = device;
   const clock = createClock(now, originMs ?? null);
   const connection = createConnection(market, clock);
   const record = createRecordStore(device, now);
-  const quotes = createQuotes(disk, connection, record, clock);
-  const catalog = createCatalog(disk, connection, record, now, quotes);
-  const pack = createPack(billing, record, now);
   const toasts = createToasts();
+  const settlement = createSettlement(record, connection, clock, toasts);
+  const quotes = createQuotes(record.disk, connection, record, clock, settlement);
+  const trades = createTrades(record, quotes, settlement, market.source.id, now);
+  const catalog = createCatalog(record.disk, connection, record, now, quotes);
+  const pack = createPack(billing, record, now);
   const drafts = new Map<string, NoteText>();
 
   // If this fails, the next launch tries again.
@@ -76,12 +87,17 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
   // Memory follows the record, so an Erase in another tab clears this one too.
   record.store.subscribe((state, before) => {
     if (before.phase === 'loading') return;
-    if (resetKeyIn(state) !== resetKeyIn(before)) drafts.clear();
+    if (resetKeyIn(state) !== resetKeyIn(before)) {
+      drafts.clear();
+      settlement.resume();
+    }
     if (portfolioId(state) === portfolioId(before) && state.phase === before.phase) return;
     quotes.forget();
     catalog.forget();
     toasts.dismiss();
     removeExport();
+    // An import may have brought back a record whose prices are still stored.
+    if (state.root) void quotes.load();
   });
 
   return {
@@ -89,14 +105,16 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
     clock,
     connection,
     record,
-    history: createHistory(device),
+    history: record.history,
     quotes,
+    trades,
+    exits: createExits(record, connection, trades, settlement),
     catalog,
     pack,
     exporter: createExporter(device, record, now),
     toasts,
     drafts,
-    openTicket: () => openTicket(record, quotes, market.source.id, now),
+    openTicket: () => openTicket(record, trades, now),
 
     setWatched: (listing, on, addedAtMs = now()) =>
       record.commit(on ? 'growth' : 'routine', (book) => {
@@ -104,22 +122,34 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
         return next.ok ? done({ book: next.value }) : refused({ reason: next.refusal });
       }),
 
+    acceptClock: () =>
+      record.commit('routine', (book) =>
+        done({ book: quotes.isClockBack(now()) ? withClockAccepted(book, now()) : book })
+      ),
+
     async launch() {
       removeExport();
       await record.load();
       await quotes.load();
       await record.tidy();
       pack.settlePause();
+      settlement.resume();
     },
 
     listen() {
       const stops = [
-        signals.onOnline((online) => connection.store.setState({ online })),
+        signals.onOnline((online) => {
+          connection.store.setState({ online });
+          if (online) void settlement.settle();
+        }),
         signals.onForeground((foreground) => {
-          clock.setRunning(foreground);
+          if (foreground && !connection.store.getState().foreground) settlement.resume();
           connection.store.setState({ foreground });
+          clock.setRunning(foreground);
         }),
         clock.store.subscribe(pack.settlePause),
+        clock.store.subscribe(settlement.settleIfDue),
+        record.startUpkeep(),
         otherTabs?.onWrite((key) => {
           if (key === ROOT_KEY || key === null) void record.load();
           if (key === QUOTES_KEY) void quotes.load();

@@ -1,25 +1,13 @@
 import { withCapHit } from '@/lib/discipline/cap';
-import { withPauseSettled } from '@/lib/discipline/pauses';
-import { poolKey } from '@/lib/market/identity';
-import type { MarketFault } from '@/lib/market/marketData';
-import { quoteState, type QuoteState } from '@/lib/quotes/quoteState';
-import { resetKey } from '@/lib/trading/book';
-import {
-  applyBuy,
-  applySell,
-  type BuyOrder,
-  type SellOrder,
-  type Traded,
-} from '@/lib/trading/ledger';
-import type { Refusal } from '@/lib/trading/refusals';
-import type { Quotes } from '@/stores/quotes';
+import { objectionSince } from '@/lib/trading/objection';
+import type { BuyOrder, SellOrder } from '@/lib/trading/ledger';
 import type { RecordStore } from '@/stores/record';
-import type { Book } from '@/types/book';
-import { done, refused, type Outcome } from '@/types/outcome';
+import type { Confirmed, Objection, Trades } from '@/stores/trades';
+import type { PoolRef } from '@/types/market';
+import { done, refused } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
-import type { Trade } from '@/types/records';
 
-export type Confirmed = Outcome<Trade, Refusal>;
+export type { Confirmed };
 
 /** One visit to the trade ticket. It makes at most one trade. */
 export interface Ticket {
@@ -29,14 +17,16 @@ export interface Ticket {
   close(): void;
 }
 
-export function openTicket(record: RecordStore, quotes: Quotes, source: string, now: Now): Ticket {
-  const opened = record.root();
+export function openTicket(record: RecordStore, trades: Trades, now: Now): Ticket {
+  const opened = record.root()?.book;
   let closed = false;
   let capHitRecorded = false;
   let lock: Promise<Confirmed> | null = null;
 
-  const isOpenOn = (book: Book): boolean =>
-    !closed && opened !== null && resetKey(opened.book) === resetKey(book);
+  const objectionTo =
+    (pool: PoolRef): Objection =>
+    (book) =>
+      closed ? { reason: 'superseded' } : objectionSince(opened, book, pool);
 
   /** A second tap gets the first one's result. Only a refusal frees the ticket again. */
   function once(confirm: () => Promise<Confirmed>): Promise<Confirmed> {
@@ -46,51 +36,22 @@ export function openTicket(record: RecordStore, quotes: Quotes, source: string, 
     }));
   }
 
-  async function trade(
-    priority: 'growth' | 'exit',
-    apply: (book: Book, nowMs: number) => Traded
-  ): Promise<Confirmed> {
-    const result = await record.commit(priority, (book): Traded => {
-      const nowMs = now();
-      return isOpenOn(book)
-        ? apply(withPauseSettled(book, nowMs), nowMs)
-        : refused({ reason: 'superseded' });
-    });
-    return result.ok ? done(result.value.entries[0].trade) : result;
-  }
-
-  /** A failed re-fetch refuses the buy, however young the held price is. */
-  function stateAfter(fault: MarketFault | null, { pool }: BuyOrder, nowMs: number): QuoteState {
-    const state = quotes.state(pool, nowMs);
-    return fault ? { ...state, status: 'STALE', cause: fault } : state;
-  }
-
   async function buy(order: BuyOrder): Promise<Confirmed> {
-    const fault = await quotes.refresh([order.pool]);
-    const result = await trade('growth', (book, nowMs) =>
-      applyBuy(book, order, { nowMs, source, quote: stateAfter(fault, order, nowMs) })
-    );
+    const objection = objectionTo(order.pool);
+    const result = await trades.buy(order, objection);
     if (!result.ok && result.refusal.reason === 'cap-reached' && !capHitRecorded) {
       const amounts = { attemptedCents: order.spendCents, capCents: result.refusal.capCents };
       const hit = await record.commit('growth', (book) =>
-        isOpenOn(book) ? done(withCapHit(book, order.pool, amounts, now())) : refused('superseded')
+        objection(book) ? refused('superseded') : done(withCapHit(book, order.pool, amounts, now()))
       );
       capHitRecorded = hit.ok;
     }
     return result;
   }
 
-  function sell(order: SellOrder): Promise<Confirmed> {
-    // The price on screen now, not one that arrives while the queue is busy.
-    const [shown, fault] = [quotes.store.getState().held[poolKey(order.pool)], quotes.fault()];
-    return trade('exit', (book, nowMs) =>
-      applySell(book, order, { nowMs, source, quote: quoteState(shown, fault, nowMs) })
-    );
-  }
-
   return {
     buy: (order) => once(() => buy(order)),
-    sell: (order) => once(() => sell(order)),
+    sell: (order) => once(() => trades.sell(order, objectionTo(order.pool))),
     close() {
       closed = true;
     },

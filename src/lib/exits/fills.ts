@@ -1,5 +1,5 @@
 import { MAX_AWAY_TRADES } from '@/constants/limits';
-import { exitsAt, levelProblems, withoutTarget } from '@/lib/exits/levels';
+import { placedExits, withoutLevel, type ExitKind, type LevelsOrder } from '@/lib/exits/levels';
 import type { Trigger } from '@/lib/exits/triggers';
 import { poolKey, tokenKey } from '@/lib/market/identity';
 import { cents } from '@/lib/money/cents';
@@ -9,9 +9,11 @@ import type { Refusal } from '@/lib/trading/refusals';
 import type { Book, Change, Holding, TradeEntry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
 import { done, refused, type Outcome } from '@/types/outcome';
-import type { ExitLevels, Exits, Trade } from '@/types/records';
+import type { Exits, Trade } from '@/types/records';
 
-export type Filled = Change & { entries: TradeEntry[] };
+export interface Filled extends Change {
+  entries: TradeEntry[];
+}
 
 function withExits(book: Book, held: Holding, exits: Exits | null): Book {
   return { ...book, positions: { ...book.positions, [held.id]: { ...held, exits } } };
@@ -21,7 +23,7 @@ function withExits(book: Book, held: Holding, exits: Exits | null): Book {
 export function applyLevels(
   book: Book,
   pool: PoolRef,
-  levels: ExitLevels,
+  levels: LevelsOrder,
   { nowMs, quote }: TradeContext
 ): Outcome<Change, Refusal> {
   const held = book.positions[tokenKey(pool)];
@@ -30,14 +32,14 @@ export function applyLevels(
   if (quote.status !== 'RECENT' || quote.priceUsd === null) {
     return refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
   }
-  const problems = levelProblems(levels, quote.priceUsd);
-  if (problems) return refused({ reason: 'levels', problems });
-  return done({ book: withExits(book, held, exitsAt(levels, nowMs)) });
+  const placed = placedExits(levels, quote.priceUsd, nowMs);
+  return placed.ok ? done({ book: withExits(book, held, placed.value) }) : placed;
 }
 
-export function withoutExits(book: Book, pool: PoolRef): Book {
+/** Removes one level, or both. */
+export function withoutExits(book: Book, pool: PoolRef, kind?: ExitKind): Book {
   const held = book.positions[tokenKey(pool)];
-  return held?.exits ? withExits(book, held, null) : book;
+  return held?.exits ? withExits(book, held, kind ? withoutLevel(held.exits, kind) : null) : book;
 }
 
 /** Sells at each trigger's quote and time, in time order. At one tick, older positions go first. */
@@ -57,21 +59,22 @@ export function applyTriggers(book: Book, triggers: readonly Trigger[], source: 
       filled.entries.push(...sold.value.entries);
     } else {
       // A share that rounds to nothing, or is too large to count, must not fire again and again.
-      const rest = kind === 'target' ? withoutTarget(held.exits) : null;
-      filled.book = withExits(filled.book, held, rest);
+      filled.book = withoutExits(filled.book, held, kind);
     }
   }
   return filled;
 }
 
+export const realizedBy = (fills: readonly Trade[]): number =>
+  fills.reduce((sum, fill) => sum + (fill.realizedPnlCents ?? 0), 0);
+
 /** Adds fills to "While you were away". */
 export function withAway(book: Book, fills: readonly Trade[]): Book {
   if (fills.length === 0) return book;
   const { count = 0, realizedPnlCents = 0, trades = [] } = book.away ?? {};
-  const resultCents = fills.reduce((sum, fill) => sum + (fill.realizedPnlCents ?? 0), 0);
   const away = {
     count: count + fills.length,
-    realizedPnlCents: cents(realizedPnlCents + resultCents),
+    realizedPnlCents: cents(realizedPnlCents + realizedBy(fills)),
     trades: [...trades, ...fills].slice(-MAX_AWAY_TRADES),
   };
   return { ...book, away };

@@ -2,10 +2,16 @@ import { priceText } from '@/lib/money/display';
 import { compare, usablePrice } from '@/lib/money/decimal';
 import { isoOf } from '@/lib/text/time';
 import type { Holding } from '@/types/book';
+import { done, refused, type Outcome } from '@/types/outcome';
 import type { ExitLevels, Exits } from '@/types/records';
 
+export type ExitKind = 'stop' | 'target';
+
 /** What to show beside each level's field. */
-export type LevelProblems = Partial<Record<'stop' | 'target', string>>;
+export type LevelProblems = Partial<Record<ExitKind, string>>;
+
+/** Levels, or how to work them out from the quote at which they are placed. */
+export type LevelsOrder = ExitLevels | ((quotePriceUsd: string) => ExitLevels);
 
 const OUT_OF_RANGE = 'No quote can reach that price.';
 
@@ -32,17 +38,28 @@ export function levelProblems(levels: ExitLevels, quotePriceUsd: string): LevelP
   return stop || target ? { stop, target } : null;
 }
 
-/** Levels as a position stores them. Null where neither is set. */
-export function exitsAt(levels: ExitLevels, nowMs: number): Exits | null {
+const unlessEmpty = (exits: Exits): Exits | null =>
+  exits.stopPriceUsd === null && exits.targetPriceUsd === null ? null : exits;
+
+/** The exits that a position stores for an order. Null where it sets neither level. */
+export function placedExits(
+  order: LevelsOrder,
+  quotePriceUsd: string,
+  nowMs: number
+): Outcome<Exits | null, { reason: 'levels'; problems: LevelProblems }> {
+  const levels = typeof order === 'function' ? order(quotePriceUsd) : order;
+  const problems = levelProblems(levels, quotePriceUsd);
+  if (problems) return refused({ reason: 'levels', problems });
   const { stopPriceUsd, targetPriceUsd } = levels;
-  if (stopPriceUsd === null && targetPriceUsd === null) return null;
   const targetPercent = targetPriceUsd === null ? null : levels.targetPercent;
-  return { stopPriceUsd, targetPriceUsd, targetPercent, placedAt: isoOf(nowMs) };
+  return done(unlessEmpty({ stopPriceUsd, targetPriceUsd, targetPercent, placedAt: isoOf(nowMs) }));
 }
 
-/** A target that has filled is spent, and the stop stays. */
-export function withoutTarget(exits: Exits | null): Exits | null {
-  return exits?.stopPriceUsd ? { ...exits, targetPriceUsd: null, targetPercent: null } : null;
+/** The other level stays, and still counts from when it was placed. */
+export function withoutLevel(exits: Exits | null, kind: ExitKind): Exits | null {
+  const cleared =
+    kind === 'stop' ? { stopPriceUsd: null } : { targetPriceUsd: null, targetPercent: null };
+  return exits && unlessEmpty({ ...exits, ...cleared });
 }
 
 /** True where a position that had exits has since been closed, or has sold to its target. */

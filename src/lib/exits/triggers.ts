@@ -1,4 +1,4 @@
-import { withoutTarget } from '@/lib/exits/levels';
+import { withoutLevel, type ExitKind } from '@/lib/exits/levels';
 import { poolKey } from '@/lib/market/identity';
 import type { MarketData } from '@/lib/market/marketData';
 import { compare } from '@/lib/money/decimal';
@@ -14,7 +14,7 @@ export type Armed = Holding & { exits: Exits };
 /** The quote that reached one of a position's levels, and the share of it that is then sold. */
 export interface Trigger extends Touch {
   positionId: string;
-  kind: 'stop' | 'target';
+  kind: ExitKind;
   levelUsd: string;
   percent: number;
 }
@@ -57,7 +57,7 @@ export async function findTriggers(
   const touch = await firstTouch(held, levels, afterMs, untilMs);
   const trigger = touch && touch.atMs > afterMs && triggerOf(held, touch);
   if (!trigger) return [];
-  const rest = { ...held, exits: withoutTarget(held.exits) };
+  const rest = { ...held, exits: withoutLevel(held.exits, 'target') };
   if (trigger.percent === 100 || !isArmed(rest)) return [trigger];
   return [trigger, ...(await findTriggers(firstTouch, rest, trigger.atMs, untilMs))];
 }

@@ -1,9 +1,14 @@
-import { CLOCK_SKEW_MS, RECENT_MS } from '@/constants/limits';
+import { CLOCK_SKEW_MS, PROVIDER_TIMEOUT_MS, QUOTE_POLL_MS, RECENT_MS } from '@/constants/limits';
 import type { MarketFault } from '@/lib/market/marketData';
-import type { LastKnownQuote, Pool, QuoteStatus } from '@/types/market';
+import type { LastKnownQuote } from '@/lib/quotes/lastKnown';
+import type { Pool, QuoteStatus } from '@/types/market';
 
-/** Why a quote is not RECENT. */
-export type QuoteCause = MarketFault | 'no-price' | 'lagging' | 'clock';
+/**
+ * Why a quote is not RECENT. `lagging`: the provider has just sent this old price. `asking`: it is
+ * old because no reply has come lately. `clock`: it is dated in the future. `clock-back`: the
+ * device's clock is behind the record.
+ */
+export type QuoteCause = MarketFault | 'no-price' | 'lagging' | 'asking' | 'clock' | 'clock-back';
 
 export interface QuoteState {
   status: QuoteStatus;
@@ -14,13 +19,18 @@ export interface QuoteState {
   cause: QuoteCause | null;
 }
 
-type Dated = Pick<LastKnownQuote, 'priceUsd' | 'fetchedAt' | 'priceMissing'>;
+type Dated = Pick<LastKnownQuote, 'priceUsd' | 'fetchedAt' | 'priceMissing' | 'heard'>;
+
+function whyOld({ heard }: Dated, nowMs: number): QuoteCause {
+  return heard && nowMs - heard.atMs <= QUOTE_POLL_MS + PROVIDER_TIMEOUT_MS ? 'lagging' : 'asking';
+}
 
 /** The one place that decides a quote's status. `fault` is how the latest request failed. */
 export function quoteState(
   held: Dated | undefined,
   fault: MarketFault | null,
-  nowMs: number
+  nowMs: number,
+  isClockBack = false
 ): QuoteState {
   if (!held) return { status: 'NO_QUOTE', priceUsd: null, ageMs: null, cause: fault ?? 'no-price' };
   const elapsedMs = nowMs - Date.parse(held.fetchedAt);
@@ -29,8 +39,9 @@ export function quoteState(
 
   if (isCutOff(fault)) return { ...known, status: 'STALE', cause: fault };
   if (held.priceMissing) return { ...known, status: 'NO_QUOTE', cause: fault ?? 'no-price' };
+  if (isClockBack) return { ...known, status: 'STALE', cause: 'clock-back' };
   if (ageMs === null) return { ...known, status: 'STALE', cause: fault ?? 'clock' };
-  if (ageMs > RECENT_MS) return { ...known, status: 'STALE', cause: fault ?? 'lagging' };
+  if (ageMs > RECENT_MS) return { ...known, status: 'STALE', cause: fault ?? whyOld(held, nowMs) };
   return { ...known, status: 'RECENT', cause: null };
 }
 

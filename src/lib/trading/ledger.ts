@@ -3,7 +3,7 @@ import { without } from '@/lib/collections';
 import { capRoomCents } from '@/lib/discipline/cap';
 import { checkedNotes } from '@/lib/discipline/notes';
 import { pauseLeftMs, withPauseRules } from '@/lib/discipline/pauses';
-import { exitsAt, levelProblems, withoutTarget } from '@/lib/exits/levels';
+import { placedExits, withoutLevel, type LevelsOrder } from '@/lib/exits/levels';
 import { listingOf, poolKey, poolRefOf, tokenKey } from '@/lib/market/identity';
 import { cents, fitsCents } from '@/lib/money/cents';
 import { compare, isPositive } from '@/lib/money/decimal';
@@ -24,7 +24,7 @@ import type { Book, Change, Holding, TradeEntry } from '@/types/book';
 import type { Listing, PoolRef } from '@/types/market';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Cents } from '@/types/primitives';
-import type { ExitLevels, NoteText, Trade } from '@/types/records';
+import type { NoteText, Trade } from '@/types/records';
 
 export interface BuyOrder {
   pool: Listing;
@@ -33,7 +33,7 @@ export interface BuyOrder {
   previewPriceUsd: string;
   notes: NoteText;
   /** Replaces both of the position's levels. Left out, the position keeps those that it has. */
-  exits?: ExitLevels;
+  exits?: LevelsOrder;
 }
 
 export interface SellOrder {
@@ -140,8 +140,8 @@ export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Tr
   if (movedTooFar(previewPriceUsd, quote.priceUsd)) {
     return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: quote.priceUsd });
   }
-  const problems = order.exits && levelProblems(order.exits, quote.priceUsd);
-  if (problems) return refused({ reason: 'levels', problems });
+  const placed = order.exits && placedExits(order.exits, quote.priceUsd, nowMs);
+  if (placed && !placed.ok) return placed;
 
   const createdAt = isoOf(nowMs);
   const sequence = book.counts.entries;
@@ -149,7 +149,7 @@ export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Tr
     ...(held ?? { id, ...listingOf(pool), source, openedAt: createdAt, exits: null }),
     ...sizeAfterBuy(held, fill),
     updatedAt: createdAt,
-    ...(order.exits && { exits: exitsAt(order.exits, nowMs) }),
+    ...(placed && { exits: placed.value }),
     ...(notes && { noteAt: sequence }),
   };
   const trade = tradeOf(book, position, fill, context);
@@ -192,7 +192,7 @@ export function applySell(book: Book, order: SellOrder, context: TradeContext): 
   }
 
   const trade = { ...tradeOf(book, held, fill, context), ...exit };
-  const exits = exit?.trigger === 'target' ? withoutTarget(held.exits) : held.exits;
+  const exits = exit?.trigger === 'target' ? withoutLevel(held.exits, 'target') : held.exits;
   const left = sizeAfterSell(held, fill);
   const positions = isPositive(left.qty)
     ? { ...book.positions, [id]: { ...held, ...left, exits, updatedAt: trade.createdAt } }

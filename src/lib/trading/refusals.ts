@@ -4,7 +4,7 @@ import type { LevelProblems } from '@/lib/exits/levels';
 import {
   briefUsdText,
   countText,
-  exactQuantityText,
+  quantityText,
   percentText,
   priceText,
   usdText,
@@ -104,7 +104,7 @@ export function refusalWords(refusal: Refusal): RefusalWords {
       return amount('Enter a quantity above zero.');
     case 'more-than-held':
       return amount(
-        `That is more than you hold: ${exactQuantityText(refusal.heldQty)}. Tap 100% to sell it all.`
+        `That is more than you hold: ${quantityText(refusal.heldQty)}. Tap 100% to sell it all.`
       );
     case 'too-large':
       return amount('The proceeds are too large to count to the cent. Sell a smaller part.');
