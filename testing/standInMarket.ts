@@ -2,6 +2,7 @@ import { CHAIN_IDS, CHAINS } from '@/constants/chains';
 import { RECENT_MS } from '@/constants/limits';
 import { comparableAddress } from '@/lib/market/identity';
 import { MarketError, type MarketData, type PoolAddress } from '@/lib/market/marketData';
+import { matching } from '@/lib/search/matching';
 import type { ChainId, Pool, Quote, Segment } from '@/types/market';
 
 import { sampleMarket } from './market/sampleMarket';
@@ -46,15 +47,17 @@ export function standInAddress(chainId: ChainId, kind: 'Ab' | 'Cd', index: numbe
 }
 
 export function createStandInMarket(): StandInMarket {
-  const state = { condition: 'ok', delayMs: 0 };
+  const state = { condition: 'ok', delayMs: 0, lastAskedMs: NaN };
   let setting: Setting = { fromMs: -Infinity, priceUsd: '0.5', ageSec: 0, tokens: TOKENS };
   let timeline = [setting];
   const calls: Record<string, number> = {};
   const pricedAt = (): string => new Date(Date.now() - setting.ageSec * 1000).toISOString();
 
   function change(changes: Partial<Setting>): void {
-    setting = { ...setting, ...changes, fromMs: Date.now() };
-    timeline = [...timeline.filter(({ fromMs }) => fromMs < setting.fromMs), setting];
+    // A millisecond that has already been asked about keeps its price.
+    const fromMs = Date.now() + (state.lastAskedMs === Date.now() ? 1 : 0);
+    setting = { ...setting, ...changes, fromMs };
+    timeline = [...timeline.filter((earlier) => earlier.fromMs < fromMs), setting];
   }
 
   const pools = (chainId: ChainId, { tokens, priceUsd } = setting): Pool[] =>
@@ -76,6 +79,7 @@ export function createStandInMarket(): StandInMarket {
   /** The reply is made when the call is, so a delayed one is out of date when it lands. */
   async function answer<Reply>(call: string, reply: Reply): Promise<Reply> {
     calls[call] = (calls[call] ?? 0) + 1;
+    state.lastAskedMs = Date.now();
     const { condition, delayMs } = state;
     if (condition === 'slow') return new Promise(() => {});
     if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
@@ -98,6 +102,7 @@ export function createStandInMarket(): StandInMarket {
       change24h,
       change5m: pool ? 0.4 : null,
       change1h: pool ? -3.2 : null,
+      pairedWith: pool?.pairedWith,
       createdAt,
       fdv: 5_000_000,
       fetchedAt: pool?.pricedAt ?? pricedAt(),
@@ -139,11 +144,9 @@ export function createStandInMarket(): StandInMarket {
     search: (text) =>
       answer(
         'search',
-        CHAIN_IDS.flatMap((chain) => pools(chain)).filter(
-          (pool) =>
-            `${pool.symbol} ${pool.name}`.toLowerCase().includes(text.toLowerCase()) ||
-            isAddress(pool, pool.tokenAddress, text) ||
-            isAddress(pool, pool.pairAddress, text)
+        matching(
+          CHAIN_IDS.flatMap((chain) => pools(chain)),
+          text
         )
       ),
     quote: (chain, pairAddress) => answer('quote', quoteFor(chain, pairAddress)),

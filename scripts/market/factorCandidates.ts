@@ -1,4 +1,4 @@
-import { FACTOR_BLOCK_TICKS, FACTOR_HOURLY_SD, walkBlock } from '@/lib/market/sample/factorBlock';
+import { blockReturn, FACTOR_BLOCK_TICKS, FACTOR_HOURLY_SD } from '@/lib/market/sample/factorBlock';
 import { TICKS_PER_HOUR } from '@/lib/market/sample/time';
 import {
   absoluteAutocorrelation,
@@ -16,10 +16,10 @@ const MAX_AUTOCOVARIANCE = 0.15 * BLOCK_VARIANCE;
 /** A block's hourly returns, or null as soon as they show a run of momentum or reversal. */
 function uncorrelatedReturns(seed: number, startTick: number): number[] | null {
   const returns: number[] = [];
-  let level = walkBlock(seed, startTick).logReturn;
+  let level = blockReturn(seed, startTick);
   let autocovariance = 0;
   for (let tick = startTick + TICKS_PER_HOUR; tick <= FACTOR_BLOCK_TICKS; tick += TICKS_PER_HOUR) {
-    const move = walkBlock(seed, tick).logReturn - level;
+    const move = blockReturn(seed, tick) - level;
     autocovariance += move * (returns.at(-1) ?? 0);
     if (Math.abs(autocovariance) > MAX_AUTOCOVARIANCE) return null;
     returns.push(move);

@@ -1,4 +1,4 @@
-import { FACTOR_BLOCK_TICKS, walkBlock } from '@/lib/market/sample/factorBlock';
+import { blockReturn, FACTOR_BLOCK_TICKS } from '@/lib/market/sample/factorBlock';
 import { itemAt } from '@/lib/market/sample/portableMath';
 import { TICKS_PER_HOUR } from '@/lib/market/sample/time';
 import { FORTNIGHT_HOURS } from '@testing/market/calibration';
@@ -17,9 +17,8 @@ interface Block {
 }
 
 function drawBlock(seed: number): Block {
-  const levels = Array.from(
-    { length: FACTOR_BLOCK_TICKS / READING_TICKS },
-    (_, index) => walkBlock(seed, (index + 1) * READING_TICKS).logReturn
+  const levels = Array.from({ length: FACTOR_BLOCK_TICKS / READING_TICKS }, (_, index) =>
+    blockReturn(seed, (index + 1) * READING_TICKS)
   );
   return { seed, levels };
 }

@@ -1,6 +1,6 @@
 import { FAULT_TURNS } from '@/lib/market/sample/feeds';
 import { between, exponential, hash, itemAt } from '@/lib/market/sample/portableMath';
-import type { Slot, Tier } from '@/lib/market/sample/types';
+import type { LastingSlot, LastingTier } from '@/lib/market/sample/types';
 
 type Range = [low: number, high: number];
 
@@ -13,7 +13,7 @@ interface TierRanges {
   fdvToLiquidity: Range;
 }
 
-const RANGES: Record<Tier, TierRanges> = {
+const RANGES: Record<LastingTier, TierRanges> = {
   established: {
     periodDays: [700, 1200],
     hourlySd: [0.0065, 0.011],
@@ -38,7 +38,7 @@ const RANGES: Record<Tier, TierRanges> = {
 };
 
 const PAGES = 7;
-const TIER_BY_LETTER: Record<string, Tier> = { E: 'established', S: 'small', L: 'launch' };
+const TIER_BY_LETTER: Record<string, LastingTier> = { E: 'established', S: 'small', L: 'launch' };
 /** Every page has the same mix: 3 established pools, 7 small and 10 launches. */
 const PAGE_TIERS = [...'ESLLSLELSLSLLSELSLSL'];
 
@@ -57,7 +57,7 @@ const SECOND_POOLS = new Map([
   [101, 41],
 ]);
 
-const QUIRKS = new Map<number, Partial<Slot>>([
+const QUIRKS = new Map<number, Partial<LastingSlot>>([
   [15, { oddSymbol: 'emoji' }],
   [19, { liquidityUsd: null }],
   [23, { oddSymbol: 'cjk' }],
@@ -84,8 +84,8 @@ const QUIRKS = new Map<number, Partial<Slot>>([
 const rounded = (value: number): number => Number(value.toPrecision(3));
 const tenTo = (power: number): number => exponential(power * Math.LN10);
 
-function mainSlot(chainSeed: number, index: number): Slot {
-  const tier = TIER_BY_LETTER[itemAt(PAGE_TIERS, index % PAGE_TIERS.length)] as Tier;
+function mainSlot(chainSeed: number, index: number): LastingSlot {
+  const tier = TIER_BY_LETTER[itemAt(PAGE_TIERS, index % PAGE_TIERS.length)] as LastingTier;
   const ranges = RANGES[tier];
   const seed = hash(chainSeed + 1, index);
   const liquidityUsd = tenTo(between(seed, 1, ...ranges.liquidityUsd));
@@ -102,7 +102,7 @@ function mainSlot(chainSeed: number, index: number): Slot {
   };
 }
 
-export function buildSlots(chainSeed: number): Slot[] {
+export function buildSlots(chainSeed: number): LastingSlot[] {
   if (FAULTY_SLOTS.length !== FAULT_TURNS) throw new Error('Every fault turn needs one slot');
   return Array.from({ length: PAGES * PAGE_TIERS.length }, (_, index) => {
     const secondPoolOf = SECOND_POOLS.get(index);

@@ -46,6 +46,7 @@ export const quoteSchema = z.object({
   fdv: z.nullable(z.number()),
   change5m: z.nullish(z.number()),
   change1h: z.nullish(z.number()),
+  pairedWith: z.nullish(z.string()),
   /** When the pool was launched. */
   createdAt: z.nullish(instantSchema),
   /** When the pool was drained, if it has been. */
@@ -59,6 +60,8 @@ export type Quote = z.infer<typeof quoteSchema>;
 export const lastKnownQuoteSchema = z.extend(quoteSchema, {
   priceUsd: decimalSchema,
   priceMissing: z.boolean(),
+  /** The device's time at the latest reply, and the book's `clockEpoch` then. */
+  heard: z.optional(z.object({ atMs: z.number(), clockEpoch: z.number() })),
 });
 export type LastKnownQuote = z.infer<typeof lastKnownQuoteSchema>;
 

@@ -93,7 +93,7 @@ test('a bad field becomes null, and only a row with no identity is dropped', asy
     change24h: null,
     createdAt: null,
     symbol: '<b>x</b>',
-    name: '?',
+    name: '',
   });
   expect([second.symbol, rest]).toEqual([`${'🐸'.repeat(99)}…`, []]);
 });

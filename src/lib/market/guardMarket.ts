@@ -9,6 +9,7 @@ import {
   readQuote,
   readTouch,
 } from '@/lib/market/replies';
+import { offlineOr } from '@/lib/offline';
 import type { Pool } from '@/types/market';
 
 export interface ConnectionReader {
@@ -40,13 +41,13 @@ function withoutFigures(pool: Pool): Pool {
 export function guardMarket(provider: MarketData, connection: ConnectionReader): MarketData {
   async function ask(role: ProviderRole, request: () => Promise<unknown>): Promise<unknown> {
     if (busyWaitMs(connection.busySinceMs(role), connection.now()) > 0)
-      throw new MarketError('busy');
+      throw new MarketError(offlineOr('busy', connection.isOnline()));
     try {
       return await withinTimeout(request());
     } catch (error) {
       const fault = faultOf(error);
       if (fault === 'busy') connection.setBusySinceMs(role, connection.now());
-      throw new MarketError(connection.isOnline() ? fault : 'offline');
+      throw new MarketError(offlineOr(fault, connection.isOnline()));
     }
   }
 

@@ -4,7 +4,7 @@ import { listOf } from '@/lib/market/bulkReplies';
 import { MarketError } from '@/lib/market/marketData';
 import { isBeyond } from '@/lib/market/series';
 import { usablePrice } from '@/lib/money/decimal';
-import { clipped } from '@/lib/text/symbol';
+import { safeText } from '@/lib/text/symbol';
 import { isoOf } from '@/lib/text/time';
 import {
   listingSchema,
@@ -22,7 +22,6 @@ import {
 } from '@/types/market';
 import { instantSchema } from '@/types/primitives';
 
-const MAX_CAPTION_LENGTH = 100;
 const MAX_ROWS = 500;
 const MAX_FIGURE = 1e18;
 
@@ -30,10 +29,7 @@ const MAX_FIGURE = 1e18;
 const price = z.catch(z.pipe(z.unknown(), z.transform(usablePrice)), null);
 const figureFrom = (min: number): z.ZodMiniType<number | null> =>
   z.catch(z.nullable(z.number().check(z.gte(min), z.lte(MAX_FIGURE))), null);
-const caption = z.pipe(
-  z.catch(z.string(), ''),
-  z.transform((text) => clipped(text.trim(), MAX_CAPTION_LENGTH).replace(/\s+/g, ' ') || '?')
-);
+const caption = z.pipe(z.catch(z.string(), ''), z.transform(safeText));
 const instant = z.catch(z.nullable(instantSchema), null);
 const captions = { symbol: caption, name: caption };
 const figures = { priceUsd: price, liquidityUsd: figureFrom(0), change24h: figureFrom(-100) };
@@ -50,6 +46,7 @@ const quoteReply = z.extend(quoteSchema, {
   fdv: figureFrom(0),
   change5m: z.optional(figures.change24h),
   change1h: z.optional(figures.change24h),
+  pairedWith: z.nullish(caption),
   createdAt: z.optional(instant),
   collapsedAt: z.optional(instant),
 });

@@ -1,5 +1,5 @@
 import { compare } from '@/lib/money/decimal';
-import type { Candle, Levels, PriceRange } from '@/types/market';
+import type { Candle, Levels } from '@/types/market';
 
 const { ceil, floor, max, min } = Math;
 
@@ -8,12 +8,6 @@ export function isBeyond({ atOrBelowUsd, atOrAboveUsd }: Levels, priceUsd: strin
     (atOrBelowUsd !== null && compare(priceUsd, atOrBelowUsd) <= 0) ||
     (atOrAboveUsd !== null && compare(priceUsd, atOrAboveUsd) >= 0)
   );
-}
-
-export function rangeOf(prices: readonly string[]): PriceRange | null {
-  const sorted = [...prices].sort((a, b) => +a - +b);
-  const [low, high] = [sorted[0], sorted.at(-1)];
-  return low && high ? { low, high } : null;
 }
 
 /**

@@ -2,6 +2,7 @@ import { CHAINS } from '@/constants/chains';
 import { comparableAddress } from '@/lib/market/identity';
 import { snapshot } from '@/lib/market/sample/bundled';
 import { hash } from '@/lib/market/sample/portableMath';
+import { slotCount } from '@/lib/market/sample/schedule';
 import { wrap } from '@/lib/market/sample/time';
 import type { PoolId } from '@/lib/market/sample/types';
 import type { ChainId } from '@/types/market';
@@ -35,7 +36,7 @@ const BASE58: Format = {
 // slot and kind. Those are masked by a hash of the noise, so they look random too.
 const SERIAL_DIGITS = 10;
 const SLOT_LIMIT = 1024;
-/** Enough generations, either side of 1970, for any date that JavaScript can hold. */
+/** Enough generations of the quickest slot for 90,000 years either side of 1970. */
 const GENERATION_LIMIT = 0x400_0000;
 
 function formatOf(chainId: ChainId): Format {
@@ -88,7 +89,7 @@ export function readAddress(
   const kind = serial % 2 === 1 ? 'token' : 'pair';
   const slotIndex = floor(serial / 2) % SLOT_LIMIT;
   const generation = floor(serial / 2 / SLOT_LIMIT) - GENERATION_LIMIT;
-  if (slotIndex >= snapshot.chains[chainId].slots.length) return null;
+  if (slotIndex >= slotCount(chainId)) return null;
   const id = { chainId, slotIndex, generation };
   return comparableAddress(chainId, addressOf(kind, id)) === comparable ? { kind, id } : null;
 }

@@ -14,4 +14,9 @@ export const DRAW = {
   primeWalk: 12,
   fadingWalk: 13,
   dormantWalk: 14,
+  lateness: 15,
+  life: 16,
+  hourlySd: 17,
+  liquidity: 18,
+  valuation: 19,
 } as const;

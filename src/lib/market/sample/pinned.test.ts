@@ -8,7 +8,7 @@ import { snapshot } from '@/lib/market/sample/bundled';
 import { listingFor } from '@/lib/market/sample/listings';
 import { priceAt } from '@/lib/market/sample/prices';
 import { sampleMarket } from '@testing/market/sampleMarket';
-import { listedPools } from '@/lib/market/sample/schedule';
+import { lastingPools } from '@/lib/market/sample/schedule';
 import { DAY_MS } from '@/lib/market/sample/time';
 import { setClock } from '@testing/market/browse';
 import { DAY_ONE_MS, YEAR_MS } from '@testing/market/dates';
@@ -67,7 +67,7 @@ it.each(PINS)('keeps the addresses and prices of $symbol', async ({ prices, ...p
 it('keeps every other pool too, listed and long dead', () => {
   const digest = createHash('sha256').update(snapshot.factorSeeds.join());
   for (const atMs of [DAY_ONE_MS, DAY_ONE_MS + 6 * YEAR_MS]) {
-    for (const pool of CHAIN_IDS.flatMap((chainId) => listedPools(chainId, atMs))) {
+    for (const pool of CHAIN_IDS.flatMap((chainId) => lastingPools(chainId, atMs))) {
       const prices = [0, 20 * DAY_MS, 9 * YEAR_MS].map((laterMs) => priceAt(pool, atMs + laterMs));
       digest.update(JSON.stringify([listingFor(pool), prices]));
     }

@@ -44,3 +44,15 @@ export function exponential(power: number): number {
   for (let round = 0; round < 12; round++) result *= result;
   return result;
 }
+
+/** The natural logarithm to about three digits, from the 4096th root. */
+export function logarithm(value: number): number {
+  let root = value;
+  for (let round = 0; round < 12; round++) root = sqrt(root);
+  return 4096 * (root - 1);
+}
+
+/** Even on a log scale, so small values are the more common. */
+export function logBetween(seed: number, key: number, low: number, high: number): number {
+  return high * exponential(logarithm(low / high) * uniform(seed, key));
+}

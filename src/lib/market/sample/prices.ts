@@ -1,21 +1,16 @@
 import { MAX_PRICE_USD, MIN_PRICE_USD } from '@/constants/limits';
 import { DRAW } from '@/lib/market/sample/draws';
-import { factorReturn, volatilityTick } from '@/lib/market/sample/marketFactor';
-import { between, exponential, hash } from '@/lib/market/sample/portableMath';
+import { factorAt } from '@/lib/market/sample/marketFactor';
+import { between, exponential } from '@/lib/market/sample/portableMath';
 import { isSecondPool } from '@/lib/market/sample/schedule';
-import { tickOf, TICKS_PER_DAY } from '@/lib/market/sample/time';
+import { stageAt } from '@/lib/market/sample/stages';
+import { tickOf } from '@/lib/market/sample/time';
 import type { SamplePool } from '@/lib/market/sample/types';
-import { walk } from '@/lib/market/sample/walk';
+import { progressAt } from '@/lib/market/sample/walk';
 
 const { max, min } = Math;
 
-// A token's life is four walks end to end: a wild debut, its prime, a fading month and dormancy.
-const DEBUT_TICKS = TICKS_PER_DAY;
-const DEBUT_SD_RATIO = 1.8;
-const FADING_TICKS = 30 * TICKS_PER_DAY;
-const FADING_SD_RATIO = 0.25;
-const DORMANT_TICKS = 40 * 365 * TICKS_PER_DAY;
-const DORMANT_HOURLY_SD = 0.002;
+const [MIN_PRICE, MAX_PRICE] = [+MIN_PRICE_USD, +MAX_PRICE_USD];
 
 /** Far below the cost of a round trip, so a token's two pools offer no arbitrage. */
 const MAX_SECOND_POOL_GAP = 0.003;
@@ -29,26 +24,25 @@ export function rugReturn(pool: SamplePool, atMs: number): number {
   return isRugged(pool, atMs) ? -between(pool.tokenSeed, DRAW.rugDepth, 3.3, 6.2) : 0;
 }
 
+function ownReturn(pool: SamplePool, ownTick: number): number {
+  const { walk, startTick, earlierReturn } = stageAt(pool, ownTick);
+  return earlierReturn + progressAt(walk, ownTick - startTick).logReturn;
+}
+
+/** An established pool adds the market factor to its own walk, from its launch to its end. */
+function establishedReturn(pool: SamplePool, tick: number): number {
+  const [launchTick, lastLiveTick] = [tickOf(pool.createdAtMs), tickOf(pool.endsAtMs)];
+  const { level, ownTick } = factorAt(tick);
+  const lastLevel = tick > lastLiveTick ? factorAt(lastLiveTick).level : level;
+  return (
+    ownReturn(pool, ownTick) + (tick > launchTick ? lastLevel - factorAt(launchTick).level : 0)
+  );
+}
+
 /** The token's log return on its opening quote, which is its price on any earlier date. */
 export function logReturnAt(pool: SamplePool, atMs: number): number {
-  const { tokenSeed, slot } = pool;
-  const tick = tickOf(atMs);
-  const debutTick = tickOf(pool.createdAtMs);
-  const primeTick = debutTick + DEBUT_TICKS;
-  const fadingTick = tickOf(pool.endsAtMs);
-  const dormantTick = fadingTick + FADING_TICKS;
-  const isEstablished = slot.tier === 'established';
-  const ownTick = isEstablished ? volatilityTick(tick) : tick;
-  const stage = (draw: number, hourlySd: number, fromTick: number, toTick: number): number =>
-    walk(hash(tokenSeed, draw), hourlySd, toTick - fromTick, ownTick - fromTick).logReturn;
-  return (
-    stage(DRAW.debutWalk, slot.hourlySd * DEBUT_SD_RATIO, debutTick, primeTick) +
-    stage(DRAW.primeWalk, slot.hourlySd, primeTick, fadingTick) +
-    stage(DRAW.fadingWalk, slot.hourlySd * FADING_SD_RATIO, fadingTick, dormantTick) +
-    stage(DRAW.dormantWalk, DORMANT_HOURLY_SD, dormantTick, dormantTick + DORMANT_TICKS) +
-    (isEstablished ? factorReturn(debutTick, min(tick, fadingTick)) : 0) +
-    rugReturn(pool, atMs)
-  );
+  const walkedBy = pool.slot.tier === 'established' ? establishedReturn : ownReturn;
+  return walkedBy(pool, tickOf(atMs)) + rugReturn(pool, atMs);
 }
 
 export function openingPriceUsd(pool: SamplePool): number {
@@ -70,5 +64,5 @@ export function plainDecimal(value: number): string {
 
 export function priceAt(pool: SamplePool, atMs: number): string {
   const priceUsd = openingPriceUsd(pool) * exponential(logReturnAt(pool, atMs));
-  return plainDecimal(min(+MAX_PRICE_USD, max(+MIN_PRICE_USD, priceUsd)));
+  return plainDecimal(min(MAX_PRICE, max(MIN_PRICE, priceUsd)));
 }

@@ -1,5 +1,6 @@
 import { DRAW } from '@/lib/market/sample/draws';
-import { feedMomentMs, lastQuotedMs } from '@/lib/market/sample/feeds';
+import { feedMomentMs, lastShownMs } from '@/lib/market/sample/feeds';
+import { pairedWithOf } from '@/lib/market/sample/listings';
 import { between, exponential } from '@/lib/market/sample/portableMath';
 import { isRugged, openingPriceUsd, priceAt, rugReturn } from '@/lib/market/sample/prices';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/market/sample/time';
@@ -14,46 +15,69 @@ function toHundredths(value: number): number {
   return round(value * 100) / 100 + 0;
 }
 
-function sizeAt(
+export function figuresAt(
   pool: SamplePool,
-  atMs: number,
-  priceUsd: number
-): Pick<Quote, 'liquidityUsd' | 'fdv'> {
+  atMs: number
+): Pick<Quote, 'liquidityUsd' | 'fdv'> & { priceUsd: string } {
+  const priceUsd = priceAt(pool, atMs);
   const { liquidityUsd, fdvUsd } = pool.slot;
   const scale = between(pool.tokenSeed, DRAW.openingSize, 0.6, 1.6);
-  const growth = priceUsd / openingPriceUsd(pool);
+  const growth = +priceUsd / openingPriceUsd(pool);
   const fdv = fdvUsd === null ? null : toHundredths(fdvUsd * scale * growth);
-  if (liquidityUsd === null) return { liquidityUsd, fdv };
+  if (liquidityUsd === null) return { priceUsd, liquidityUsd, fdv };
   // A constant-product pool's value goes with the root of the price; a rug also drains it.
   const pooledUsd = liquidityUsd * scale * sqrt(growth * exponential(rugReturn(pool, atMs)));
   // Half of a pool is the token, and it cannot hold more than the whole supply.
-  return { liquidityUsd: toHundredths(fdv === null ? pooledUsd : min(pooledUsd, 2 * fdv)), fdv };
+  return {
+    priceUsd,
+    liquidityUsd: toHundredths(fdv === null ? pooledUsd : min(pooledUsd, 2 * fdv)),
+    fdv,
+  };
 }
 
 export function emptyQuote(atMs: number): Quote {
   return { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null, fetchedAt: isoOf(atMs) };
 }
 
-/** The pool's figures whatever its feed showed. A change over more than its age is since launch. */
+/** In percent. Over more than the pool's age, it is the change since launch. */
+function changeOver(spanMs: number, pool: SamplePool, atMs: number, priceUsd: string): number {
+  return toHundredths((+priceUsd / +priceAt(pool, atMs - spanMs) - 1) * 100);
+}
+
+function briefQuoteAt(pool: SamplePool, atMs: number): Quote & { priceUsd: string } {
+  const figures = figuresAt(pool, atMs);
+  const change24h = changeOver(DAY_MS, pool, atMs, figures.priceUsd);
+  return { ...figures, change24h, fetchedAt: isoOf(atMs) };
+}
+
+/** The pool's figures whatever its feed showed. */
 export function trueQuoteAt(pool: SamplePool, atMs: number): Quote {
-  const priceUsd = priceAt(pool, atMs);
-  const changeOver = (spanMs: number): number =>
-    toHundredths((+priceUsd / +priceAt(pool, atMs - spanMs) - 1) * 100);
+  const quote = briefQuoteAt(pool, atMs);
   return {
-    priceUsd,
-    ...sizeAt(pool, atMs, +priceUsd),
-    change5m: changeOver(5 * MINUTE_MS),
-    change1h: changeOver(HOUR_MS),
-    change24h: changeOver(DAY_MS),
-    createdAt: atMs < pool.createdAtMs ? null : isoOf(pool.createdAtMs),
+    ...quote,
+    change5m: changeOver(5 * MINUTE_MS, pool, atMs, quote.priceUsd),
+    change1h: changeOver(HOUR_MS, pool, atMs, quote.priceUsd),
     collapsedAt: isRugged(pool, atMs) ? isoOf(pool.endsAtMs) : null,
-    fetchedAt: isoOf(atMs),
+    ...factsOf(pool, atMs),
   };
+}
+
+/** What is known of a pool even while its feed is silent. */
+function factsOf(pool: SamplePool, atMs: number): Pick<Quote, 'createdAt' | 'pairedWith'> {
+  const createdAt = atMs < pool.createdAtMs ? null : isoOf(pool.createdAtMs);
+  return { createdAt, pairedWith: pairedWithOf(pool) };
 }
 
 export function quoteAt(pool: SamplePool, atMs: number): Quote {
   const momentMs = feedMomentMs(pool, atMs);
-  return momentMs === null ? emptyQuote(atMs) : trueQuoteAt(pool, momentMs);
+  if (momentMs === null) return { ...emptyQuote(atMs), ...factsOf(pool, atMs) };
+  return trueQuoteAt(pool, momentMs);
+}
+
+/** `quoteAt` without the cost of what a list's row does not show. */
+export function rowFiguresAt(pool: SamplePool, atMs: number): Quote {
+  const momentMs = feedMomentMs(pool, atMs);
+  return momentMs === null ? emptyQuote(atMs) : briefQuoteAt(pool, momentMs);
 }
 
 /** The price of `quoteAt` without the cost of its other figures. */
@@ -64,5 +88,5 @@ export function quotedPriceAt(pool: SamplePool, atMs: number): string | null {
 
 /** Null before launch. */
 export function lastQuotedPriceAt(pool: SamplePool, atMs: number): string | null {
-  return atMs < pool.createdAtMs ? null : priceAt(pool, lastQuotedMs(pool, atMs));
+  return atMs < pool.createdAtMs ? null : priceAt(pool, lastShownMs(pool, atMs));
 }

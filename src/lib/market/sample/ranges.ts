@@ -1,26 +1,43 @@
-import { feedMomentMs } from '@/lib/market/sample/feeds';
-import { priceAt } from '@/lib/market/sample/prices';
-import { trueQuoteAt } from '@/lib/market/sample/quotes';
-import { TICK_MS } from '@/lib/market/sample/time';
+// The descent only picks ticks. Every price told comes from `priceAt`, as a quote's does.
+import { descend } from '@/lib/market/sample/descent';
+import { quotedTickFrom, quotedTickUpTo } from '@/lib/market/sample/feeds';
+import { openingPriceUsd, priceAt } from '@/lib/market/sample/prices';
+import { figuresAt } from '@/lib/market/sample/quotes';
+import { TICK_MS, tickFrom, tickOf } from '@/lib/market/sample/time';
 import type { SamplePool } from '@/lib/market/sample/types';
-import { candlesFrom, isBeyond, rangeOf } from '@/lib/market/series';
-import type { Candle, Levels, PricePoint, PriceRange, Touch } from '@/types/market';
+import { candlesFrom, isBeyond } from '@/lib/market/series';
+import type { Candle, Levels, PriceRange, Touch } from '@/types/market';
 
-const { ceil, floor, max } = Math;
+const { log, max } = Math;
 
-function pointsIn(pool: SamplePool, fromMs: number, toMs: number, most: number): PricePoint[] {
-  const first = ceil(max(fromMs, pool.createdAtMs) / TICK_MS);
-  const last = floor(toMs / TICK_MS);
-  const points: PricePoint[] = [];
-  for (let tick = first; tick <= last; tick += ceil((last - first + 1) / most)) {
-    const atMs = tick * TICK_MS;
-    if (feedMomentMs(pool, atMs) === atMs) points.push({ atMs, priceUsd: priceAt(pool, atMs) });
-  }
-  return points;
+/** More than rounding to six digits can add to a log price, or take from it. */
+const ROUNDING = 1e-5;
+
+const firstQuotedTick = (pool: SamplePool, fromMs: number): number =>
+  quotedTickFrom(pool, tickFrom(max(fromMs, pool.createdAtMs)));
+
+/** Of the ticks in [fromMs, toMs] at which the feed was healthy. */
+function pricesIn(pool: SamplePool, fromMs: number, toMs: number): Omit<Candle, 'atMs'> | null {
+  const [firstTick, lastTick] = [firstQuotedTick(pool, fromMs), quotedTickUpTo(pool, tickOf(toMs))];
+  if (!(firstTick <= lastTick)) return null;
+  const watch = { low: Infinity, high: -Infinity, lastTick };
+  let [lowTick, highTick] = [firstTick, firstTick];
+  descend(pool, firstTick, watch, ({ tick, logReturn }) => {
+    if (logReturn < watch.low) [watch.low, lowTick] = [logReturn, tick];
+    if (logReturn > watch.high) [watch.high, highTick] = [logReturn, tick];
+  });
+  const price = (tick: number): string => priceAt(pool, tick * TICK_MS);
+  return {
+    open: price(firstTick),
+    high: price(highTick),
+    low: price(lowTick),
+    close: price(lastTick),
+  };
 }
 
 export function rangeIn(pool: SamplePool, fromMs: number, toMs: number): PriceRange | null {
-  return rangeOf(pointsIn(pool, fromMs, toMs, 2000).map(({ priceUsd }) => priceUsd));
+  const prices = pricesIn(pool, fromMs, toMs);
+  return prices && { low: prices.low, high: prices.high };
 }
 
 export function candlesIn(
@@ -29,11 +46,9 @@ export function candlesIn(
   fromMs: number,
   toMs: number
 ): Candle[] {
-  return candlesFrom(intervalMs, pool.createdAtMs, fromMs, toMs, (startMs, lastMs) => {
-    const prices = pointsIn(pool, startMs, lastMs, 100).map(({ priceUsd }) => priceUsd);
-    const [open, close, range] = [prices[0], prices.at(-1), rangeOf(prices)];
-    return open && close && range ? { open, ...range, close } : null;
-  });
+  return candlesFrom(intervalMs, pool.createdAtMs, fromMs, toMs, (firstMs, lastMs) =>
+    pricesIn(pool, firstMs, lastMs)
+  );
 }
 
 export function touchIn(
@@ -42,8 +57,20 @@ export function touchIn(
   afterMs: number,
   untilMs: number
 ): Touch | null {
-  const point = pointsIn(pool, afterMs + 1, untilMs, 20_000).find(({ priceUsd }) =>
-    isBeyond(levels, priceUsd)
-  );
-  return point ? { ...point, liquidityUsd: trueQuoteAt(pool, point.atMs).liquidityUsd } : null;
+  const logReturnTo = (priceUsd: string): number => log(+priceUsd / openingPriceUsd(pool));
+  const { atOrBelowUsd, atOrAboveUsd } = levels;
+  const watch = {
+    low: atOrBelowUsd === null ? -Infinity : logReturnTo(atOrBelowUsd) + ROUNDING,
+    high: atOrAboveUsd === null ? Infinity : logReturnTo(atOrAboveUsd) - ROUNDING,
+    lastTick: tickOf(untilMs),
+  };
+  let atMs: number | undefined;
+  descend(pool, firstQuotedTick(pool, afterMs + 1), watch, ({ tick }) => {
+    if (!isBeyond(levels, priceAt(pool, tick * TICK_MS))) return;
+    atMs = tick * TICK_MS;
+    watch.lastTick = tick - 1;
+  });
+  if (atMs === undefined) return null;
+  const { priceUsd, liquidityUsd } = figuresAt(pool, atMs);
+  return { atMs, priceUsd, liquidityUsd };
 }

@@ -13,8 +13,7 @@ export const DRAW_SPAN_MS = 5 * 365 * DAY_MS;
 const YOUNG_FOR_MS = 14 * DAY_MS;
 
 function kindOf({ slot: { tier }, createdAtMs }: SamplePool, atMs: number): RoundKind | null {
-  if (tier === 'established') return tier;
-  if (atMs - createdAtMs < DAY_MS) return 'fresh';
+  if (tier === 'established' || tier === 'fresh') return tier;
   return atMs - createdAtMs < YOUNG_FOR_MS ? 'young' : null;
 }
 

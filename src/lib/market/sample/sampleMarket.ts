@@ -1,14 +1,15 @@
 import { INTERVAL_MS } from '@/constants/intervals';
 import type { MarketData, PoolAddress } from '@/lib/market/marketData';
 import { readAddress } from '@/lib/market/sample/addresses';
+import { freshPools } from '@/lib/market/sample/freshPools';
 import { historyOf } from '@/lib/market/sample/history';
 import { listingFor } from '@/lib/market/sample/listings';
-import { allPoolsPage, trendingRows } from '@/lib/market/sample/lists';
+import { allPoolsPage, newPoolsPage, trendingRows } from '@/lib/market/sample/lists';
 import { priceAt } from '@/lib/market/sample/prices';
 import { emptyQuote, lastQuotedPriceAt, quoteAt, trueQuoteAt } from '@/lib/market/sample/quotes';
 import { candlesIn, rangeIn, touchIn } from '@/lib/market/sample/ranges';
 import { drawRound } from '@/lib/market/sample/replayDraw';
-import { listedPools, poolById } from '@/lib/market/sample/schedule';
+import { lastingPools, poolById } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
 import type { SamplePool } from '@/lib/market/sample/types';
 import type { Now } from '@/types/primitives';
@@ -36,6 +37,7 @@ export const createSampleMarket = (now: Now): MarketData => ({
 
   async listPools(chain, segment, page) {
     if (segment === 'all') return allPoolsPage(chain, page, now());
+    if (segment === 'new') return newPoolsPage(chain, page, now());
     return { pools: page === 1 ? trendingRows(chain, now()) : [], hasMore: false };
   },
 
@@ -86,7 +88,7 @@ export const createSampleMarket = (now: Now): MarketData => ({
   async peerPrices(address, momentsMs) {
     const [pool, firstMs] = [poolAt(address), momentsMs[0]];
     if (!pool || firstMs === undefined || max(...momentsMs) > now()) return [];
-    return listedPools(pool.chainId, firstMs)
+    return (pool.slot.tier === 'fresh' ? freshPools : lastingPools)(pool.chainId, firstMs)
       .filter(({ slot }) => slot.tier === pool.slot.tier)
       .map((peer) => momentsMs.map((atMs) => priceAt(peer, atMs)));
   },

@@ -1,13 +1,19 @@
 import { snapshot } from '@/lib/market/sample/bundled';
 import { DRAW } from '@/lib/market/sample/draws';
+import {
+  freshPoolByNumber,
+  freshPools,
+  freshSlotCount,
+  launchNumberOf,
+} from '@/lib/market/sample/freshPools';
 import { between, hash, itemAt, uniform } from '@/lib/market/sample/portableMath';
 import { DAY_MS, HOUR_MS } from '@/lib/market/sample/time';
-import type { PoolId, SamplePool, Slot, Tier } from '@/lib/market/sample/types';
+import type { LastingSlot, LastingTier, PoolId, SamplePool } from '@/lib/market/sample/types';
 import type { ChainId } from '@/types/market';
 
 const { floor } = Math;
 
-const TIERS: Record<Tier, { ageAtListingMs: number; rugChance: number }> = {
+const TIERS: Record<LastingTier, { ageAtListingMs: number; rugChance: number }> = {
   established: { ageAtListingMs: 120 * DAY_MS, rugChance: 0 },
   small: { ageAtListingMs: 4 * DAY_MS, rugChance: 0.15 },
   launch: { ageAtListingMs: 0, rugChance: 0.3 },
@@ -19,7 +25,7 @@ const MAX_LATENESS = 0.6;
 const MAX_RUG_NOTICE_MS = 6 * HOUR_MS;
 
 interface Timetable {
-  slot: Slot;
+  slot: LastingSlot;
   tokenSlotIndex: number;
   seed: number;
   periodMs: number;
@@ -44,7 +50,7 @@ function listingMs({ seed, periodMs, offset }: Timetable, generation: number): n
   return floor((generation + offset + MAX_LATENESS * uniform(~seed, generation)) * periodMs);
 }
 
-export function poolById({ chainId, slotIndex, generation }: PoolId): SamplePool {
+function lastingPoolById({ chainId, slotIndex, generation }: PoolId): SamplePool {
   const timetable = timetableOf(chainId, slotIndex);
   const { slot, tokenSlotIndex } = timetable;
   const { ageAtListingMs, rugChance } = TIERS[slot.tier];
@@ -69,16 +75,30 @@ export function poolById({ chainId, slotIndex, generation }: PoolId): SamplePool
   };
 }
 
+/** The lasting slots come first, then the fresh ones. */
+export function slotCount(chainId: ChainId): number {
+  return snapshot.chains[chainId].slots.length + freshSlotCount(chainId);
+}
+
+export function poolById(id: PoolId): SamplePool {
+  const isFresh = id.slotIndex >= snapshot.chains[id.chainId].slots.length;
+  return isFresh ? freshPoolByNumber(id.chainId, launchNumberOf(id)) : lastingPoolById(id);
+}
+
 export function poolInSlot(chainId: ChainId, slotIndex: number, atMs: number): SamplePool {
   const timetable = timetableOf(chainId, slotIndex);
   const due = floor(atMs / timetable.periodMs - timetable.offset);
   const generation = atMs < listingMs(timetable, due) ? due - 1 : due;
-  return poolById({ chainId, slotIndex, generation });
+  return lastingPoolById({ chainId, slotIndex, generation });
 }
 
-/** Every pool listed on a chain, in slot order. */
-export function listedPools(chainId: ChainId, atMs: number): SamplePool[] {
+/** The pool in each slot that is never empty, in slot order. */
+export function lastingPools(chainId: ChainId, atMs: number): SamplePool[] {
   return snapshot.chains[chainId].slots.map((_, index) => poolInSlot(chainId, index, atMs));
+}
+
+export function listedPools(chainId: ChainId, atMs: number): SamplePool[] {
+  return [...lastingPools(chainId, atMs), ...freshPools(chainId, atMs)];
 }
 
 export function isSecondPool(pool: SamplePool): boolean {

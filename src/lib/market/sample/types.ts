@@ -1,13 +1,15 @@
 import type { ChainId } from '@/types/market';
 
-export type Tier = 'established' | 'small' | 'launch';
+/** The tiers whose slots are never empty. */
+export type LastingTier = 'established' | 'small' | 'launch';
+export type Tier = LastingTier | 'fresh';
 
 export type OddSymbol = 'long' | 'emoji' | 'cjk' | 'rtl';
 
-/** A place in All Pools, which hosts one pool after another. */
+/** A place that hosts one pool after another. Each fresh pool draws these figures for itself. */
 export interface Slot {
   tier: Tier;
-  /** The mean time from one pool to the next. */
+  /** The mean time from one pool to the next. For a fresh pool, its life if no rug ends it. */
   periodDays: number;
   /** The pool's own volatility, apart from the shared market factor. */
   hourlySd: number;
@@ -22,11 +24,13 @@ export interface Slot {
   faultTurn?: number;
 }
 
+export type LastingSlot = Slot & { tier: LastingTier };
+
 export interface ChainSnapshot {
   seed: number;
   /** What a token's main pool and its second pool are paired with. */
   pairedWith: { main: string; second: string };
-  slots: Slot[];
+  slots: LastingSlot[];
 }
 
 export interface NameMaterial {

@@ -1,6 +1,6 @@
 import { exponential, hash, normal } from '@/lib/market/sample/portableMath';
 import { TICKS_PER_DAY, TICKS_PER_HOUR } from '@/lib/market/sample/time';
-import { walk } from '@/lib/market/sample/walk';
+import { progressAt, wholeWalk } from '@/lib/market/sample/walk';
 import {
   correlation,
   excessKurtosis,
@@ -8,6 +8,9 @@ import {
   standardDeviation,
   standardError,
 } from '@testing/market/statistics';
+
+const walk = (seed, hourlySd, lengthTicks, tick) =>
+  progressAt(wholeWalk(seed, hourlySd, lengthTicks), tick);
 
 const seeds = Array.from({ length: 20_000 }, (_, index) => hash(7, index));
 

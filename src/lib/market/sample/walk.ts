@@ -9,45 +9,52 @@ function tiltFor(spanTicks: number): number {
   return spanTicks > TICKS_PER_HOUR ? 0.27 : 0.1;
 }
 
-export interface Progress {
+/** A span of a random walk whose two ends are known. Its ticks count from the walk's start. */
+export interface Bridge {
+  seed: number;
+  from: number;
+  to: number;
+  /** The move and the variance from one end to the other. */
+  move: number;
+  variance: number;
+  /** The walk's log return and variance up to `from`. */
   logReturn: number;
-  /** How much of the walk's variance has been spent, from 0 to 1. */
-  spentShare: number;
+  spentVariance: number;
 }
 
-const NOT_STARTED: Progress = { logReturn: 0, spentShare: 0 };
+/** A walk that lasts `lengthTicks` and then rests. Only its end is drawn yet. */
+export function wholeWalk(seed: number, hourlySd: number, lengthTicks: number): Bridge {
+  const variance = (hourlySd * hourlySd * lengthTicks) / TICKS_PER_HOUR;
+  const move = sqrt(variance) * normal(seed, 0);
+  return { seed, from: 0, to: lengthTicks, move, variance, logReturn: 0, spentVariance: 0 };
+}
+
+export const middleOf = ({ from, to }: Bridge): number => (from + to) >>> 1;
 
 /**
- * The state after `elapsedTicks` of a random walk that lasts `lengthTicks` and then rests.
+ * The shortest part of a bridge that holds both ticks. Given one tick twice, it starts there.
  *
- * The walk's end is drawn first, then the midpoint of whichever half holds the tick, and so on
- * down (a Brownian bridge), so the cost is the logarithm of the length. Each split gives one half
- * more of the variance, which clusters volatility and fattens the tails. Half the variance so far
- * is subtracted, which leaves the price itself with no expected gain.
+ * The midpoint is drawn, then that of whichever half holds the ticks, and so on down, so the cost
+ * is the logarithm of the length. Each split gives one half more of the variance, which clusters
+ * volatility and fattens the tails. Half the variance so far is subtracted, which leaves the price
+ * itself with no expected gain.
  */
-export function walk(
-  seed: number,
-  hourlySd: number,
-  lengthTicks: number,
-  elapsedTicks: number
-): Progress {
-  if (elapsedTicks <= 0) return NOT_STARTED;
-  const totalVariance = (hourlySd * hourlySd * lengthTicks) / TICKS_PER_HOUR;
-  let variance = totalVariance;
-  let move = sqrt(variance) * normal(seed, 0);
-  if (elapsedTicks >= lengthTicks) return { logReturn: move - variance / 2, spentShare: 1 };
-
-  let logReturn = 0;
-  let spentVariance = 0;
-  let from = 0;
-  let to = lengthTicks;
-  while (from < elapsedTicks) {
+export function narrowed(bridge: Bridge, firstTick: number, lastTick: number): Bridge {
+  const { seed } = bridge;
+  let { from, to, move, variance, logReturn, spentVariance } = bridge;
+  if (firstTick >= to) {
+    logReturn += move - variance / 2;
+    spentVariance += variance;
+    return { seed, from: to, to, move: 0, variance: 0, logReturn, spentVariance };
+  }
+  while (from < lastTick && to - from > 1) {
     const middle = (from + to) >>> 1;
+    if (firstTick < middle && middle < lastTick) break;
     const tilt = tiltFor(to - from);
     const share = (middle - from) / (to - from) + (hash(seed, -middle) & 1 ? tilt : -tilt);
     const earlyVariance = share * variance;
     const earlyMove = share * move + sqrt(earlyVariance * (1 - share)) * normal(seed, middle);
-    if (elapsedTicks < middle) {
+    if (firstTick < middle) {
       to = middle;
       move = earlyMove;
       variance = earlyVariance;
@@ -59,5 +66,9 @@ export function walk(
       variance -= earlyVariance;
     }
   }
-  return { logReturn, spentShare: spentVariance / totalVariance };
+  return { seed, from, to, move, variance, logReturn, spentVariance };
 }
+
+export type Progress = Pick<Bridge, 'logReturn' | 'spentVariance'>;
+
+export const progressAt = (bridge: Bridge, tick: number): Progress => narrowed(bridge, tick, tick);
