@@ -17,3 +17,10 @@ export const MODEL_LIMITS = {
     'The model leaves out gas, taxes, MEV, priority fees, failed transactions, pool price impact, liquidity removal, transfer restrictions and other risks of real markets.',
   data: 'Provider data may be delayed, incomplete, unavailable, manipulated or wrong.',
 };
+
+/** The chart library's licence asks for this notice and link on a page that users see. */
+export const CHART_CREDIT = {
+  notice:
+    'TradingView Lightweight Charts™\nCopyright (c) 2026 TradingView, Inc. (Apache License 2.0)',
+  url: 'https://www.tradingview.com/',
+};

@@ -1,9 +1,9 @@
 import type { Billing, BillingRefusal, Purchase } from '@/lib/billing/billing';
-import { withPauseSettled } from '@/lib/discipline/pauses';
+import { withPauseSettled, withRules } from '@/lib/discipline/pauses';
 import { samePortfolio, type RecordStore, type Saved, type WriteRefusal } from '@/stores/record';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
-import type { PackRules, Settings } from '@/types/records';
+import type { PackRules } from '@/types/records';
 
 export type Unlocked = Outcome<unknown, { reason: BillingRefusal } | WriteRefusal>;
 
@@ -12,7 +12,7 @@ export interface Pack {
   notice: string;
   purchase(): Promise<Unlocked>;
   restore(): Promise<Unlocked>;
-  saveRules(rules: PackRules): Promise<Saved>;
+  saveRules(rules: Partial<PackRules>): Promise<Saved>;
   /** Saves the end of a pause, or its new end after the clock was set back. */
   settlePause(): void;
 }
@@ -20,17 +20,15 @@ export interface Pack {
 export function createPack(billing: Billing, record: RecordStore, now: Now): Pack {
   let settling = false;
 
-  const saveSettings = (changed: Partial<Settings>): Promise<Saved> =>
-    record.commit('routine', (book) =>
-      done({ book: { ...book, settings: { ...book.settings, ...changed } } })
-    );
-
   async function unlock(ask: () => Promise<Purchase>): Promise<Unlocked> {
     const isCurrent = samePortfolio(record);
     const purchase = await ask().catch((): Purchase => refused('unreachable'));
     if (!purchase.ok) return refused({ reason: purchase.refusal });
     if (!isCurrent()) return refused({ reason: 'superseded' });
-    return saveSettings({ packOwned: true, purchaseToken: purchase.value });
+    const owned = { packOwned: true, purchaseToken: purchase.value };
+    return record.commit('routine', (book) =>
+      done({ book: { ...book, settings: { ...book.settings, ...owned } } })
+    );
   }
 
   return {
@@ -39,7 +37,8 @@ export function createPack(billing: Billing, record: RecordStore, now: Now): Pac
     purchase: () =>
       unlock(async () => ((await billing.isOwned()) ? billing.restore() : billing.purchasePack())),
     restore: () => unlock(() => billing.restore()),
-    saveRules: saveSettings,
+    saveRules: (rules) =>
+      record.commit('routine', (book) => done({ book: withRules(book, rules) })),
     settlePause() {
       const book = record.root()?.book;
       if (settling || !book || withPauseSettled(book, now()) === book) return;

@@ -5,8 +5,9 @@ import { useBook } from '@/hooks/useLive';
 import { useUnlock } from '@/hooks/useUnlock';
 import { RulesForm } from '@/ui/screens/settings/components/RulesForm';
 import { OptionRow } from '@/ui/shared/components/OptionRow';
-import { PackOffer } from '@/ui/shared/connected/PackOffer';
 import { SectionHeading } from '@/ui/shared/components/SectionHeading';
+import { PackOffer } from '@/ui/shared/connected/PackOffer';
+import { PauseNotice } from '@/ui/shared/connected/PauseNotice';
 import { layout } from '@/ui/shared/styles/layout';
 
 export function PackSection(): ReactNode {
@@ -15,6 +16,7 @@ export function PackSection(): ReactNode {
   return (
     <View style={layout.close}>
       <SectionHeading text={isOwned ? 'Discipline pack · owned' : 'Discipline pack'} />
+      <PauseNotice />
       {isOwned ? <RulesForm /> : <PackOffer testID="settings-purchase" />}
       <OptionRow
         testID="settings-restore"
