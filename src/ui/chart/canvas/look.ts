@@ -21,7 +21,7 @@ export const CHART_LOOK: DeepPartial<ChartOptions> = {
     background: { color: palette.page },
     textColor: palette.muted,
     fontFamily: FONT,
-    fontSize: 11,
+    fontSize: 12,
     // The logo is a link to another host. Settings carries the credit instead.
     attributionLogo: false,
   },
@@ -51,6 +51,8 @@ export const CANDLE_LOOK: CandlestickSeriesPartialOptions = {
   downColor: palette.rose,
   wickDownColor: palette.rose,
   borderVisible: false,
+  // Mint and rose lines are the target and the stop.
+  priceLineColor: palette.text,
 };
 
 export const LEVEL_LOOKS: Record<

@@ -1,15 +1,7 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import Animated, {
-  interpolateColor,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
 
-import type { AppTextProps } from '@/ui/shared/components/AppText';
-import { palette } from '@/ui/shared/styles/palette';
-import { typeScale } from '@/ui/shared/styles/typeScale';
+import { AppText, type AppTextProps } from '@/ui/shared/components/AppText';
+import { TintedText, type Tint } from '@/ui/shared/components/TintedText';
 
 interface Props extends Omit<AppTextProps, 'tone'> {
   /** Only its direction of change matters. */
@@ -17,22 +9,14 @@ interface Props extends Omit<AppTextProps, 'tone'> {
   fadeMs: number;
 }
 
-const TINTS = [palette.rose, palette.text, palette.mint];
-
-/** A figure that tints mint or rose as it rises or falls. */
-export function FlashText({ level, fadeMs, variant = 'price', style, ...rest }: Props): ReactNode {
-  const tint = useSharedValue(0);
-  const last = useRef(level);
-  useEffect(() => {
-    const direction = level === null || last.current === null ? 0 : Math.sign(level - last.current);
-    last.current = level;
-    if (direction)
-      tint.set(
-        withSequence(withTiming(direction, { duration: 0 }), withTiming(0, { duration: fadeMs }))
-      );
-  }, [level, fadeMs, tint]);
-  const flash = useAnimatedStyle(() => ({
-    color: interpolateColor(tint.get(), [-1, 0, 1], TINTS),
-  }));
-  return <Animated.Text {...rest} style={[typeScale[variant], style, flash]} />;
+/** A figure that tints mint or rose as it rises or falls. Until then it is plain text. */
+export function FlashText({ level, fadeMs, variant = 'price', ...rest }: Props): ReactNode {
+  const [last, setLast] = useState<{ level: number | null; tint?: Tint }>({ level });
+  if (level !== last.level) {
+    const isChange = level !== null && last.level !== null;
+    setLast({ level, tint: isChange ? (level > Number(last.level) ? 'mint' : 'rose') : undefined });
+  }
+  if (!last.tint) return <AppText {...rest} variant={variant} />;
+  // A new key starts the fade again.
+  return <TintedText key={level} {...rest} variant={variant} tint={last.tint} fadeMs={fadeMs} />;
 }

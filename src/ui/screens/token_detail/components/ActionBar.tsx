@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useCanBuy } from '@/hooks/useHolding';
 import type { Refresh } from '@/hooks/usePolling';
 import type { Listing } from '@/types/market';
@@ -19,10 +20,12 @@ interface Props {
 export function ActionBar({ pool, canSell, onRetry }: Props): ReactNode {
   const navigation = useNavigation();
   const canBuy = useCanBuy(pool);
+  // The first quote often comes within a frame, and a notice built for that wait is never seen.
+  const isDrawn = useAfterFrame(true, false);
   const open = (side: Side) => (): void => navigation.navigate('Ticket', { pool, side });
   return (
     <View style={[layout.footer, layout.gutter]}>
-      <BuyNotice pool={pool} onRetry={onRetry} />
+      {isDrawn && <BuyNotice pool={pool} onRetry={onRetry} />}
       <View style={layout.row}>
         <Button
           testID="token-buy"

@@ -1,20 +1,34 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLastKnownQuote } from '@/hooks/useQuote';
+import { useKnownPrice, useLastKnownQuote, useQuoteState } from '@/hooks/useQuote';
 import { percentText, priceText } from '@/lib/money/display';
+import { lastKnownText } from '@/lib/quotes/wording';
 import type { PoolRef } from '@/types/market';
 import { styles } from '@/ui/screens/token_detail/styles/HeadPrice.styles';
 import { AppText } from '@/ui/shared/components/AppText';
 import { FlashText } from '@/ui/shared/components/FlashText';
-import { toneOf } from '@/ui/shared/styles/palette';
+import { changeTone } from '@/ui/shared/styles/palette';
 import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
 /** Leaves the rest of the header to the symbol. */
-const WIDTH_SHARE = 0.47;
+const WIDTH_SHARE = 0.5;
+
+/** The day's change, or the age of a price that the provider no longer gives. */
+function Footnote({ pool }: { pool: PoolRef }): ReactNode {
+  const change = useLastKnownQuote(pool, (held) => held?.change24h ?? null);
+  const lastKnown = useQuoteState(pool, (state) =>
+    state.status === 'NO_QUOTE' && state.priceUsd !== null ? lastKnownText(state) : null
+  );
+  return (
+    <AppText variant="detail" tone={lastKnown ? 'amber' : changeTone(change)} style={styles.figure}>
+      {lastKnown ?? `${percentText(change)} 24h`}
+    </AppText>
+  );
+}
 
 export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
-  const { priceUsd = null, change24h = null } = useLastKnownQuote(pool, (held) => held) ?? {};
+  const priceUsd = useKnownPrice(pool);
   const price = priceText(priceUsd);
   const room = useContentWidth() * WIDTH_SHARE;
   return (
@@ -27,9 +41,7 @@ export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): R
       >
         {price}
       </FlashText>
-      <AppText variant="detail" tone={toneOf(change24h)} style={styles.figure}>
-        {`${percentText(change24h)} 24h`}
-      </AppText>
+      <Footnote pool={pool} />
     </View>
   );
 });

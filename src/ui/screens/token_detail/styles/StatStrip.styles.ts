@@ -5,8 +5,8 @@ import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
   strip: {
-    paddingBottom: gaps.xs,
-    marginBottom: gaps.xs,
+    columnGap: gaps.xs,
+    marginHorizontal: gaps.gutter,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },

@@ -1,0 +1,47 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAfterFrame } from '@/hooks/useAfterFrame';
+import { useHasCandles } from '@/hooks/useCandles';
+import { useHolding } from '@/hooks/useHolding';
+import { poolKey } from '@/lib/market/identity';
+import type { Listing } from '@/types/market';
+import { ChartPanel } from '@/ui/screens/token_detail/components/ChartPanel';
+import { HoldingCard } from '@/ui/screens/token_detail/components/HoldingCard';
+import { CollapseNotice, OtherPoolNotice } from '@/ui/screens/token_detail/components/PoolNotices';
+import { PositionResult } from '@/ui/screens/token_detail/components/PositionResult';
+import { StatStrip } from '@/ui/screens/token_detail/components/StatStrip';
+import { TokenFacts } from '@/ui/screens/token_detail/components/TokenFacts';
+import { Scroller } from '@/ui/shared/components/Scroller';
+import { PositionExits } from '@/ui/shared/connected/PositionExits';
+import { layout } from '@/ui/shared/styles/layout';
+
+/** All that scrolls. Each slice comes under the one before it, so nothing jumps. */
+export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): ReactNode {
+  const hasCandles = useHasCandles();
+  // A trade's toast is drawn before the position that the trade changed.
+  const holding = useAfterFrame(useHolding(pool));
+  const hasDetails = useAfterFrame(true, false);
+  return (
+    <Scroller>
+      <StatStrip pool={pool} />
+      <CollapseNotice pool={pool} />
+      {holding && poolKey(holding) !== poolKey(pool) && <OtherPoolNotice holding={holding} />}
+      {hasCandles && <ChartPanel pool={pool} />}
+      <View style={layout.content}>
+        {holding && (
+          <View>
+            <PositionResult holding={holding} />
+            <PositionExits holding={holding} />
+          </View>
+        )}
+        {hasDetails && (
+          <>
+            {holding && <HoldingCard holding={holding} />}
+            <TokenFacts pool={pool} />
+          </>
+        )}
+      </View>
+    </Scroller>
+  );
+});
