@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 
 import type { Disk } from '@/lib/device/ports';
-import { poolKey, tokenKey } from '@/lib/market/identity';
+import { tokenKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
 import type { SearchTerms } from '@/lib/search/query';
 import { RESULTS_TO_ASK } from '@/lib/search/results';
@@ -13,12 +13,10 @@ import { samePortfolio, type RecordStore } from '@/stores/record';
 import {
   listingSchema,
   poolPageSchema,
-  pricePointSchema,
   type ChainId,
   type Listing,
   type PoolPage,
   type PoolRef,
-  type PricePoint,
   type Segment,
 } from '@/types/market';
 import type { Now } from '@/types/primitives';
@@ -41,14 +39,10 @@ export interface Catalog {
   ): Promise<Fetched<Data>>;
   poolPage(chain: ChainId, segment: Segment, page: number): Promise<Fetched<PoolPage>>;
   search(...terms: SearchTerms): Promise<Fetched<Listing[]>>;
-  /** Null where the provider has no price history. A null span is the pool's whole life. */
-  prices:
-    ((pool: PoolRef, spanMs: number | null, toMs: number) => Promise<Fetched<PricePoint[]>>) | null;
   forget(): void;
 }
 
 const listingsSchema = z.array(listingSchema);
-const pointsSchema = z.array(pricePointSchema);
 
 export function createCatalog(
   disk: Disk,
@@ -102,7 +96,6 @@ export function createCatalog(
     if (held.length > 0) void quotes.refresh(held);
   }
 
-  const { history } = market;
   return {
     fetched,
     poolPage: (chain, segment, page) =>
@@ -120,12 +113,6 @@ export function createCatalog(
           .flat()
           .slice(0, RESULTS_TO_ASK)
       ),
-    prices: history
-      ? (pool, spanMs, toMs) =>
-          fetched(`prices:${poolKey(pool)}:${spanMs}`, pointsSchema, () =>
-            history(pool.chainId, pool.pairAddress, spanMs === null ? null : toMs - spanMs, toMs)
-          )
-      : null,
     forget() {
       cache = null;
     },

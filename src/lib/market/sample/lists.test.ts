@@ -1,9 +1,12 @@
+import fc from 'fast-check';
+
 import { CHAIN_IDS } from '@/constants/chains';
 import { RECENT_MS } from '@/constants/limits';
 import { uniqueBy } from '@/lib/collections';
 import { poolKey, tokenKey } from '@/lib/market/identity';
-import { readAddress } from '@/lib/market/sample/addresses';
 import { feedMomentMs } from '@/lib/market/sample/feeds';
+import { listingFor } from '@/lib/market/sample/listings';
+import { newPoolsPage, trendingPools } from '@/lib/market/sample/lists';
 import { sampleMarket } from '@testing/market/sampleMarket';
 import { listedPools, poolById } from '@/lib/market/sample/schedule';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/market/sample/time';
@@ -14,6 +17,8 @@ import { DAY_ONE_MS, YEAR_MS } from '@testing/market/dates';
 jest.useFakeTimers();
 beforeEach(() => setClock(DAY_ONE_MS));
 
+const chains = fc.constantFrom(...CHAIN_IDS);
+const dates = fc.nat((10 * YEAR_MS) / 1000).map((seconds) => DAY_ONE_MS + seconds * 1000);
 const ageMs = (instant: string | null): number => Date.now() - Date.parse(instant ?? '');
 const isTradable = (row: Pool): boolean => row.priceUsd !== null && ageMs(row.pricedAt) === 0;
 const isStale = (row: Pool): boolean => row.priceUsd !== null && ageMs(row.pricedAt) > RECENT_MS;
@@ -87,15 +92,42 @@ it('gives a lagging feed the figures of the moment at which it stalled', async (
   expect(ageMs((await sampleMarket.quote('base', row.pairAddress)).fetchedAt)).toBe(0);
 });
 
-it('neither repeats nor skips a row while prices move and pools launch', async () => {
-  const atOnce = await loadAllPools('solana');
-  const slowly = await loadAllPools('solana', () => setClock(Date.now() + 5 * HOUR_MS));
-  const slots = slowly.map((row) => readAddress('solana', row.pairAddress)?.id.slotIndex);
-  expect(slowly.map(poolKey)).not.toEqual(atOnce.map(poolKey));
-  expect(slots).toEqual(atOnce.map((_, index) => index));
+it('neither repeats nor skips a pool that stays listed while All Pools is paged', async () => {
+  const gapsMs = fc.constantFrom(10_000, 4 * MINUTE_MS, 5 * HOUR_MS);
+  const paging = fc.asyncProperty(chains, dates, gapsMs, async (chainId, atMs, gapMs) => {
+    const listedNow = () => listedPools(chainId, Date.now()).map(listingFor).map(poolKey);
+    setClock(atMs);
+    const before = listedNow();
+    const seen = (await loadAllPools(chainId, () => setClock(Date.now() + gapMs))).map(poolKey);
+    const stayed = listedNow().filter((key) => before.includes(key));
+    expect(new Set(seen).size).toBe(seen.length);
+    expect(stayed.filter((key) => !seen.includes(key))).toEqual([]);
+  });
+  await fc.assert(paging, { numRuns: 25 });
 });
 
-it.each([0, -1, 1.5, NaN, 8])('has nothing on page %d', async (page) => {
+it('lists launches newest first, with four under an hour old on Solana', () => {
+  fc.assert(
+    fc.property(dates, (atMs) => {
+      setClock(atMs);
+      const agesMs = newPoolsPage('solana', 1, atMs).pools.map((row) => ageMs(row.createdAt));
+      expect(agesMs).toEqual([...agesMs].sort((a, b) => a - b));
+      expect(agesMs[3]).toBeLessThan(HOUR_MS);
+    })
+  );
+});
+
+it('lets some fresh pools trend, but never first', () => {
+  const tiers = fc
+    .sample(fc.tuple(chains, dates), 60)
+    .map(([chainId, atMs]) => trendingPools(chainId, atMs).map(({ slot }) => slot.tier));
+  const freshShare = tiers.flat().filter((tier) => tier === 'fresh').length / tiers.flat().length;
+  expect(tiers.map(([first]) => first)).not.toContain('fresh');
+  expect(freshShare).toBeGreaterThan(0.03);
+  expect(freshShare).toBeLessThan(0.4);
+});
+
+it.each([0, -1, 1.5, NaN, 9])('has nothing on page %d', async (page) => {
   expect(await sampleMarket.listPools('bsc', 'all', page)).toEqual({ pools: [], hasMore: false });
 });
 

@@ -1,10 +1,11 @@
-import { snapshot } from '@/lib/market/sample/bundled';
-import { listingFor } from '@/lib/market/sample/listings';
+import { freshPools } from '@/lib/market/sample/freshPools';
+import { listingFor, pairedWithOf } from '@/lib/market/sample/listings';
 import { isRugged, logReturnAt } from '@/lib/market/sample/prices';
-import { quoteAt } from '@/lib/market/sample/quotes';
-import { isSecondPool, listedPools } from '@/lib/market/sample/schedule';
+import { figuresAt, rowFiguresAt } from '@/lib/market/sample/quotes';
+import { isSecondPool, lastingPools, listedPools } from '@/lib/market/sample/schedule';
 import { HOUR_MS, MINUTE_MS, wrap } from '@/lib/market/sample/time';
-import type { SamplePool } from '@/lib/market/sample/types';
+import type { SamplePool, Tier } from '@/lib/market/sample/types';
+import { isoOf } from '@/lib/text/time';
 import type { ChainId, Pool, PoolPage } from '@/types/market';
 
 const PAGE_SIZE = 20;
@@ -15,38 +16,35 @@ const TRENDING_WINDOW_MS = 6 * HOUR_MS;
 const FALL_WEIGHT = 0.4;
 const MIN_TRENDING_LIQUIDITY_USD = 5000;
 /** A move in a larger pool counts for more, so that launches do not take every row. */
-const TIER_WEIGHT = { established: 6, small: 2, launch: 1, fresh: 0.5 };
+const TIER_WEIGHT: Record<Tier, number> = { established: 6, small: 2, launch: 1, fresh: 1 };
 
 function rowAt(pool: SamplePool, atMs: number): Pool {
-  const { priceUsd, liquidityUsd, change24h, fetchedAt } = quoteAt(pool, atMs);
-  const { pairedWith } = snapshot.chains[pool.chainId];
+  const { priceUsd, liquidityUsd, change24h, fetchedAt } = rowFiguresAt(pool, atMs);
   return {
     ...listingFor(pool),
     priceUsd,
     liquidityUsd,
     change24h,
-    pairedWith: isSecondPool(pool) ? pairedWith.second : pairedWith.main,
+    pairedWith: pairedWithOf(pool),
     pricedAt: fetchedAt,
-    createdAt: new Date(pool.createdAtMs).toISOString(),
-  };
-}
-
-/** Slot order does not depend on prices, so paging never repeats or skips a row. */
-export function allPoolsPage(chainId: ChainId, page: number, atMs: number): PoolPage {
-  if (!Number.isInteger(page) || page < 1) return { pools: [], hasMore: false };
-  const pools = listedPools(chainId, atMs);
-  const end = page * PAGE_SIZE;
-  return {
-    pools: pools.slice(end - PAGE_SIZE, end).map((pool) => rowAt(pool, atMs)),
-    hasMore: end < pools.length,
+    createdAt: isoOf(pool.createdAtMs),
   };
 }
 
 /** One page, so that a launch cannot push a pool from one page to the next. */
 export function newPoolsPage(chainId: ChainId, page: number, atMs: number): PoolPage {
-  const pools = page === 1 ? listedPools(chainId, atMs) : [];
-  const newest = pools.sort((a, b) => b.createdAtMs - a.createdAtMs).slice(0, PAGE_SIZE);
-  return { pools: newest.map((pool) => rowAt(pool, atMs)), hasMore: false };
+  const pools = page === 1 ? freshPools(chainId, atMs) : [];
+  return { pools: pools.map((pool) => rowAt(pool, atMs)), hasMore: false };
+}
+
+/** Pages hold fixed slots, and the last holds every fresh pool, so none is repeated or skipped. */
+export function allPoolsPage(chainId: ChainId, page: number, atMs: number): PoolPage {
+  if (!Number.isInteger(page) || page < 1) return { pools: [], hasMore: false };
+  const lasting = lastingPools(chainId, atMs);
+  const lastingPages = Math.ceil(lasting.length / PAGE_SIZE);
+  if (page > lastingPages) return newPoolsPage(chainId, page - lastingPages, atMs);
+  const pools = lasting.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE);
+  return { pools: pools.map((pool) => rowAt(pool, atMs)), hasMore: true };
 }
 
 /** Unreliable feeds never trend, so a Trending row stays tradable for good. */
@@ -68,11 +66,13 @@ export function trendingPools(chainId: ChainId, atMs: number): SamplePool[] {
     .sort((a, b) => b.score - a.score || a.pool.slotIndex - b.pool.slotIndex);
   const trending: SamplePool[] = [];
   for (const { pool } of ranked) {
-    const liquidityUsd = quoteAt(pool, rankedAtMs).liquidityUsd ?? 0;
+    const liquidityUsd = figuresAt(pool, rankedAtMs).liquidityUsd ?? 0;
     if (liquidityUsd >= MIN_TRENDING_LIQUIDITY_USD) trending.push(pool);
     if (trending.length === PAGE_SIZE) break;
   }
-  return trending;
+  // A newcomer's first buy is the first row, and a fresh pool can move too fast for it to fill.
+  const lead = trending.find(({ slot }) => slot.tier !== 'fresh');
+  return lead ? [lead, ...trending.filter((pool) => pool !== lead)] : trending;
 }
 
 export function trendingRows(chainId: ChainId, atMs: number): Pool[] {

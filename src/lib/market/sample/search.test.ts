@@ -4,8 +4,10 @@ import { tokenKey } from '@/lib/market/identity';
 import { listingFor } from '@/lib/market/sample/listings';
 import { listedPools, poolInSlot } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
+import { searchTermsOf } from '@/lib/search/query';
 import type { Listing } from '@/types/market';
 import { DAY_ONE_MS, YEAR_MS } from '@testing/market/dates';
+import { valueOf } from '@testing/orders';
 
 const search = (text: string): Listing[] => searchAt(text, DAY_ONE_MS);
 const mainPool = listingFor(poolInSlot('base', 0, DAY_ONE_MS));
@@ -50,3 +52,17 @@ it.each(['', '  ', '$', '.*', 'no such token', `0x${'0'.repeat(40)}`])(
     expect(search(text)).toEqual([]);
   }
 );
+
+it('finds a listed pool by the start of either address', () => {
+  const solana = listingFor(poolInSlot('solana', 0, DAY_ONE_MS));
+  expect(search(solana.tokenAddress.slice(0, 12).toLowerCase())).toEqual([solana]);
+  expect(search(mainPool.tokenAddress.slice(2, 14))).toEqual([mainPool]);
+  expect(search(secondPool.pairAddress.slice(0, 12))).toEqual([secondPool]);
+});
+
+it('finds every listed token by its symbol or its name, as they would be pasted', () => {
+  for (const token of listedPools('solana', DAY_ONE_MS).map(listingFor)) {
+    for (const text of [`${token.symbol} / SOL`, token.name.split(' ').reverse().join('  ')])
+      expect(valueOf(searchTermsOf(text)).flatMap(search).map(tokenKey)).toContain(tokenKey(token));
+  }
+});

@@ -40,7 +40,7 @@ export const PoolRow = memo(function PoolRow({ pool, status, hasSparkline }: Pro
         tags={status !== 'RECENT' && status !== 'gone' && <StatusTag status={status} />}
         figure={rowPriceText(priceUsd)}
         lines={[{ left: facts, right: percentText(change24h), tone: changeTone(change24h) }]}
-        chart={hasSparkline && status === 'RECENT' ? <PoolSparkline pool={pool} /> : null}
+        chart={status === 'RECENT' ? hasSparkline && <PoolSparkline pool={pool} /> : undefined}
       />
     </TokenTap>
   );

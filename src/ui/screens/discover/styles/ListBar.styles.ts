@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     minHeight: 28,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: gaps.xs,
     paddingHorizontal: gaps.gutter,

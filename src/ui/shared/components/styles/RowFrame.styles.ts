@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
   right: { marginLeft: 'auto', maxWidth: '100%' },
   columns: { flexDirection: 'row', alignItems: 'center' },
   // With these least widths, the charts of most rows line up.
-  names: { flexShrink: 1, minWidth: '48%', gap: gaps.xs },
-  figures: { minWidth: '30%', gap: gaps.xs },
+  names: { flexShrink: 1, minWidth: '46%', gap: gaps.xs },
+  figures: { minWidth: '30%', paddingLeft: gaps.xs, gap: gaps.xs },
   chart: { flex: 1, height: 26, overflow: 'hidden' },
 });
