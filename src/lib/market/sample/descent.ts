@@ -6,7 +6,9 @@ import type { SamplePool } from '@/lib/market/sample/types';
  * A walk from a to b with variance v passes a level L beyond both with a chance of
  * exp(−2(L−a)(L−b)/v). At this many variances, that is under one in ten billion.
  */
-const REACH = 12;
+const FULL_REACH = 12;
+/** The likeliest spans go first. What is found in them rules out many of the others. */
+const REACHES = [1, FULL_REACH];
 
 /** What is looked for: ticks up to `lastTick` whose log return is outside low to high. */
 export interface Watch {
@@ -15,8 +17,8 @@ export interface Watch {
   lastTick: number;
 }
 
-function mayLeave({ low, high }: Watch, { first, last }: Span): boolean {
-  const reach = REACH * (last.variance - first.variance);
+function mayLeave({ low, high }: Watch, { first, last }: Span, variances: number): boolean {
+  const reach = variances * (last.variance - first.variance);
   const [a, b] = [first.logReturn, last.logReturn];
   const staysBelow = a < high && b < high && (high - a) * (high - b) > reach;
   const staysAbove = a > low && b > low && (a - low) * (b - low) > reach;
@@ -25,8 +27,7 @@ function mayLeave({ low, high }: Watch, { first, last }: Span): boolean {
 
 /**
  * Calls `onOutside` for the quoted ticks that the watch looks for, without reading the others.
- * Long spans are split before short ones, and `onOutside` may widen or shorten the watch, so the
- * first finds rule out most of the rest.
+ * They come in no set order, and `onOutside` may widen or shorten the watch as they do.
  */
 export function descend(
   pool: SamplePool,
@@ -41,7 +42,7 @@ export function descend(
       onOutside(point);
   }
 
-  const queue: Span[] = [];
+  let queue: Span[] = [];
   for (let tick = firstTick; tick <= watch.lastTick;) {
     const span = spanFrom(pool, tick, watch.lastTick);
     read(span.first);
@@ -49,12 +50,17 @@ export function descend(
     queue.push(span);
     tick = span.last.tick + 1;
   }
-  for (const span of queue) {
-    const innerTick = quotedTickFrom(pool, span.first.tick + 1);
-    if (innerTick < span.last.tick && innerTick <= watch.lastTick && mayLeave(watch, span)) {
-      const halves = halvesOf(span);
-      read(halves[0].last);
-      queue.push(halves[0], halves[1]);
+  for (const reach of REACHES) {
+    const passedOver: Span[] = [];
+    for (const span of queue) {
+      if (span.last.tick - span.first.tick < 2 || span.first.tick >= watch.lastTick) continue;
+      if (!mayLeave(watch, span, reach)) passedOver.push(span);
+      else if (quotedTickFrom(pool, span.first.tick + 1) < span.last.tick) {
+        const halves = halvesOf(span);
+        read(halves[0].last);
+        queue.push(halves[0], halves[1]);
+      }
     }
+    queue = passedOver;
   }
 }

@@ -10,8 +10,6 @@ const DEBUT_TICKS = TICKS_PER_DAY;
 const DEBUT_SD_RATIO = 1.8;
 const FADING_TICKS = 30 * TICKS_PER_DAY;
 const FADING_SD_RATIO = 0.25;
-const DORMANT_TICKS = 40 * 365 * TICKS_PER_DAY;
-const DORMANT_HOURLY_SD = 0.002;
 const AT_REST = wholeWalk(0, 0, 0);
 
 /** One of the walks that, end to end, are a token's life. Its ticks are on the token's own clock. */
@@ -23,37 +21,44 @@ export interface Stage {
   earlierReturn: number;
 }
 
+interface Plan {
+  draw: number;
+  hourlySd: number;
+  ticks: number;
+  /** Set where the stage may be cut short of its walk's end. */
+  walkTicks?: number;
+}
+
+const DORMANCY: Plan = { draw: DRAW.dormantWalk, hourlySd: 0.002, ticks: 40 * 365 * TICKS_PER_DAY };
+
 /**
  * A token has a wild debut, its prime, a fading month and dormancy. A fresh one has only a debut
  * and dormancy. A rug cuts that debut short and does not shape it, so no price can foretell one.
  */
-export function stageAt(pool: SamplePool, ownTick: number): Stage {
-  const { tokenSeed, slot } = pool;
-  const launchTick = tickOf(pool.createdAtMs);
-  const lastLiveTick = tickOf(pool.endsAtMs);
-  let startTick = launchTick;
-  let earlierReturn = 0;
-
-  /** The next stage if it holds the tick. Otherwise it is added up and left behind. */
-  function next(
-    draw: number,
-    hourlySd: number,
-    endTick: number,
-    lengthTicks = endTick - startTick
-  ): Stage | null {
-    const walk = wholeWalk(hash(tokenSeed, draw), hourlySd, lengthTicks);
-    if (ownTick < endTick) return { walk, startTick, endTick, earlierReturn };
-    earlierReturn += progressAt(walk, endTick - startTick).logReturn;
-    startTick = endTick;
-    return null;
+function plansOf({ slot, createdAtMs, endsAtMs }: SamplePool): Plan[] {
+  const { tier, hourlySd, periodDays } = slot;
+  const liveTicks = tickOf(endsAtMs) - tickOf(createdAtMs);
+  if (tier === 'fresh') {
+    const walkTicks = round(periodDays * TICKS_PER_DAY);
+    return [{ draw: DRAW.debutWalk, hourlySd, ticks: liveTicks, walkTicks }, DORMANCY];
   }
+  return [
+    { draw: DRAW.debutWalk, hourlySd: hourlySd * DEBUT_SD_RATIO, ticks: DEBUT_TICKS },
+    { draw: DRAW.primeWalk, hourlySd, ticks: liveTicks - DEBUT_TICKS },
+    { draw: DRAW.fadingWalk, hourlySd: hourlySd * FADING_SD_RATIO, ticks: FADING_TICKS },
+    DORMANCY,
+  ];
+}
 
-  const lively =
-    slot.tier === 'fresh'
-      ? next(DRAW.debutWalk, slot.hourlySd, lastLiveTick, round(slot.periodDays * TICKS_PER_DAY))
-      : (next(DRAW.debutWalk, slot.hourlySd * DEBUT_SD_RATIO, launchTick + DEBUT_TICKS) ??
-        next(DRAW.primeWalk, slot.hourlySd, lastLiveTick) ??
-        next(DRAW.fadingWalk, slot.hourlySd * FADING_SD_RATIO, lastLiveTick + FADING_TICKS));
-  const stage = lively ?? next(DRAW.dormantWalk, DORMANT_HOURLY_SD, startTick + DORMANT_TICKS);
-  return stage ?? { walk: AT_REST, startTick, endTick: Infinity, earlierReturn };
+export function stageAt(pool: SamplePool, ownTick: number): Stage {
+  let startTick = tickOf(pool.createdAtMs);
+  let earlierReturn = 0;
+  for (const { draw, hourlySd, ticks, walkTicks = ticks } of plansOf(pool)) {
+    const walk = wholeWalk(hash(pool.tokenSeed, draw), hourlySd, walkTicks);
+    const endTick = startTick + ticks;
+    if (ownTick < endTick) return { walk, startTick, endTick, earlierReturn };
+    earlierReturn += progressAt(walk, ticks).logReturn;
+    startTick = endTick;
+  }
+  return { walk: AT_REST, startTick, endTick: Infinity, earlierReturn };
 }

@@ -3,10 +3,12 @@ import { TICKS_PER_DAY, TICKS_PER_HOUR } from '@/lib/market/sample/time';
 
 const { sqrt } = Math;
 
+const [CLUSTER_FROM_TICKS, CLUSTER_TO_TICKS] = [TICKS_PER_HOUR, 4 * TICKS_PER_DAY];
+
 /** How far from even a span's variance is split. Most clustering is between an hour and days. */
 function tiltFor(spanTicks: number): number {
-  if (spanTicks > 4 * TICKS_PER_DAY) return 0.08;
-  return spanTicks > TICKS_PER_HOUR ? 0.27 : 0.1;
+  if (spanTicks > CLUSTER_TO_TICKS) return 0.08;
+  return spanTicks > CLUSTER_FROM_TICKS ? 0.27 : 0.1;
 }
 
 /** A span of a random walk whose two ends are known. Its ticks count from the walk's start. */
