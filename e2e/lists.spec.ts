@@ -88,3 +88,16 @@ test('a row swiped off the watchlist comes back with Undo', async ({ app, page }
   await app.tap('toast-action');
   await expect(app.id('watch-row')).toContainText('FROG');
 });
+
+test('sparklines are not even asked for until the first rows are drawn', async ({ app, page }) => {
+  await app.open();
+  await app.tap('gate-adult', 'gate-simulation');
+  const askedAtFirstRows = page.evaluate(async () => {
+    while (!document.querySelector('[data-testid="pool-row"]'))
+      await new Promise(requestAnimationFrame);
+    return globalThis.marketStandIn.calls.pricesAt;
+  });
+  await app.tap('gate-continue');
+  expect(await askedAtFirstRows).toBeUndefined();
+  await expect(app.all('sparkline')).toHaveCount(5);
+});
