@@ -21,6 +21,10 @@ export function sumCents<Item>(
   return items.reduce((sum, item) => sum + BigInt(centsOf(item) ?? 0), 0n);
 }
 
+/** Null for a share of nothing. */
+export const percentOfCents = (partCents: bigint, wholeCents: bigint): number | null =>
+  wholeCents ? (Number(partCents) / Number(wholeCents)) * 100 : null;
+
 export function costsOf(trades: readonly { feeCents: number; slippageCents: number }[]): Costs {
   const feeCents = sumCents(trades, (trade) => trade.feeCents);
   const slippageCents = sumCents(trades, (trade) => trade.slippageCents);

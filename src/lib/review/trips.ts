@@ -22,10 +22,6 @@ export function tripOf(trades: readonly BriefTrade[]): Trip {
 
 export const heldMs = ({ first, last }: Trip): number => last.atMs - first.atMs;
 
-/** Null where the buys were on a damaged page. */
-export const returnPercent = ({ spentCents }: Trip, resultCents: bigint): number | null =>
-  spentCents ? (Number(resultCents) / Number(spentCents)) * 100 : null;
-
 /** Sorts trades into trips as they come, oldest first. */
 export interface TripSorter {
   add(trade: BriefTrade): void;
