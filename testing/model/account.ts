@@ -21,12 +21,26 @@ export interface Buy {
   hasNotes: boolean;
 }
 
+/** Prices are null where a level is not set. */
+export interface Plan {
+  stop: bigint | null;
+  target: bigint | null;
+  percent: 25 | 50 | 100;
+}
+
+interface Held {
+  pool: number;
+  qty: bigint;
+  basis: bigint;
+  plan?: Plan;
+}
+
 /** The auditor's own books. They change only by the spec's rules, never by what the app reports. */
 export class Account {
   cash = 1_000_000n;
   realized = 0n;
   /** By token. */
-  positions = new Map<number, { pool: number; qty: bigint; basis: bigint }>();
+  positions = new Map<number, Held>();
   /** One line for each history entry, oldest first. */
   lines: string[] = [];
   buyTimesMs: number[] = [];
@@ -38,6 +52,11 @@ export class Account {
   afterReset(): Account {
     const { watched, hasPack, rules, pause } = this;
     return Object.assign(new Account(), { watched, hasPack, rules, pause });
+  }
+
+  setRules(rules: Partial<PackRules>): void {
+    if (!rules.rapidOn) this.buyTimesMs = [];
+    this.rules = rules;
   }
 
   followClock(): void {
@@ -61,7 +80,7 @@ export class Account {
     if (this.pause) return 'paused';
     if (!quote?.isRecent) return 'quote-not-recent';
     if ((this.positionIn(pool)?.pool ?? pool) !== pool) return 'other-pool';
-    if (spend < 100n) return 'below-minimum';
+    if (spend < 100n) return spend === this.capRoom(pool) ? 'cap-reached' : 'below-minimum';
     if (spend > this.cash) return 'more-than-cash';
     if (spend > (this.capRoom(pool) ?? spend)) return 'cap-reached';
     if (this.hasPack && !hasNotes) return 'notes';
@@ -72,17 +91,22 @@ export class Account {
     const fee = feeOn(spend);
     const qty = quantityBought(spend - fee, quote.price);
     const held = this.positionIn(pool) ?? { qty: 0n, basis: 0n };
-    this.positions.set(POOLS[pool].token, { pool, qty: held.qty + qty, basis: held.basis + spend });
+    this.positions.set(POOLS[pool].token, {
+      ...held,
+      pool,
+      qty: held.qty + qty,
+      basis: held.basis + spend,
+    });
     this.cash -= spend;
 
     const { rapidOn, rapidCount = 0, rapidWindowMin = 0, rapidPauseMin = 0 } = this.rules;
     const nowMs = Date.now();
-    if (this.hasPack) this.buyTimesMs = [...this.buyTimesMs.slice(-99), nowMs];
+    if (this.hasPack && rapidOn) this.buyTimesMs = [...this.buyTimesMs.slice(-99), nowMs];
     const inWindow = (atMs: number) => atMs <= nowMs && nowMs - atMs <= rapidWindowMin * MINUTE_MS;
     const isRapid = rapidOn && this.buyTimesMs.filter(inWindow).length >= rapidCount;
     if (isRapid) this.buyTimesMs = [];
-    const pause = isRapid ? this.startPause('rapid', rapidPauseMin) : null;
-    this.record('buy', pool, qty, quote, [spend, fee, null, this.hasPack, pause]);
+    const pause = isRapid ? this.startPause('rapid', rapidPauseMin, nowMs) : null;
+    this.record('buy', pool, qty, quote, [spend, fee, null, this.hasPack, pause, 'manual', nowMs]);
   }
 
   sellRefusal(pool: number, qty: bigint, quote: KnownQuote | null): string | null {
@@ -94,7 +118,7 @@ export class Account {
     return qty > held.qty ? 'more-than-held' : null;
   }
 
-  sell(pool: number, qty: bigint, quote: KnownQuote): void {
+  sell(pool: number, qty: bigint, quote: KnownQuote, trigger = 'manual', atMs = Date.now()): void {
     const held = this.positionIn(pool)!;
     const gross = grossOfSale(qty, quote.price);
     const fee = feeOn(gross);
@@ -108,17 +132,34 @@ export class Account {
 
     const { lossPauseOn, lossPauseMin = 0 } = this.rules;
     const isPausing = this.hasPack && lossPauseOn && result < 0n;
-    const pause = isPausing ? this.startPause('loss', lossPauseMin) : null;
-    this.record('sell', pool, qty, quote, [gross, fee, result, false, pause]);
+    const pause = isPausing ? this.startPause('loss', lossPauseMin, atMs) : null;
+    this.record('sell', pool, qty, quote, [gross, fee, result, false, pause, trigger, atMs]);
+  }
+
+  /** Looks at one tick of every pool, as someone who never looks away would. Gives what fired. */
+  watchTick(atMs: number, priceOf: (pool: number) => bigint | null): string[] {
+    return [...this.positions.values()].flatMap(({ pool, qty, plan }) => {
+      const price = plan ? priceOf(pool) : null;
+      if (!plan || price === null) return [];
+      const quote: KnownQuote = { price, isRecent: true, status: 'RECENT' };
+      if (plan.stop !== null && price <= plan.stop) {
+        this.sell(pool, qty, quote, 'stop', atMs);
+        return 'stop';
+      }
+      if (plan.target === null || price < plan.target) return [];
+      plan.target = null;
+      this.sell(pool, halfEven(qty * BigInt(plan.percent), 100n), quote, 'target', atMs);
+      return plan.percent === 100 ? 'target' : 'partial target';
+    });
   }
 
   hitCap({ pool, spend }: Buy): void {
     this.lines.push(['cap', POOLS[pool].listing.pairAddress, spend, Date.now()].join());
   }
 
-  private startPause(reason: string, minutes: number): string {
+  private startPause(reason: string, minutes: number, atMs: number): string {
     const lengthMs = minutes * MINUTE_MS;
-    const untilMs = Date.now() + lengthMs;
+    const untilMs = atMs + lengthMs;
     if (untilMs > (this.pause?.untilMs ?? 0)) this.pause = { untilMs, lengthMs };
     return reason;
   }
@@ -126,6 +167,6 @@ export class Account {
   private record(side: string, pool: number, qty: bigint, quote: KnownQuote, rest: unknown[]) {
     const { pairAddress } = POOLS[pool].listing;
     const fill = [quantityText(qty), priceText(quote.price), quote.status, !quote.isRecent];
-    this.lines.push([side, pairAddress, ...fill, ...rest, Date.now()].join());
+    this.lines.push([side, pairAddress, ...fill, ...rest].join());
   }
 }

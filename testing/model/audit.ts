@@ -22,7 +22,7 @@ function lineOf(entry: Entry): string {
     [trade.side, trade.pairAddress, trade.qty],
     [trade.quotePriceUsd, trade.quoteStatus, trade.usedLastKnown],
     [trade.grossCents, trade.feeCents, trade.realizedPnlCents],
-    [note !== undefined, pause?.reason, Date.parse(trade.createdAt)],
+    [note !== undefined, pause?.reason, trade.trigger, Date.parse(trade.createdAt)],
   ].join();
 }
 

@@ -22,6 +22,7 @@ export function createMarketView() {
   let busyAtMs = -Infinity;
   let orders = 0;
   let life: object | null = null;
+  let latestQuoteMs = 0;
 
   const counts = (request: Request): boolean => life !== null && request.life === life;
 
@@ -32,6 +33,13 @@ export function createMarketView() {
 
   const view = {
     online: true,
+    latestTradeMs: 0,
+
+    isClockBack: (): boolean => Math.max(latestQuoteMs, view.latestTradeMs) - Date.now() > 300_000,
+
+    acceptClock(): void {
+      [latestQuoteMs, view.latestTradeMs] = [0, Date.now()];
+    },
 
     ask(pool: number): Request {
       const sinceBusyMs = Date.now() - busyAtMs;
@@ -53,7 +61,9 @@ export function createMarketView() {
       if (!counts(request) || order < (answeredBy.get(pool) ?? 0)) return;
       answeredBy.set(pool, order);
       const before = said.get(pool);
+      if (before && view.isClockBack()) return;
       if (reply.kind === 'price') {
+        latestQuoteMs = Math.max(latestQuoteMs, Date.now());
         const atMs = Date.now() - reply.ageMs;
         said.set(pool, { price: priceAt(pool, reply.level), atMs, isWithdrawn: false });
       } else if (before) before.isWithdrawn = true;
@@ -64,7 +74,8 @@ export function createMarketView() {
       if (!last) return null;
       const ageMs = Date.now() - last.atMs;
       const isCutOff = !view.online || latest.isUnreachable;
-      const isRecent = !isCutOff && !last.isWithdrawn && ageMs >= -5000 && ageMs <= 60_000;
+      const isYoung = ageMs >= -5000 && ageMs <= 60_000 && !view.isClockBack();
+      const isRecent = !isCutOff && !last.isWithdrawn && isYoung;
       const lesser = last.isWithdrawn && !isCutOff ? 'NO_QUOTE' : 'STALE';
       return { price: last.price, isRecent, status: isRecent ? 'RECENT' : lesser };
     },
@@ -78,6 +89,7 @@ export function createMarketView() {
     startOver(isAlive: boolean): void {
       [said, answeredBy] = [new Map(), new Map()];
       latest = { order: 0, isUnreachable: false };
+      latestQuoteMs = view.latestTradeMs = 0;
       life = isAlive ? {} : null;
     },
   };

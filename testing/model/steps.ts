@@ -19,18 +19,18 @@ export const priceAt = (pool: number, level: number): bigint =>
 
 export const priceTextAt = (pool: number, level: number): string => priceText(priceAt(pool, level));
 
-type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
+export type ValueOf<Source> = Source extends fc.Arbitrary<infer Value> ? Value : never;
 
-const weighted = <Choices extends [number, fc.Arbitrary<unknown>][]>(...choices: Choices) =>
+export const weighted = <Choices extends [number, fc.Arbitrary<unknown>][]>(...choices: Choices) =>
   fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary }))) as fc.Arbitrary<
     ValueOf<Choices[number][1]>
   >;
-const mostly = <Value>(usual: Value, odds: number, ...others: Value[]) =>
+export const mostly = <Value>(usual: Value, odds: number, ...others: Value[]) =>
   fc.oneof(
     { weight: odds, arbitrary: fc.constant(usual) },
     { weight: 1, arbitrary: fc.constantFrom(...others) }
   );
-const step = <const Kind, Fields>(
+export const step = <const Kind, Fields>(
   kind: Kind,
   fields: { [Name in keyof Fields]: fc.Arbitrary<Fields[Name]> }
 ) => fc.record(fields).map((values) => ({ kind, ...(values as Fields) }));
@@ -89,6 +89,7 @@ export const anyStep = weighted(
   [35, step('answer', { request: fc.nat(3), reply })],
   [45, step('wait', { ms: fc.constantFrom(1, 1000, 9999, 10_000, 29_999, 30_000, 60_001) })],
   [12, step('set clock', { ms: fc.constantFrom(6000, 3_600_000, -4000, -45_000, -86_400_000) })],
+  [25, step('accept clock', {})],
   [12, step('network', { online: mostly(true, 4, false) })],
   [8, step('close ticket', { ticket: fc.nat(2), ...racing })],
   [5, step('watch', { pool, on: fc.boolean() })],

@@ -96,6 +96,12 @@ export class World {
       case 'set clock':
         shiftClock(step.ms);
         return this.followClock();
+      case 'accept clock':
+        if (view.isClockBack()) {
+          view.acceptClock();
+          this.tally('clock accepted');
+        }
+        return app.acceptClock();
       case 'network':
         return app.device.setOnline((view.online = step.online));
       case 'close ticket': {
@@ -108,7 +114,7 @@ export class World {
         account?.watched[step.on ? 'add' : 'delete'](POOLS[step.pool].token);
         return app.setWatched(POOLS[step.pool].listing, step.on);
       case 'rules':
-        if (account) account.rules = step.rules;
+        account?.setRules(step.rules);
         return app.pack.saveRules(step.rules);
       case 'purchase':
         this.purchase =
@@ -124,7 +130,9 @@ export class World {
         void app.record[step.kind]();
         this.account = account && step.kind === 'reset' ? account.afterReset() : null;
         if (!this.account) view.startOver(false);
-        return this.answer(this.open.at(-1), step.reply);
+        this.answer(this.open.at(-1), step.reply);
+        view.latestTradeMs = 0;
+        return;
       case 'age gate':
         if (!account) view.startOver(true);
         this.account ??= new Account();
@@ -216,7 +224,10 @@ export class World {
       const refusal =
         (isOpen ? refusalOn(taken.account!) : 'superseded') ??
         (this.diskFails ? 'not-saved' : null);
-      if (!refusal) fill();
+      if (!refusal) {
+        fill();
+        this.view.latestTradeMs = Math.max(this.view.latestTradeMs, Date.now());
+      }
       taken.state = refusal ? null : step.kind;
       this.due.push({ results, expected: refusal ?? step.kind, taps: step.taps });
       return refusal;

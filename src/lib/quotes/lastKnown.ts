@@ -1,6 +1,4 @@
-import type { LastKnownQuote as Priced, Quote } from '@/types/market';
-
-export type LastKnownQuote = Priced & { heard?: { atMs: number; clockEpoch: number } };
+import type { LastKnownQuote, Quote } from '@/types/market';
 
 /** By pool key. */
 export type LastKnownQuotes = Record<string, LastKnownQuote>;

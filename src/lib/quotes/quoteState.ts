@@ -1,7 +1,6 @@
 import { CLOCK_SKEW_MS, PROVIDER_TIMEOUT_MS, QUOTE_POLL_MS, RECENT_MS } from '@/constants/limits';
 import type { MarketFault } from '@/lib/market/marketData';
-import type { LastKnownQuote } from '@/lib/quotes/lastKnown';
-import type { Pool, QuoteStatus } from '@/types/market';
+import type { LastKnownQuote, Pool, QuoteStatus } from '@/types/market';
 
 /**
  * Why a quote is not RECENT. `lagging`: the provider has just sent this old price. `asking`: it is
