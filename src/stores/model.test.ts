@@ -1,11 +1,9 @@
-import * as fc from 'fast-check';
-
 import { freezeTime } from '@testing/model/fakeTime';
+import { eventsMet } from '@testing/model/runModel';
 import { anyStep } from '@testing/model/steps';
 import { World } from '@testing/model/world';
 
 const STEPS = Number(process.env.MODEL_STEPS ?? 30_000);
-const MAX_RUN_LENGTH = 2000;
 
 /** A run that never met one of these would prove less than it claims. */
 const EVENTS = [
@@ -21,22 +19,12 @@ freezeTime();
 test(
   `the stores agree with an independent auditor after each of ${STEPS} random steps`,
   async () => {
-    const counts: Record<string, number> = {};
-    const tally = (event: string) => void (counts[event] = (counts[event] ?? 0) + 1);
-    let taken = 0;
-    const agrees = fc.asyncProperty(
-      fc.array(anyStep, { maxLength: MAX_RUN_LENGTH, size: 'max' }),
-      async (steps) => {
-        await new World(tally).run(steps);
-        taken += steps.length;
-      }
-    );
-    for (let seed = fc.readConfigureGlobal().seed!; taken < STEPS; seed += 1) {
-      await fc.assert(agrees, { seed, numRuns: 1, unbiased: true });
-    }
-
-    if (process.env.MODEL_STEPS) console.table({ steps: taken, ...counts });
-    expect(Object.keys(counts).sort()).toEqual([...EVENTS].sort());
+    const events = await eventsMet(STEPS, {
+      anyStep,
+      maxRunLength: 2000,
+      run: (steps, tally) => new World(tally).run(steps),
+    });
+    expect(events).toEqual([...EVENTS].sort());
   },
   Math.max(300_000, STEPS * 10)
 );

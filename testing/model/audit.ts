@@ -61,3 +61,15 @@ export function auditQuote(app: App, pool: number, quote: KnownQuote | null): vo
 export async function auditHistory(app: App, account: Account): Promise<void> {
   agree('No trade is lost', (await app.entries()).map(lineOf), account.lines);
 }
+
+export function auditPlans(app: App, account: Account): void {
+  const text = (level?: bigint | null) => (level ? priceText(level) : null);
+  agree(
+    'Exits stand as they were set, until spent',
+    Object.values(app.book().positions).map(({ exits }) => [
+      exits?.stopPriceUsd,
+      exits?.targetPriceUsd,
+    ]),
+    [...account.positions.values()].map(({ plan }) => [text(plan?.stop), text(plan?.target)])
+  );
+}
