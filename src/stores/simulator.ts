@@ -20,6 +20,7 @@ import {
   type Saved,
   type WriteRefusal,
 } from '@/stores/record';
+import { createReview, type Review } from '@/stores/review';
 import { createSettlement } from '@/stores/settlement';
 import { openTicket, type Ticket } from '@/stores/tickets';
 import { createToasts, type Toasts } from '@/stores/toasts';
@@ -49,6 +50,7 @@ export interface Simulator {
   exits: ExitCommands;
   catalog: Catalog;
   pack: Pack;
+  review: Review;
   exporter: Exporter;
   toasts: Toasts;
   /** Notes typed into a ticket that was closed without a trade, by token key. */
@@ -111,6 +113,7 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
     exits: createExits(record, connection, trades, settlement),
     catalog,
     pack,
+    review: createReview(record),
     exporter: createExporter(device, record, now),
     toasts,
     drafts,
