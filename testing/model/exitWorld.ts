@@ -1,5 +1,6 @@
 import { armedIn, armedSinceMs } from '@/lib/exits/triggers';
 import { poolKey } from '@/lib/market/identity';
+import { isTradeEntry } from '@/types/book';
 import type { Outcome } from '@/types/outcome';
 import type { ExitLevels } from '@/types/records';
 
@@ -210,8 +211,11 @@ interface Order {
   send(app: App): Promise<Outcome<unknown, { reason: string }>>;
 }
 
-const tradesOf = async (app: App): Promise<string> =>
-  JSON.stringify((await app.entries()).map((entry) => entry.kind === 'trade' && entry.trade));
+/** Every field of every trade. */
+const tradesOf = async (app: App): Promise<string[][]> =>
+  (await app.entries())
+    .filter(isTradeEntry)
+    .map(({ trade }) => Object.entries(trade).map(String).sort());
 
 function auditShownPrices(app: App): void {
   if (app.phase() !== 'ready') return;
