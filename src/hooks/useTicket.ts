@@ -1,61 +1,45 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import { useConfirmation, type Confirmation, type Setback } from '@/hooks/useConfirmation';
+import { levelSetback, useExitsForm, type ExitsForm } from '@/hooks/useExitsForm';
+import { rootOf } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
-import {
-  buyFormSchema,
-  sellFormSchema,
-  type BuyFields,
-  type BuyValues,
-  type SellFields,
-  type SellValues,
-} from '@/lib/forms/ticketForms';
+import { fieldSetback, useTicketForm, type TicketForm } from '@/hooks/useTicketForm';
+import { exitPlan, isEdited, type ExitPlan } from '@/lib/forms/exitsForm';
+import { parseSellSize } from '@/lib/forms/sellSize';
+import type { TicketValues } from '@/lib/forms/ticketForms';
 import { tokenKey } from '@/lib/market/identity';
 import { fillWords } from '@/lib/trading/fillWords';
 import { refusalWords, type Refusal } from '@/lib/trading/refusals';
 import type { Confirmed, Ticket } from '@/stores/tickets';
+import type { Holding } from '@/types/book';
 import type { Listing } from '@/types/market';
-import type { Side } from '@/types/records';
-
-export type BuyForm = UseFormReturn<BuyFields, unknown, BuyValues>;
-export type SellForm = UseFormReturn<SellFields, unknown, SellValues>;
+import type { Side, Trade } from '@/types/records';
 
 export interface TicketState {
-  buyForm: BuyForm;
-  sellForm: SellForm;
-  isBusy: boolean;
-  /** The last refusal, unless it is shown beside a field. */
-  refusal: Refusal | null;
-  clearRefusal(): void;
+  form: TicketForm;
+  exitsForm: ExitsForm;
+  areExitsOpen: boolean;
+  setExitsOpen(isOpen: boolean): void;
+  confirmation: Confirmation;
   confirm(side: Side, previewPriceUsd: string): void;
 }
 
-const NO_NOTES = { thesis: '', invalidation: '' };
-const FOCUS = { shouldFocus: true };
-
-/** The ticket's two forms, and the way from Confirm to a toast or a refusal. */
+/** The ticket's forms, and the way from Confirm to a toast or a refusal. */
 export function useTicket(pool: Listing): TicketState {
-  const { openTicket, drafts, toasts } = useSimulator();
+  const simulator = useSimulator();
+  const { openTicket, drafts, toasts } = simulator;
   const navigation = useNavigation();
-  const draftKey = tokenKey(pool);
-  const [isBusy, setBusy] = useState(false);
-  const [refusal, setRefusal] = useState<Refusal | null>(null);
-  const buyForm: BuyForm = useForm({
-    resolver: zodResolver(buyFormSchema),
-    defaultValues: { amount: '', ...(drafts.get(draftKey) ?? NO_NOTES) },
-    mode: 'onChange',
-  });
-  const sellForm: SellForm = useForm({
-    resolver: zodResolver(sellFormSchema),
-    defaultValues: { quantity: '' },
-    mode: 'onChange',
-  });
+  const form = useTicketForm(pool);
+  const exitsForm = useExitsForm();
+  const [areExitsOpen, setExitsOpen] = useState(false);
+  const confirmation = useConfirmation(pool);
+  const holding = (): Holding | undefined => rootOf(simulator).book.positions[tokenKey(pool)];
 
   const ticket = useRef<Ticket>(null);
   useEffect(() => {
-    // An earlier toast would cover the checkbox.
+    // An earlier toast would cover the badge.
     toasts.dismiss();
     const opened = (ticket.current = openTicket());
     // The screen outlives its closing by an animation, and no buy may fill in that time.
@@ -66,50 +50,53 @@ export function useTicket(pool: Listing): TicketState {
     };
   }, [navigation, openTicket, toasts]);
 
-  useEffect(
-    () =>
-      buyForm.subscribe({
-        name: ['thesis', 'invalidation'],
-        formState: { values: true },
-        callback: ({ values: { thesis, invalidation } }) =>
-          drafts.set(draftKey, { thesis, invalidation }),
-      }),
-    [buyForm, draftKey, drafts]
-  );
+  function setbackOf(side: Side, refusal: Refusal): Setback {
+    if (refusal.reason === 'notes') return fieldSetback(form, refusal.problems);
+    // The pause's own notice says it, and ends with it.
+    if (refusal.reason === 'paused') return {};
+    const { title, aboutAmount } = refusalWords(refusal);
+    if (!aboutAmount) return { refusal };
+    return fieldSetback(form, side === 'buy' ? { amount: title } : { quantity: title });
+  }
 
-  function show(side: Side, refused: Refusal): void {
-    const { title: message, aboutAmount } = refusalWords(refused);
-    if (refused.reason === 'notes') {
-      for (const field of ['invalidation', 'thesis'] as const) {
-        if (refused.problems[field])
-          buyForm.setError(field, { message: refused.problems[field] }, FOCUS);
-      }
-    } else if (!aboutAmount) setRefusal(refused);
-    else if (side === 'buy') buyForm.setError('amount', { message }, FOCUS);
-    else sellForm.setError('quantity', { message }, FOCUS);
+  function announce(trade: Trade): void {
+    const review = (): void => navigation.navigate('Trip', { token: pool, tradeId: trade.id });
+    const action = holding() ? undefined : { label: 'Review', onPress: review };
+    toasts.show({ ...fillWords(trade), action });
   }
 
   async function send(side: Side, order: (open: Ticket) => Promise<Confirmed>): Promise<void> {
     if (!ticket.current) return;
-    setBusy(true);
-    setRefusal(null);
+    confirmation.begin();
     const result = await order(ticket.current);
-    if (!result.ok) {
-      setBusy(false);
-      return show(side, result.refusal);
-    }
-    if (side === 'buy') drafts.delete(draftKey);
-    toasts.show(fillWords(result.value));
+    if (!result.ok) return confirmation.end(setbackOf(side, result.refusal));
+    if (side === 'buy') drafts.delete(tokenKey(pool));
+    announce(result.value);
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function confirm(side: Side, previewPriceUsd: string): void {
-    const buy = ({ amount: spendCents, ...notes }: BuyValues): Promise<void> =>
-      send(side, (open) => open.buy({ pool, spendCents, previewPriceUsd, notes }));
-    const sell = ({ quantity: qty }: SellValues): Promise<void> =>
-      send(side, (open) => open.sell({ pool, qty }));
-    void (side === 'buy' ? buyForm.handleSubmit(buy) : sellForm.handleSubmit(sell))();
+  function buy({ amount, thesis, invalidation }: TicketValues, previewPriceUsd: string): void {
+    const order = { pool, spendCents: amount, previewPriceUsd, notes: { thesis, invalidation } };
+    const fields = exitsForm.getValues();
+    if (!isEdited(fields)) return void send('buy', (open) => open.buy(order));
+    const planAt = (quoteUsd: string): ExitPlan =>
+      exitPlan(fields, holding()?.exits ?? null, quoteUsd);
+    const setback = levelSetback(exitsForm, planAt(previewPriceUsd).problems);
+    if (!setback) {
+      return void send('buy', (open) => open.buy({ ...order, exits: (usd) => planAt(usd).levels }));
+    }
+    setExitsOpen(true);
+    confirmation.end(setback);
   }
 
-  return { buyForm, sellForm, isBusy, refusal, clearRefusal: () => setRefusal(null), confirm };
+  function sell(): void {
+    const qty = parseSellSize(form.getValues('quantity'), holding()?.qty ?? '0');
+    if (qty.ok) void send('sell', (open) => open.sell({ pool, qty: qty.value }));
+    else confirmation.end(fieldSetback(form, { quantity: qty.refusal }));
+  }
+
+  const confirm = (side: Side, previewPriceUsd: string): void =>
+    side === 'sell' ? sell() : void form.handleSubmit((values) => buy(values, previewPriceUsd))();
+
+  return { form, exitsForm, areExitsOpen, setExitsOpen, confirmation, confirm };
 }

@@ -1,18 +1,17 @@
 import * as z from 'zod/mini';
 
 import { typedField } from '@/lib/forms/typedField';
-import { parseQuantity, parseUsd } from '@/lib/money/typedAmount';
+import { parseUsd } from '@/lib/money/typedAmount';
 
-// The forms only read what was typed. The ledger judges it, so that refusals come in its order.
-
-export const buyFormSchema = z.object({
+/**
+ * Only reads what was typed. The ledger judges it, so that refusals come in its order. A sell's
+ * quantity means nothing without its holding, so `parseSellSize` reads that.
+ */
+export const ticketFormSchema = z.object({
   amount: typedField(parseUsd),
+  quantity: z.string(),
   thesis: z.string(),
   invalidation: z.string(),
 });
-export type BuyFields = z.input<typeof buyFormSchema>;
-export type BuyValues = z.output<typeof buyFormSchema>;
-
-export const sellFormSchema = z.object({ quantity: typedField(parseQuantity) });
-export type SellFields = z.input<typeof sellFormSchema>;
-export type SellValues = z.output<typeof sellFormSchema>;
+export type TicketFields = z.input<typeof ticketFormSchema>;
+export type TicketValues = z.output<typeof ticketFormSchema>;

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT_LENGTH, QUANTITY_PLACES } from '@/constants/limits';
 import { cents, fitsCents } from '@/lib/money/cents';
 import { nearestCents, plus } from '@/lib/money/decimal';
+import { unfolded } from '@/lib/money/display';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Cents } from '@/types/primitives';
 
@@ -95,7 +96,9 @@ export function parseQuantity(typed: string): Typed<string> {
   return places > QUANTITY_PLACES ? refused(`Use ${QUANTITY_PLACES} decimals at most.`) : qty;
 }
 
-export const parsePrice = (typed: string): Typed<string> => parseDecimal(typed, CURRENCY);
+/** Also reads a price that was copied from a screen, with its zeros folded. */
+export const parsePrice = (typed: string): Typed<string> =>
+  parseDecimal(unfolded(typed) ?? typed, CURRENCY);
 
 export const parsePercent = (typed: string): Typed<string> => parseDecimal(typed, PERCENT);
 

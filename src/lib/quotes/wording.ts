@@ -44,15 +44,15 @@ export const CAUSE_WORDS: Record<QuoteCause | 'clock-back' | 'asking', CauseWord
   },
   'no-price': {
     name: 'The provider has no price for this pool',
-    remedy: 'Buying opens when it sends one.',
+    remedy: 'Waiting for it to send one.',
   },
   asking: {
     name: 'Asking the provider for a price',
-    remedy: 'Buying opens when one arrives.',
+    remedy: '',
   },
   lagging: {
     name: 'This pool’s feed is lagging',
-    remedy: 'Buying opens with a price under a minute old.',
+    remedy: 'Waiting for a price under a minute old.',
   },
   clock: {
     name: 'The quote is dated in the future',

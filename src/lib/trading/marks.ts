@@ -1,5 +1,5 @@
 import { nearestCents } from '@/lib/money/decimal';
-import { NO_FIGURE, percentText, signedUsdText } from '@/lib/money/display';
+import { NO_FIGURE, percentText, shareText, signedUsdText } from '@/lib/money/display';
 import type { PositionSize } from '@/lib/trading/pricing';
 import type { Portfolio } from '@/types/records';
 
@@ -51,4 +51,12 @@ export function unrealizedText(mark: Mark | null): string {
   return mark
     ? `${signedUsdText(mark.unrealizedCents)} (${percentText(mark.unrealizedPercent)})`
     : NO_FIGURE;
+}
+
+/** An amount's size against equity. Unpriced positions are left out of that, so it may be less. */
+export function equityShareText(amountCents: number, totals: Totals): string {
+  if (totals.equityCents <= 0n) return NO_FIGURE;
+  const percent = (Math.abs(amountCents) / Number(totals.equityCents)) * 100;
+  if (percent > 0 && percent < 0.01) return '<0.01%';
+  return (totals.unpricedCount > 0 ? 'at most ' : '') + shareText(percent);
 }

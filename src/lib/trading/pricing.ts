@@ -5,6 +5,7 @@ import {
   distance,
   dollarsOf,
   fineQuotient,
+  isPositive,
   minus,
   nearestCents,
   nearestWhole,
@@ -66,6 +67,12 @@ export function sizeAfterBuy(size: PositionSize | undefined, fill: Fill): Positi
 export function sizeAfterSell(size: PositionSize, fill: SellFill): PositionSize {
   const basisOut = fill.netCents - fill.realizedPnlCents;
   return { qty: minus(size.qty, fill.qty), costBasis: cents(size.costBasis - basisOut) };
+}
+
+/** True where a sell would leave tokens that are worth under a cent. */
+export function leavesDust(size: PositionSize, fill: SellFill): boolean {
+  const leftUsd = times(minus(size.qty, fill.qty), fill.effectivePriceUsd);
+  return isPositive(leftUsd) && compare(leftUsd, '0.01') < 0;
 }
 
 export function portionOf(qty: string, percent: number | string): string {

@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 
 import type { Refresh } from '@/hooks/usePolling';
 import { useBusySeconds } from '@/hooks/useQuote';
+import { useSimulator } from '@/hooks/useSimulator';
 import { useTask } from '@/hooks/useTask';
 import type { ProviderRole } from '@/lib/market/marketData';
 import type { QuoteCause } from '@/lib/quotes/quoteState';
 import { CAUSE_WORDS } from '@/lib/quotes/wording';
-import { Notice } from '@/ui/shared/components/Notice';
+import { NOT_SAVED } from '@/lib/trading/refusals';
+import { Notice, type NoticeProps } from '@/ui/shared/components/Notice';
 
 interface Props {
   cause: QuoteCause;
@@ -18,28 +20,34 @@ interface Props {
   onRetry: Refresh;
 }
 
-/** Says what is wrong with the data and what ends it, with Retry where that can help. */
+/** Says what is wrong with the data and what ends it, with the action that can help. */
 export function CauseNotice({ cause, provider, title, effect, onRetry }: Props): ReactNode {
-  const waitSec = useBusySeconds(provider);
+  const { acceptClock, toasts } = useSimulator();
+  const busySec = useBusySeconds(provider);
   const retry = useTask(onRetry);
+  const accept = useTask(async () => {
+    if ((await acceptClock()).ok) await onRetry();
+    else toasts.show({ ...NOT_SAVED, isProblem: true });
+  });
+  const waitSec = cause === 'offline' || cause === 'clock-back' ? 0 : busySec;
   const { name, remedy } = CAUSE_WORDS[cause];
-  const sentences = [
-    title && `${name}.`,
-    effect,
-    waitSec > 0 && cause !== 'offline' ? `Try again in ${waitSec}s.` : remedy,
-  ];
-  // Offline, a bundled provider still lists its pools, but no quote can come.
-  const canHelp = cause !== 'offline' || provider === 'discovery';
+  const sentences = [title && `${name}.`, effect, waitSec ? `Try again in ${waitSec}s.` : remedy];
+
+  function action(): NoticeProps['action'] {
+    if (cause === 'clock-back') {
+      return { label: 'Accept time', onPress: accept.run, disabled: accept.isRunning };
+    }
+    // Offline, a bundled provider still lists its pools, but no quote can come.
+    if (cause === 'asking' || (cause === 'offline' && provider === 'quotes')) return undefined;
+    return { label: 'Retry', onPress: retry.run, disabled: retry.isRunning || waitSec > 0 };
+  }
+
   return (
     <Notice
       kind="caution"
       title={title ?? name}
       detail={sentences.filter(Boolean).join(' ')}
-      action={
-        canHelp
-          ? { label: 'Retry', onPress: retry.run, disabled: retry.isRunning || waitSec > 0 }
-          : undefined
-      }
+      action={action()}
     />
   );
 }

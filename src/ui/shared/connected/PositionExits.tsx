@@ -28,7 +28,7 @@ function WaitingLine(): ReactNode {
 /** A position's stop and target, in a row that opens their sheet. */
 export function PositionExits({ holding }: { holding: Holding }): ReactNode {
   const navigation = useNavigation();
-  const isOffered = useSimulator().connection.market.firstTouch !== undefined;
+  const isOffered = useSimulator().exits.isOffered;
   const levels = exitsText(holding.exits);
   if (!isOffered && levels === null) return null;
   return (

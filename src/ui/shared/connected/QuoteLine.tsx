@@ -33,13 +33,12 @@ function TickingBadge({ pool, testID, onPress }: Props & { onPress(): void }): R
   );
 }
 
-/** The badge, which explains the three statuses when tapped, opposite the data's source. */
-export const QuoteLine = memo(function QuoteLine(props: Props): ReactNode {
+/** The badge, which explains the three statuses when tapped. */
+export const QuoteStatusButton = memo(function QuoteStatusButton(props: Props): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
-    <View style={layout.spread}>
+    <>
       <TickingBadge {...props} onPress={() => setOpen(true)} />
-      <SourceTag />
       {isOpen && (
         <Dialog title="Quote status" onClose={() => setOpen(false)}>
           {quoteStatusSchema.options.map((status) => (
@@ -50,6 +49,16 @@ export const QuoteLine = memo(function QuoteLine(props: Props): ReactNode {
           ))}
         </Dialog>
       )}
-    </View>
+    </>
   );
 });
+
+/** The badge, opposite the data's source. */
+export function QuoteLine(props: Props): ReactNode {
+  return (
+    <View style={layout.spread}>
+      <QuoteStatusButton {...props} />
+      <SourceTag />
+    </View>
+  );
+}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { exactPriceText, NO_FIGURE, usdText } from '@/lib/money/display';
+import { NO_FIGURE, priceText, usdText } from '@/lib/money/display';
 import type { Fill } from '@/lib/trading/pricing';
 import { FactRow } from '@/ui/shared/components/FactRow';
 
@@ -14,12 +14,9 @@ export function FillFacts({
 }): ReactNode {
   return (
     <>
-      <FactRow label="Quote" value={priceUsd === null ? NO_FIGURE : exactPriceText(priceUsd)} />
+      <FactRow label="Quote" value={priceText(priceUsd)} />
       <FactRow label="Slippage" term="slippage" value="1%" />
-      <FactRow
-        label="Effective price"
-        value={fill ? exactPriceText(fill.effectivePriceUsd) : NO_FIGURE}
-      />
+      <FactRow label="Effective price" value={priceText(fill && fill.effectivePriceUsd)} />
       <FactRow label="Fee 0.25%" term="fee" value={fill ? usdText(fill.feeCents) : NO_FIGURE} />
     </>
   );

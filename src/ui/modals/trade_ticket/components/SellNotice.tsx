@@ -5,26 +5,22 @@ import { useQuoteState } from '@/hooks/useQuote';
 import { CAUSE_WORDS, lastKnownText } from '@/lib/quotes/wording';
 import { refusalWords } from '@/lib/trading/refusals';
 import type { PoolRef } from '@/types/market';
-import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 import { Notice } from '@/ui/shared/components/Notice';
+import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
 
 /** Says when a sell would use the last known price, or has none to use. */
 export function SellNotice({ pool, onRetry }: { pool: PoolRef; onRetry: Refresh }): ReactNode {
   const { cause, label } = useQuoteState(pool, (state) => ({
     cause: state.cause,
-    label: state.cause && state.priceUsd !== null ? lastKnownText(state) : null,
+    label:
+      state.cause && state.priceUsd !== null ? `Selling at the ${lastKnownText(state)}.` : null,
   }));
   if (!cause) return null;
-  if (label)
-    return (
-      <Notice kind="caution" title={CAUSE_WORDS[cause].name} detail={`Selling at the ${label}`} />
-    );
-  return (
-    <CauseNotice
-      title={refusalWords({ reason: 'no-price' }).title}
-      cause={cause}
-      provider="quotes"
-      onRetry={onRetry}
-    />
-  );
+  const trouble = { cause, provider: 'quotes', onRetry } as const;
+  if (label === null) {
+    return <CauseNotice {...trouble} title={refusalWords({ reason: 'no-price' }).title} />;
+  }
+  // Only the clock is the user's to put right.
+  if (cause === 'clock-back') return <CauseNotice {...trouble} effect={label} />;
+  return <Notice kind="caution" title={CAUSE_WORDS[cause].name} detail={label} />;
 }

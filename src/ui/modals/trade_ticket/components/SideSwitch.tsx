@@ -14,12 +14,11 @@ const SIDES = [
 
 interface Props {
   side: Side;
-  canSell: boolean;
   isLocked: boolean;
   onChoose(side: Side): void;
 }
 
-export function SideSwitch({ side, canSell, isLocked, onChoose }: Props): ReactNode {
+export function SideSwitch({ side, isLocked, onChoose }: Props): ReactNode {
   return (
     <View role="radiogroup" aria-label="Side" style={layout.row}>
       {SIDES.map(([option, text]) => (
@@ -30,7 +29,7 @@ export function SideSwitch({ side, canSell, isLocked, onChoose }: Props): ReactN
           touch="act"
           label={text}
           aria-checked={option === side}
-          disabled={isLocked || (option === 'sell' && !canSell)}
+          disabled={isLocked}
           onPress={() => onChoose(option)}
           style={[styles.side, option === side && styles[option]]}
         >

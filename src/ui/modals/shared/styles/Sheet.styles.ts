@@ -5,8 +5,8 @@ import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: palette.tabBar },
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
   sheet: {
-    flex: 1,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     borderTopLeftRadius: radii.sheet,
@@ -19,5 +19,7 @@ export const styles = StyleSheet.create({
     paddingTop: gaps.xs,
     paddingLeft: gaps.sheet,
     paddingRight: gaps.sm,
+    gap: gaps.xs,
   },
+  content: { paddingHorizontal: gaps.sheet, paddingBottom: gaps.sm, gap: gaps.sm },
 });

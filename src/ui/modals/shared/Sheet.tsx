@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { shortSymbolText } from '@/lib/text/symbol';
+import type { PoolRef } from '@/types/market';
+import { ContractLines } from '@/ui/modals/shared/ContractLines';
+import { styles } from '@/ui/modals/shared/styles/Sheet.styles';
+import { AppText } from '@/ui/shared/components/AppText';
+import { IconButton } from '@/ui/shared/components/IconButton';
+import { Scroller } from '@/ui/shared/components/Scroller';
+import { QuoteStatusButton } from '@/ui/shared/connected/QuoteLine';
+import { layout } from '@/ui/shared/styles/layout';
+
+interface HeaderProps {
+  /** Stands before the symbol in the title. */
+  verb: string;
+  pool: PoolRef;
+}
+
+interface Props extends HeaderProps {
+  /** Only as tall as its content, over the screen that opened it. */
+  isSmall?: boolean;
+  pinned: ReactNode;
+  children: ReactNode;
+}
+
+const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
+  const { goBack } = useNavigation();
+  return (
+    <View style={styles.header}>
+      <AppText
+        role="heading"
+        variant="dialogTitle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        style={layout.fill}
+      >
+        {`${verb} ${shortSymbolText(pool)}`}
+      </AppText>
+      <QuoteStatusButton testID="ticket-badge" pool={pool} />
+      <IconButton testID="ticket-close" icon="x" size={24} label="Close" onPress={goBack} />
+    </View>
+  );
+});
+
+/** A form about one pool. It shrinks above the keyboard, so that what is pinned stays in view. */
+export function Sheet({ verb, pool, isSmall = false, pinned, children }: Props): ReactNode {
+  const { goBack } = useNavigation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[isSmall ? styles.scrim : styles.backdrop, { paddingTop: top }]}
+    >
+      <View
+        onAccessibilityEscape={goBack}
+        style={[styles.sheet, isSmall ? layout.shrink : layout.fill, { paddingBottom: bottom }]}
+      >
+        <Header verb={verb} pool={pool} />
+        <Scroller contentContainerStyle={styles.content}>
+          <ContractLines pool={pool} />
+          {children}
+        </Scroller>
+        {pinned}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,62 @@
+import { useCallback, useMemo, type ReactNode } from 'react';
+
+import { MIN_BUY_CENTS } from '@/constants/limits';
+import { useBook } from '@/hooks/useLive';
+import type { TicketForm } from '@/hooks/useTicketForm';
+import { capRoomCents } from '@/lib/discipline/cap';
+import { briefUsdText, plainUsd, usdText } from '@/lib/money/display';
+import type { PoolRef } from '@/types/market';
+import { Presets } from '@/ui/modals/shared/Presets';
+import { FormField } from '@/ui/shared/components/FormField';
+
+const DOLLAR_PRESETS = ['50', '100', '500'].map((value) => ({
+  id: `ticket-preset-usd-${value}`,
+  text: `$${value}`,
+  value,
+}));
+
+interface Props {
+  pool: PoolRef;
+  form: TicketForm;
+  typed: string;
+  isLocked: boolean;
+}
+
+export function AmountInput({ pool, form, typed, isLocked }: Props): ReactNode {
+  const { cash, roomCents } = useBook((book) => ({
+    cash: book.portfolio.cash,
+    roomCents: capRoomCents(book, pool),
+  }));
+  // With no room left, the smallest buy gets the refusal that names the limit.
+  const most = plainUsd(Math.max(MIN_BUY_CENTS, Math.min(cash, roomCents ?? cash)));
+  const presets = useMemo(
+    () => [...DOLLAR_PRESETS, { id: 'ticket-preset-max', text: 'Max', value: most }],
+    [most]
+  );
+  const fill = useCallback(
+    (text: string) => form.setValue('amount', text, { shouldValidate: true }),
+    [form]
+  );
+  const room = roomCents === null ? '' : ` · ${briefUsdText(roomCents)} left under your cap`;
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="amount"
+        testID="ticket-amount"
+        label="Amount in USD"
+        aside={`Cash ${usdText(cash)}${room}`}
+        placeholder="0.00"
+        inputMode="decimal"
+        readOnly={isLocked}
+      />
+      <Presets
+        label="Amounts"
+        presets={presets}
+        chosen={presets.some(({ value }) => value === typed) ? typed : null}
+        isLocked={isLocked}
+        onChoose={fill}
+      />
+    </>
+  );
+}

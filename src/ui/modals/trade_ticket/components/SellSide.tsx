@@ -1,0 +1,95 @@
+import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useKnownPrice } from '@/hooks/useQuote';
+import type { TicketForm } from '@/hooks/useTicketForm';
+import { sellPreview } from '@/lib/forms/sellSize';
+import { NO_FIGURE, quantityText, signedUsdText, usdText } from '@/lib/money/display';
+import { leavesDust } from '@/lib/trading/pricing';
+import type { Holding } from '@/types/book';
+import { Presets } from '@/ui/modals/shared/Presets';
+import { LeadFact } from '@/ui/modals/trade_ticket/components/LeadFact';
+import { SellDetails } from '@/ui/modals/trade_ticket/components/SellDetails';
+import { ThinPoolLine } from '@/ui/modals/trade_ticket/components/ThinPoolLine';
+import { FactCard } from '@/ui/shared/components/FactCard';
+import { FactRow } from '@/ui/shared/components/FactRow';
+import { Field } from '@/ui/shared/components/Field';
+import { Notice } from '@/ui/shared/components/Notice';
+import { toneOf } from '@/ui/shared/styles/palette';
+
+const ALL = '100%';
+const SHARES = [25, 50, 100].map((percent) => ({
+  id: `ticket-preset-${percent}`,
+  text: `${percent}%`,
+  value: `${percent}%`,
+}));
+
+interface Props {
+  holding: Holding;
+  form: TicketForm;
+  isLocked: boolean;
+}
+
+/** A preset types its percentage into the field, so the field alone says what is sold. */
+export function SellSide({ holding, form, isLocked }: Props): ReactNode {
+  const { field, fieldState } = useController({ control: form.control, name: 'quantity' });
+  const { ref, value: typed, onChange } = field;
+  const priceUsd = useKnownPrice(holding);
+  const preview = useMemo(() => sellPreview(typed, holding, priceUsd), [typed, holding, priceUsd]);
+  // The field and the proceeds are drawn first, and the rest follows.
+  const later = useDeferredValue<typeof preview | null>(preview, null);
+  const choose = useCallback(
+    (text: string) => form.setValue('quantity', text, { shouldValidate: true }),
+    [form]
+  );
+  const { fill, problem } = preview;
+  const isDusty = fill !== null && leavesDust(holding, fill);
+
+  return (
+    <>
+      <Field
+        ref={ref}
+        testID="ticket-quantity"
+        label="Quantity or percent"
+        aside={`You hold ${quantityText(holding.qty)}`}
+        placeholder="0"
+        inputMode="decimal"
+        readOnly={isLocked}
+        value={typed}
+        onChangeText={onChange}
+        error={problem ?? fieldState.error?.message}
+      />
+      <Presets
+        label="Shares of your holding"
+        presets={SHARES}
+        chosen={fill?.qty === holding.qty ? ALL : typed}
+        isLocked={isLocked}
+        onChoose={choose}
+      />
+      <FactCard>
+        <LeadFact
+          label="Net proceeds"
+          testID="ticket-net"
+          value={fill ? usdText(fill.netCents) : NO_FIGURE}
+        />
+        {fill && <ThinPoolLine pool={holding} side="sell" grossCents={fill.grossCents} />}
+        <FactRow
+          label="Realized P&L"
+          term="realized"
+          value={fill ? signedUsdText(fill.realizedPnlCents) : NO_FIGURE}
+          tone={toneOf(fill?.realizedPnlCents)}
+        />
+      </FactCard>
+      {isDusty && (
+        <Notice
+          detail="This leaves tokens worth less than a cent."
+          action={{ label: 'Sell 100%', onPress: () => choose(ALL), disabled: isLocked }}
+        />
+      )}
+      {!isDusty && fill?.netCents === 0 && (
+        <Notice detail="These tokens are worth less than a cent, so this sell brings in $0.00. It still goes through." />
+      )}
+      {later && <SellDetails holding={holding} priceUsd={priceUsd} fill={later.fill} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+import { useCanBuy } from '@/hooks/useHolding';
+import type { Refresh } from '@/hooks/usePolling';
+import { useKnownPrice } from '@/hooks/useQuote';
+import type { TicketState } from '@/hooks/useTicket';
+import type { PoolRef } from '@/types/market';
+import type { Side } from '@/types/records';
+import { ConfirmBar } from '@/ui/modals/shared/ConfirmBar';
+import { NamesakeNotice } from '@/ui/modals/trade_ticket/components/NamesakeNotice';
+import { SellNotice } from '@/ui/modals/trade_ticket/components/SellNotice';
+import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
+import { BuyNotice } from '@/ui/shared/connected/BuyNotice';
+import { SIDE_TONES } from '@/ui/shared/styles/palette';
+
+interface Props {
+  pool: PoolRef;
+  side: Side;
+  ticket: TicketState;
+  hasExitFilled: boolean;
+  onRetry: Refresh;
+}
+
+export function TicketBar({ pool, side, ticket, hasExitFilled, onRetry }: Props): ReactNode {
+  const canBuy = useCanBuy(pool);
+  const priceUsd = useKnownPrice(pool);
+  const isDrawn = useDeferredValue(true, false);
+  const { isBusy, refusal } = ticket.confirmation;
+
+  function notice(): ReactNode {
+    if (hasExitFilled) return <RefusalNotice refusal={{ reason: 'exit-filled' }} />;
+    if (side === 'sell') {
+      return refusal ? (
+        <RefusalNotice refusal={refusal} />
+      ) : (
+        <SellNotice pool={pool} onRetry={onRetry} />
+      );
+    }
+    return (
+      <BuyNotice pool={pool} refusal={refusal} onRetry={onRetry}>
+        {isDrawn && <NamesakeNotice pool={pool} />}
+      </BuyNotice>
+    );
+  }
+
+  return (
+    <ConfirmBar
+      kind={SIDE_TONES[side]}
+      isOpen={priceUsd !== null && !hasExitFilled && (side === 'sell' || canBuy)}
+      isBusy={isBusy}
+      onConfirm={() => priceUsd !== null && ticket.confirm(side, priceUsd)}
+    >
+      {notice()}
+    </ConfirmBar>
+  );
+}

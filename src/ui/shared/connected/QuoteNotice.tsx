@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import type { Refresh } from '@/hooks/usePolling';
+import { useQuoteFault, useQuoteState } from '@/hooks/useQuote';
+import { refusalWords, type Refusal } from '@/lib/trading/refusals';
+import type { PoolRef } from '@/types/market';
+import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
+import { CauseNotice } from '@/ui/shared/connected/CauseNotice';
+
+export interface QuoteNoticeProps {
+  pool: PoolRef;
+  onRetry: Refresh;
+  /** Why the last Confirm did nothing. */
+  refusal?: Refusal;
+  /** Shown while all is well. */
+  children?: ReactNode;
+}
+
+/** The one notice that matters most to an action that needs a RECENT quote. */
+export function QuoteNotice({ pool, onRetry, refusal, children }: QuoteNoticeProps): ReactNode {
+  const cause = useQuoteState(pool, (state) => state.cause);
+  const fault = useQuoteFault();
+  const retry = { provider: 'quotes', onRetry } as const;
+  if (refusal?.reason === 'quote-not-recent') {
+    const { title } = refusalWords(refusal);
+    return <CauseNotice {...retry} title={title} cause={cause ?? fault ?? refusal.cause} />;
+  }
+  if (cause) return <CauseNotice {...retry} title="Quote not recent" cause={cause} />;
+  if (refusal) return <RefusalNotice refusal={refusal} />;
+  return fault ? <CauseNotice {...retry} cause={fault} /> : children;
+}

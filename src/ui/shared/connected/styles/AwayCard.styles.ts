@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+
+import { gaps, radii } from '@/ui/shared/styles/gaps';
+import { palette } from '@/ui/shared/styles/palette';
+
+export const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: gaps.gutter,
+    marginTop: gaps.sm,
+    paddingLeft: 12,
+    borderWidth: 1,
+    borderColor: palette.teal,
+    borderRadius: radii.control,
+    backgroundColor: palette.card,
+  },
+  // Three rows and the top of a fourth, which shows that it scrolls.
+  rows: { maxHeight: 184 },
+  row: {
+    marginRight: 12,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+});
