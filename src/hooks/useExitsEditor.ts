@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useConfirmation, type Confirmation } from '@/hooks/useConfirmation';
 import { levelSetback, useExitsForm, type ExitsForm } from '@/hooks/useExitsForm';
+import { rootOf } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
-import { exitPlan, type ExitKind } from '@/lib/forms/exitsForm';
+import { exitPlan, type ExitKind, type ExitPlan } from '@/lib/forms/exitsForm';
+import { tokenKey } from '@/lib/market/identity';
 import { exitsText } from '@/lib/trading/exitWords';
 import type { Refusal } from '@/lib/trading/refusals';
-import type { Toast } from '@/stores/toasts';
 import type { PoolRef } from '@/types/market';
 import type { Outcome } from '@/types/outcome';
 import type { ExitLevels } from '@/types/records';
@@ -20,16 +21,18 @@ export interface ExitsEditor {
 
 /** The way from the exits sheet to a toast or a refusal. */
 export function useExitsEditor(pool: PoolRef): ExitsEditor {
-  const { exits, toasts } = useSimulator();
+  const simulator = useSimulator();
+  const { exits, toasts } = simulator;
   const navigation = useNavigation();
   const form = useExitsForm();
   const confirmation = useConfirmation(pool);
 
-  async function send(change: Promise<Outcome<unknown, Refusal>>, toast: Toast): Promise<void> {
+  async function send(change: Promise<Outcome<unknown, Refusal>>, title: string): Promise<void> {
     confirmation.begin();
     const result = await change;
     if (!result.ok) return confirmation.end({ refusal: result.refusal });
-    toasts.show(toast);
+    const now = rootOf(simulator).book.positions[tokenKey(pool)]?.exits ?? null;
+    toasts.show({ title, detail: exitsText(now) ?? 'This position has no stop or target.' });
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -37,15 +40,17 @@ export function useExitsEditor(pool: PoolRef): ExitsEditor {
     form,
     confirmation,
     save(held, quoteUsd) {
-      const { levels, problems } = exitPlan(form.getValues(), held, quoteUsd);
-      const setback = levelSetback(form, problems);
+      const planAt = (usd: string): ExitPlan => exitPlan(form.getValues(), held, usd);
+      const setback = levelSetback(form, planAt(quoteUsd).problems);
       if (setback) return confirmation.end(setback);
-      const detail = exitsText(levels) ?? 'No stop and no target';
-      void send(exits.set(pool, levels), { title: 'Exits saved', detail });
+      void send(
+        exits.set(pool, (usd) => planAt(usd).levels),
+        'Exits saved'
+      );
     },
     remove(kinds) {
       const only = kinds.length === 1 ? kinds[0] : undefined;
-      void send(exits.remove(pool, only), { title: `Removed your ${kinds.join(' and ')}` });
+      void send(exits.remove(pool, only), `Removed your ${kinds.join(' and ')}`);
     },
   };
 }

@@ -21,10 +21,10 @@ export const STATUS_MEANINGS: Record<QuoteStatus, string> = {
 interface CauseWords {
   name: string;
   /** What ends it. */
-  remedy: string;
+  remedy?: string;
 }
 
-export const CAUSE_WORDS: Record<QuoteCause | 'clock-back' | 'asking', CauseWords> = {
+export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
   offline: {
     name: 'You are offline',
     remedy: 'Prices resume when you reconnect.',
@@ -48,7 +48,6 @@ export const CAUSE_WORDS: Record<QuoteCause | 'clock-back' | 'asking', CauseWord
   },
   asking: {
     name: 'Asking the provider for a price',
-    remedy: '',
   },
   lagging: {
     name: 'This pool’s feed is lagging',
@@ -64,10 +63,12 @@ export const CAUSE_WORDS: Record<QuoteCause | 'clock-back' | 'asking', CauseWord
   },
 };
 
+export const ageSecText = (ageSec: number): string =>
+  ageSec < secondsInHour ? `${ageSec}s` : ageText(ageSec * 1000);
+
 function quoteAgeText(state: QuoteState): string | null {
   const ageSec = ageSecOf(state);
-  if (ageSec === null) return null;
-  return ageSec < secondsInHour ? `${ageSec}s` : ageText(ageSec * 1000);
+  return ageSec === null ? null : ageSecText(ageSec);
 }
 
 export function lastKnownText(state: QuoteState): string {

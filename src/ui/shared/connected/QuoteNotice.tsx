@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { Refresh } from '@/hooks/usePolling';
 import { useQuoteFault, useQuoteState } from '@/hooks/useQuote';
+import { useShownCause } from '@/hooks/useShownCause';
+import type { QuoteCause } from '@/lib/quotes/quoteState';
 import { refusalWords, type Refusal } from '@/lib/trading/refusals';
 import type { PoolRef } from '@/types/market';
 import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
@@ -16,6 +18,15 @@ export interface QuoteNoticeProps {
   children?: ReactNode;
 }
 
+function BlockedNotice({
+  pool,
+  cause,
+  onRetry,
+}: QuoteNoticeProps & { cause: QuoteCause }): ReactNode {
+  const shown = useShownCause(pool, cause);
+  return <CauseNotice title="Quote not recent" cause={shown} provider="quotes" onRetry={onRetry} />;
+}
+
 /** The one notice that matters most to an action that needs a RECENT quote. */
 export function QuoteNotice({ pool, onRetry, refusal, children }: QuoteNoticeProps): ReactNode {
   const cause = useQuoteState(pool, (state) => state.cause);
@@ -25,7 +36,7 @@ export function QuoteNotice({ pool, onRetry, refusal, children }: QuoteNoticePro
     const { title } = refusalWords(refusal);
     return <CauseNotice {...retry} title={title} cause={cause ?? fault ?? refusal.cause} />;
   }
-  if (cause) return <CauseNotice {...retry} title="Quote not recent" cause={cause} />;
+  if (cause) return <BlockedNotice pool={pool} cause={cause} onRetry={onRetry} />;
   if (refusal) return <RefusalNotice refusal={refusal} />;
   return fault ? <CauseNotice {...retry} cause={fault} /> : children;
 }

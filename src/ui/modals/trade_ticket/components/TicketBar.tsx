@@ -13,6 +13,8 @@ import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
 import { BuyNotice } from '@/ui/shared/connected/BuyNotice';
 import { SIDE_TONES } from '@/ui/shared/styles/palette';
 
+const FULL_STORAGE_ADVICE = 'Storage may be full. Room is kept for selling 100% of a position.';
+
 interface Props {
   pool: PoolRef;
   side: Side;
@@ -29,13 +31,11 @@ export function TicketBar({ pool, side, ticket, hasExitFilled, onRetry }: Props)
 
   function notice(): ReactNode {
     if (hasExitFilled) return <RefusalNotice refusal={{ reason: 'exit-filled' }} />;
-    if (side === 'sell') {
-      return refusal ? (
-        <RefusalNotice refusal={refusal} />
-      ) : (
-        <SellNotice pool={pool} onRetry={onRetry} />
-      );
+    if (side === 'sell' && refusal) {
+      const advice = refusal.reason === 'not-saved' ? FULL_STORAGE_ADVICE : undefined;
+      return <RefusalNotice refusal={refusal} advice={advice} />;
     }
+    if (side === 'sell') return <SellNotice pool={pool} onRetry={onRetry} />;
     return (
       <BuyNotice pool={pool} refusal={refusal} onRetry={onRetry}>
         {isDrawn && <NamesakeNotice pool={pool} />}
