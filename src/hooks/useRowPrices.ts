@@ -1,7 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
 
 import { useSimulator } from '@/hooks/useSimulator';
 import { afterFrame } from '@/lib/delay';
@@ -9,7 +7,6 @@ import { poolKey } from '@/lib/market/identity';
 import type { Pool } from '@/types/market';
 
 const POINTS = 24;
-const FIRST_WAIT_MS = 300;
 
 /** The same span as the row's change: 24 hours, or since launch. */
 function momentsOf({ pricedAt, createdAt }: Pool): number[] {
@@ -35,16 +32,4 @@ export function useRowPrices(pool: Pool): number[] | undefined {
     staleTime: Infinity,
     gcTime: millisecondsInMinute,
   }).data;
-}
-
-/** True once rows have been on screen a moment, so that sparklines delay neither them nor a tap. */
-export function useIsTimeForSparklines(hasRows: boolean): boolean {
-  const [isTime, setIsTime] = useState(false);
-  const isWaiting = useIsFocused() && hasRows && !isTime;
-  useEffect(() => {
-    if (!isWaiting) return;
-    const timer = setTimeout(() => setIsTime(true), FIRST_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [isWaiting]);
-  return isTime;
 }

@@ -4,12 +4,12 @@ import type { FlatList } from 'react-native';
 import { CHAIN_IDS, CHAINS } from '@/constants/chains';
 import { useDiscoverList } from '@/hooks/useDiscoverList';
 import { FIRST_LIST } from '@/hooks/usePoolList';
-import { useIsTimeForSparklines } from '@/hooks/useRowPrices';
 import { useTask } from '@/hooks/useTask';
 import type { ListedPool } from '@/lib/lists/rows';
 import type { ChainId, Segment } from '@/types/market';
 import { ListBar } from '@/ui/screens/discover/components/ListBar';
 import { PoolRows, type Place } from '@/ui/screens/discover/components/PoolRows';
+import { SparklineDelay } from '@/ui/screens/discover/components/PoolSparkline';
 import { ChipRow } from '@/ui/shared/components/ChipRow';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
@@ -27,7 +27,6 @@ export function DiscoverScreen(): ReactNode {
   const [segment, setSegment] = useState<Segment>(FIRST_LIST.segment);
   const list = useDiscoverList(chain, segment);
   const refresh = useTask(list.refresh);
-  const hasSparklines = useIsTimeForSparklines(list.rows !== null);
   const [places] = useState(() => new Map<string, Place>());
   const scroller = useRef<FlatList<ListedPool>>(null);
   const name = `${chain}:${segment}`;
@@ -40,15 +39,16 @@ export function DiscoverScreen(): ReactNode {
         list={list}
         onReorder={() => scroller.current?.scrollToOffset({ offset: 0, animated: false })}
       />
-      <PoolRows
-        key={name}
-        ref={scroller}
-        list={list}
-        refresh={refresh}
-        hasSparklines={hasSparklines}
-        place={places.get(name)}
-        onMove={(place) => places.set(name, place)}
-      />
+      <SparklineDelay hasRows={list.rows !== null}>
+        <PoolRows
+          key={name}
+          ref={scroller}
+          list={list}
+          refresh={refresh}
+          place={places.get(name)}
+          onMove={(place) => places.set(name, place)}
+        />
+      </SparklineDelay>
     </Page>
   );
 }

@@ -24,7 +24,7 @@ interface Props {
   figure?: string;
   figureTone?: Tone;
   lines: RowLine[];
-  /** Fills what room is left between name and figure. False keeps that room for later. */
+  /** Fills what room is left between name and figure. */
   chart?: ReactNode;
 }
 

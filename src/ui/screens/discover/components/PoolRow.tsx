@@ -1,23 +1,15 @@
 import { memo, type ReactNode } from 'react';
 
-import { useRowPrices } from '@/hooks/useRowPrices';
 import type { ListedPool } from '@/lib/lists/rows';
 import { NO_FIGURE, percentText, roughUsdText, rowPriceText } from '@/lib/money/display';
 import { pairSuffix } from '@/lib/text/captions';
 import { ageText } from '@/lib/text/time';
 import type { Pool } from '@/types/market';
+import { PoolSparkline } from '@/ui/screens/discover/components/PoolSparkline';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
-import { Sparkline } from '@/ui/shared/components/Sparkline';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
 import { StatusTag } from '@/ui/shared/connected/QuoteBadge';
 import { changeTone } from '@/ui/shared/styles/palette';
-
-function PoolSparkline({ pool }: { pool: Pool }): ReactNode {
-  const prices = useRowPrices(pool);
-  return (
-    prices && <Sparkline testID="sparkline" values={prices} tone={changeTone(pool.change24h)} />
-  );
-}
 
 function factsOf({ createdAt, pricedAt, liquidityUsd }: Pool): string {
   const age =
@@ -25,11 +17,7 @@ function factsOf({ createdAt, pricedAt, liquidityUsd }: Pool): string {
   return `Liq ${roughUsdText(liquidityUsd)} · Age ${age}`;
 }
 
-interface Props extends ListedPool {
-  hasSparkline: boolean;
-}
-
-export const PoolRow = memo(function PoolRow({ pool, status, hasSparkline }: Props): ReactNode {
+export const PoolRow = memo(function PoolRow({ pool, status }: ListedPool): ReactNode {
   const { priceUsd, change24h } = pool;
   const facts = status === 'gone' ? 'No longer in this list' : factsOf(pool);
   return (
@@ -40,7 +28,7 @@ export const PoolRow = memo(function PoolRow({ pool, status, hasSparkline }: Pro
         tags={status !== 'RECENT' && status !== 'gone' && <StatusTag status={status} />}
         figure={rowPriceText(priceUsd)}
         lines={[{ left: facts, right: percentText(change24h), tone: changeTone(change24h) }]}
-        chart={status === 'RECENT' ? hasSparkline && <PoolSparkline pool={pool} /> : undefined}
+        chart={status === 'RECENT' ? <PoolSparkline pool={pool} /> : undefined}
       />
     </TokenTap>
   );

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
 
 import type { DiscoverList } from '@/hooks/useDiscoverList';
@@ -21,13 +21,14 @@ interface Props {
   ref: RefObject<FlatList<ListedPool> | null>;
   list: DiscoverList;
   refresh: Task<unknown>;
-  hasSparklines: boolean;
   /** Where the list starts when it is mounted. */
   place: Place | undefined;
   onMove(place: Place): void;
 }
 
-export function PoolRows({ ref, list, refresh, hasSparklines, place, onMove }: Props): ReactNode {
+const renderRow = ({ item }: { item: ListedPool }): ReactElement => <PoolRow {...item} />;
+
+export function PoolRows({ ref, list, refresh, place, onMove }: Props): ReactNode {
   const [start] = useState(place);
   const hasStarted = useRef(false);
   const empty = list.rows && (
@@ -42,7 +43,7 @@ export function PoolRows({ ref, list, refresh, hasSparklines, place, onMove }: P
       ref={ref}
       data={list.rows}
       keyExtractor={rowKey}
-      renderItem={({ item }) => <PoolRow {...item} hasSparkline={hasSparklines} />}
+      renderItem={renderRow}
       refresh={refresh}
       // Rows are drawn only near the screen, so the room to scroll back into is made beforehand.
       contentContainerStyle={start && { minHeight: start.bottom }}
