@@ -6,7 +6,6 @@ export function fakeFiles() {
   const exportFile = {
     text: null as string | null,
     kind: null as FileKind | null,
-    share: async (parts: string[]) => void (exportFile.text = parts.join('')),
     create(kind: FileKind): Draft {
       const pieces: string[] = [];
       return {

@@ -5,11 +5,6 @@ import { EXPORT_FILES } from '@/constants/files';
 import type { ExportFile } from '@/lib/device/filePorts';
 
 export const exportFile: ExportFile = {
-  async share(parts) {
-    const draft = exportFile.create('record');
-    parts.forEach(draft.append);
-    await draft.share();
-  },
   create(kind) {
     const { name, ...type } = EXPORT_FILES[kind];
     const file = new File(Paths.cache, name);

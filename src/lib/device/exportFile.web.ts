@@ -9,11 +9,6 @@ async function remove(): Promise<void> {
 }
 
 export const exportFile: ExportFile = {
-  async share(parts) {
-    const draft = exportFile.create('record');
-    parts.forEach(draft.append);
-    await draft.share();
-  },
   create(kind) {
     const { name, mimeType } = EXPORT_FILES[kind];
     // A Blob of Blobs refers to their bytes, where one of strings would copy them all at once.

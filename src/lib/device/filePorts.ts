@@ -8,7 +8,6 @@ export interface Draft {
 }
 
 export interface ExportFile {
-  share(parts: string[]): Promise<void>;
   /** Starts an empty file, in place of the last one of its kind. */
   create(kind: FileKind): Draft;
   /** Removes the app's own copy of every kind. */

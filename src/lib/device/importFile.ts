@@ -12,6 +12,16 @@ export const importFile: ImportFile = {
     const asset = (await getDocumentAsync({ copyToCacheDirectory })).assets?.[0];
     if (!asset) return null;
     const copy = new File(asset.uri);
-    return { sizeBytes: copy.size, bytes: () => copy.bytes(), release: () => copy.delete() };
+    return {
+      sizeBytes: copy.size,
+      bytes: () => copy.bytes(),
+      release() {
+        try {
+          copy.delete();
+        } catch {
+          // The copy is in a folder that the system clears by itself.
+        }
+      },
+    };
   },
 };
