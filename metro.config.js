@@ -5,6 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 /** Builds for tests and benchmarks, each of which swaps one module. Shipped builds set no VARIANT. */
 const VARIANTS = {
   'stand-in': { '@/lib/market/shippedMarket': 'testing/browserStandIn.ts' },
+  'plain-rows': { '@/hooks/useRowPrices': 'bench/shell/noSparklines.ts' },
   shell: { './App': 'bench/shell/EmptyShell.tsx' },
 };
 const swaps = VARIANTS[process.env.VARIANT] ?? {};

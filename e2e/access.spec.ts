@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { source } from 'axe-core';
 
 import { test } from './driver';
-import { tour } from './tour';
+import { TOURS } from './tours/all';
 
 /** Runs in the page. Lists what sticks out of the window, and controls too small for a thumb. */
 function layoutFaults() {
@@ -42,35 +42,35 @@ function doubleText() {
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-test('axe finds nothing serious on any screen', async ({ app, page }) => {
-  test.slow();
-  await page.addInitScript(source);
-  await tour(app, page, async (name) => {
-    const { violations } = await page.evaluate(() => globalThis.axe.run());
-    const serious = violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical'
-    );
-    expect
-      .soft(
-        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        name
-      )
-      .toEqual([]);
-  });
-});
+async function seriousViolations(page) {
+  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
 
-for (const [title, width, height, prepare] of [
-  ['small phone', 320, 568],
-  ['large phone', 390, 844],
-  ['desktop', 1280, 800],
-  ['large text', 390, 844, doubleText],
-]) {
-  test(`every screen fits: ${title}`, async ({ app, page }, info) => {
-    await page.setViewportSize({ width, height });
-    await tour(app, page, async (name) => {
-      if (prepare) await page.evaluate(prepare);
-      await page.screenshot({ path: info.outputPath(`${name}.png`) });
-      expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+const WINDOWS = {
+  'small phone': { width: 320, height: 568 },
+  'large phone': { width: 390, height: 844, hasAxe: true },
+  desktop: { width: 1280, height: 800 },
+  'large text': { width: 390, height: 844, prepare: doubleText },
+};
+
+for (const [topic, tour] of Object.entries(TOURS)) {
+  for (const [title, { width, height, hasAxe, prepare }] of Object.entries(WINDOWS)) {
+    test(`${topic} fits${hasAxe ? ', and passes axe' : ''}: ${title}`, async ({
+      app,
+      page,
+    }, info) => {
+      test.slow();
+      await page.setViewportSize({ width, height });
+      if (hasAxe) await page.addInitScript(source);
+      await tour(app, page, async (name) => {
+        if (prepare) await page.evaluate(prepare);
+        await page.screenshot({ path: info.outputPath(`${name}.png`) });
+        expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
+        if (hasAxe) expect.soft(await seriousViolations(page), name).toEqual([]);
+      });
     });
-  });
+  }
 }

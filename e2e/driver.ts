@@ -1,18 +1,23 @@
 import { readFileSync } from 'node:fs';
 
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 
 import { NOTES, NOW_MS } from '../testing/orders';
 import { BUILDS } from './builds';
+import { doubleTap, doubling } from './doubleTap';
 
 /** Drives the app as a person would. Screens under the top one stay in the page, hidden. */
 export function drive(page: Page) {
+  let dress = (control: Locator) => control;
   const app = {
     all: (id: string) => page.getByTestId(id).filter({ visible: true }),
-    id: (id: string) => app.all(id).first(),
-    text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).first(),
+    id: (id: string) => dress(app.all(id).first()),
+    text: (text: string | RegExp) => dress(page.getByText(text).filter({ visible: true }).first()),
     label: (label: string | RegExp) =>
-      page.getByLabel(label, { exact: true }).filter({ visible: true }).first(),
+      dress(page.getByLabel(label, { exact: true }).filter({ visible: true }).first()),
+    doubleTap: (control: Locator, gapMs: number, share?: number) =>
+      doubleTap(page, control, gapMs, share),
+    doubleEveryTap: () => void (dress = doubling(page)),
     async tap(...ids: string[]) {
       for (const id of ids) await app.id(id).click();
     },

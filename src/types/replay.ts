@@ -20,3 +20,17 @@ export const replayRoundSchema = z.extend(listingSchema, {
   trades: z.array(tradeSchema),
 });
 export type ReplayRound = z.infer<typeof replayRoundSchema>;
+
+export const roundInProgressSchema = z.object({
+  id: z.string(),
+  kind: roundKindSchema,
+  pool: listingSchema,
+  startMs: z.int(),
+  /** How many candles have been played. */
+  step: countSchema,
+  /** Set from the moment that the user finishes it, so that a kill cannot undo that. */
+  isFinishing: z.boolean(),
+  /** The round's own record, as its simulator stored it. */
+  values: z.record(z.string(), z.string()),
+});
+export type RoundInProgress = z.infer<typeof roundInProgressSchema>;

@@ -10,6 +10,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { useStore } from 'zustand';
 
 import { useQueryClientSetup } from '@/hooks/useQueryClientSetup';
+import { useSaveBug } from '@/hooks/useSaveBug';
 import { SimulatorContext, useSimulator } from '@/hooks/useSimulator';
 import { portfolioId } from '@/stores/record';
 import type { Simulator } from '@/stores/simulator';
@@ -27,11 +28,12 @@ function Queries({ children }: { children: ReactNode }): ReactNode {
 }
 
 function Stage({ isReady }: { isReady: boolean }): ReactNode {
+  useSaveBug();
   const { store } = useSimulator().record;
   const phase = useStore(store, (state) => state.phase);
-  const life = useStore(store, portfolioId);
+  const id = useStore(store, portfolioId);
   // Navigation history and query caches live under this key, and so end with the record.
-  if (phase === 'ready') return <Queries key={life}>{isReady && <AppStack />}</Queries>;
+  if (phase === 'ready') return <Queries key={id}>{isReady && <AppStack />}</Queries>;
   return isReady && (phase === 'gate' ? <AgeGateScreen /> : <RecoveryScreen />);
 }
 
@@ -52,7 +54,7 @@ export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
         <StatusBar style="light" />
         <View role="main" style={styles.column}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
+            <ErrorBoundary FallbackComponent={CrashScreen} onReset={simulator.record.dismissBug}>
               <Stage isReady={isReady} />
             </ErrorBoundary>
             <ToastHost />

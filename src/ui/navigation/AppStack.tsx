@@ -6,6 +6,9 @@ import { MainTabs } from '@/ui/navigation/MainTabs';
 import { Stack, STACK_OPTIONS, TRADING_SCREENS } from '@/ui/navigation/tradingScreens';
 import { TradeListScreen } from '@/ui/screens/history/TradeListScreen';
 import { ProcessSummaryScreen } from '@/ui/screens/process_summary/ProcessSummaryScreen';
+import { DebriefScreen } from '@/ui/screens/replay/DebriefScreen';
+import { RoundScreen } from '@/ui/screens/replay/RoundScreen';
+import { RoundsScreen } from '@/ui/screens/replay/RoundsScreen';
 import { ReviewScreen } from '@/ui/screens/review/ReviewScreen';
 import { TokenDetailScreen } from '@/ui/screens/token_detail/TokenDetailScreen';
 import { palette } from '@/ui/shared/styles/palette';
@@ -25,6 +28,9 @@ export function AppStack(): ReactNode {
           <Stack.Screen name="History" getComponent={() => TradeListScreen} />
           <Stack.Screen name="Summary" getComponent={() => ProcessSummaryScreen} />
           <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="Rounds" getComponent={() => RoundsScreen} />
+          <Stack.Screen name="Round" getComponent={() => RoundScreen} />
+          <Stack.Screen name="Debrief" getComponent={() => DebriefScreen} />
         </Stack.Group>
         {TRADING_SCREENS}
       </Stack.Navigator>

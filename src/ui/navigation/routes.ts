@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TradeEntry } from '@/types/book';
 import type { Listing, PoolRef } from '@/types/market';
 import type { Side } from '@/types/records';
+import type { ReplayRound } from '@/types/replay';
 
 export type TabRoutes = Record<
   'Discover' | 'Search' | 'Portfolio' | 'Watchlist' | 'Settings',
@@ -19,6 +20,9 @@ export type StackRoutes = {
   Summary: undefined;
   Exits: { pool: Listing };
   Review: undefined;
+  Rounds: undefined;
+  Round: undefined;
+  Debrief: { round: ReplayRound };
   /** The round trip that holds this trade, or else the token's latest. */
   Trip: { token: PoolRef; tradeId?: string };
 };

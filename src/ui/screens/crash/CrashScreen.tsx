@@ -12,7 +12,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
       footer={<Button label="Back to the start" onPress={resetErrorBoundary} />}
     >
       <AppText role="alert" variant="prose">
-        This screen could not be drawn. Your portfolio and history are saved, and were not changed.
+        The app hit a fault of its own. Your portfolio and history are as they were last saved.
       </AppText>
     </FullPage>
   );

@@ -14,7 +14,7 @@ interface Props {
   /** True above the tabs: adds the back chevron, and keeps clear of the home bar. */
   isPushed?: boolean;
   accessory?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Page({ title, subtitle, isPushed = false, accessory, children }: Props): ReactNode {

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { ROOT_KEY } from '@/lib/storage/keys';
 
-import type { drive } from './driver';
+import type { drive } from '../driver';
 
 const LONG = 'WWWWMMMMWWWWMMMMWWWWMMMMWWWWMMMMWWWWMMMMWWWW';
 const AWKWARD_POOLS = [
@@ -31,7 +31,7 @@ const AWKWARD_POOLS = [
 ];
 
 /** Visits every screen and state, with the most awkward symbols and figures. */
-export async function tour(
+export async function awkwardTour(
   app: ReturnType<typeof drive>,
   page: Page,
   check: (name: string) => Promise<void>

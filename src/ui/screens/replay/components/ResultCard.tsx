@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { signedUsdText } from '@/lib/money/display';
+import type { RoundFigures } from '@/lib/replay/results';
+import { styles } from '@/ui/screens/replay/styles/ResultCard.styles';
+import { AppText } from '@/ui/shared/components/AppText';
+import { layout } from '@/ui/shared/styles/layout';
+import { toneOf } from '@/ui/shared/styles/palette';
+import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
+
+interface Props extends RoundFigures {
+  title: string;
+  testID: string;
+}
+
+/** A result beside the two things that take no skill. */
+export function ResultCard({ title, testID, resultCents, holdingCents }: Props): ReactNode {
+  const result = signedUsdText(resultCents);
+  const width = useContentWidth();
+  const others = [
+    ['Holding the first buy', holdingCents],
+    ['Not trading', 0],
+  ] as const;
+  return (
+    <View style={layout.close}>
+      <View style={styles.lead}>
+        <AppText tone="muted">{title}</AppText>
+        <AppText
+          testID={testID}
+          variant="balance"
+          tone={toneOf(resultCents)}
+          style={fitted(result, width, 36)}
+        >
+          {result}
+        </AppText>
+      </View>
+      <View style={layout.row}>
+        {others.map(([label, amountCents]) => (
+          <View key={label} style={styles.other}>
+            <AppText variant="caption" tone="muted" style={layout.centred}>
+              {label}
+            </AppText>
+            <AppText variant="lead" tone={toneOf(amountCents)}>
+              {signedUsdText(amountCents)}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

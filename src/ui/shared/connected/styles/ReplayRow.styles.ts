@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { gaps } from '@/ui/shared/styles/gaps';
+import { palette } from '@/ui/shared/styles/palette';
+
+export const styles = StyleSheet.create({
+  row: { paddingHorizontal: gaps.gutter, backgroundColor: palette.noticeFill },
+});
