@@ -31,7 +31,7 @@ const unheard = (): (() => void) => () => undefined;
 /** A round is always online, has no other tabs, and touches no file. */
 const NO_DEVICE: Omit<Device, 'disk'> = {
   otherTabs: null,
-  exportFile: { create: () => ({ append: ignore, share: ignore }), share: ignore, remove: ignore },
+  exportFile: { create: () => ({ append: ignore, share: ignore }), remove: ignore },
   importFile: { choose: nothing },
   signals: { onOnline: unheard, onForeground: unheard },
 };
