@@ -152,10 +152,5 @@ export function createStandInMarket(): StandInMarket {
     quote: (chain, pairAddress) => answer('quote', quoteFor(chain, pairAddress)),
     ...standInPast(stretchesOf, ({ chainId }) => pools(chainId), answer),
     replay: sampleMarket.replay,
-    history(chain, pairAddress, fromMs, toMs) {
-      const { priceUsd } = quoteFor(chain, pairAddress);
-      const times = [fromMs ?? toMs - 30 * 86_400_000, toMs];
-      return answer('history', priceUsd === null ? [] : times.map((atMs) => ({ atMs, priceUsd })));
-    },
   };
 }

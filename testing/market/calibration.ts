@@ -1,5 +1,7 @@
 import { itemAt } from '@/lib/market/sample/portableMath';
+import { HOUR_MS } from '@/lib/market/sample/time';
 import type { Tier } from '@/lib/market/sample/types';
+import { LAUNCH_BANDS, measureLaunches } from '@testing/market/launches';
 import {
   absoluteAutocorrelation,
   autocorrelation,
@@ -11,6 +13,8 @@ import {
   worstDrawdown,
 } from '@testing/market/statistics';
 
+import { seriesCsv } from '../../scripts/market/series';
+
 const { log } = Math;
 
 export const FORTNIGHT_HOURS = 336;
@@ -18,7 +22,7 @@ export const FORTNIGHT_HOURS = 336;
 const LAUNCH_HOURS = 72;
 
 /** The range of each figure that real meme tokens set. Shares and SDs are fractions. */
-export const BANDS = {
+const SERIES_BANDS = {
   'established share': [0.13, 0.17],
   'established SD': [0.01, 0.025],
   'established kurtosis': [3, Infinity],
@@ -38,6 +42,9 @@ export const BANDS = {
   'launch collapses': [0.45, 0.85],
 } as const;
 
+export const BANDS = { ...SERIES_BANDS, ...LAUNCH_BANDS };
+
+type SeriesFigure = keyof typeof SERIES_BANDS;
 export type Figure = keyof typeof BANDS;
 export const FIGURES = Object.keys(BANDS) as Figure[];
 
@@ -66,9 +73,10 @@ function logReturns({ prices }: Series, hours: number): number[] {
   });
 }
 
-/** Every figure of `BANDS`, from nothing but a fortnight of `market:series` output. */
-export function measureSeries(csv: string): Record<Figure, number> {
-  const all = parseSeries(csv);
+/** From nothing but a fortnight of `market:series` output. */
+function measureSeries(csv: string): Record<SeriesFigure, number> {
+  // Fresh pools live for hours, so `measureLaunches` reads them by the minute.
+  const all = parseSeries(csv).filter(({ tier }) => tier !== 'fresh');
   const inTier = (tier: Tier): Series[] => all.filter((series) => series.tier === tier);
   const tierFigures = (tier: Tier, hours: number): Record<string, number> => {
     const returns = inTier(tier).map((series) => logReturns(series, hours));
@@ -92,7 +100,14 @@ export function measureSeries(csv: string): Record<Figure, number> {
       established.slice(1).map((returns, index) => correlation(returns, itemAt(established, index)))
     ),
     'launch collapses': mean(drawdowns.map((drawdown) => (drawdown >= 0.9 ? 1 : 0))),
-  } as Record<Figure, number>;
+  } as Record<SeriesFigure, number>;
+}
+
+export function measureFortnight(fromMs: number): Record<Figure, number> {
+  return {
+    ...measureSeries([...seriesCsv(fromMs, FORTNIGHT_HOURS)].join('')),
+    ...measureLaunches(fromMs, fromMs + FORTNIGHT_HOURS * HOUR_MS),
+  };
 }
 
 export function isInBand(figure: Figure, value: number): boolean {

@@ -60,7 +60,7 @@ function levelsFor(seed: number, ticks: PricePoint[], low: string, high: string)
 
 export interface RangeCase {
   name: string;
-  tickCount: number;
+  ticksRead: number;
   found: unknown;
   expected: unknown;
 }
@@ -87,7 +87,7 @@ export function rangeCase(index: number, longestMs: number): RangeCase {
   const levels = whole ? levelsFor(seed, ticks, whole.low, whole.high) : [];
   return {
     name: `case ${index}: ${poolName}, ${momentName}`,
-    tickCount: ticks.length,
+    ticksRead: ticks.length,
     found: {
       range: rangeIn(pool, fromMs, toMs),
       candles: candlesIn(pool, intervalMs, fromMs, toMs + 1),

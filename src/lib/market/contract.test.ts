@@ -5,7 +5,15 @@ import { poolKey, tokenKey } from '@/lib/market/identity';
 import { sampleMarket } from '@testing/market/sampleMarket';
 import { usablePrice } from '@/lib/money/decimal';
 import { quoteState } from '@/lib/quotes/quoteState';
-import { poolPageSchema, poolSchema, pricePointSchema, quoteSchema } from '@/types/market';
+import {
+  candleSchema,
+  listingSchema,
+  poolPageSchema,
+  poolSchema,
+  quoteSchema,
+  roundKindSchema,
+  touchSchema,
+} from '@/types/market';
 import { NOW_MS } from '@testing/orders';
 import { createStandInMarket } from '@testing/standInMarket';
 
@@ -74,14 +82,84 @@ describe.each(Object.entries(PROVIDERS))('the %s market', (_name, market) => {
       }
     });
 
-    test('gives any price history oldest first, within the range', async () => {
-      const fromMs = NOW_MS - 3_600_000;
-      const reply = await market.history?.(chain, (await firstPool()).pairAddress, fromMs, NOW_MS);
-      const times = z
-        .array(pricePointSchema)
-        .parse(reply ?? [])
-        .map(({ atMs }) => atMs);
-      expect([fromMs, ...times, NOW_MS]).toEqual([fromMs, ...times, NOW_MS].sort((a, b) => a - b));
+    test('lists new pools newest first', async () => {
+      const { pools } = poolPageSchema.parse(await market.listPools(chain, 'new', 1));
+      const launches = pools.map(({ createdAt }) => createdAt);
+      expect(launches.length).toBeGreaterThan(0);
+      expect(launches).toEqual([...launches].sort().reverse());
     });
+  });
+
+  describe('with its optional abilities', () => {
+    const FROM_MS = NOW_MS - 3_600_000;
+    const LATER_MS = NOW_MS + 3_600_000;
+    const unknown = { chainId: 'base', pairAddress: 'unknown' };
+    const testIf = (ability) => (ability ? test : test.skip);
+    let pool, priceUsd;
+
+    beforeEach(async () => {
+      pool = (await market.listPools('base', 'all', 1)).pools[0];
+      priceUsd = pool.priceUsd;
+    });
+
+    testIf(market.candles)('cuts candles on UTC boundaries, up to the quote', async () => {
+      const reply = await market.candles(pool, '15m', FROM_MS - 1, LATER_MS);
+      const candles = z.array(candleSchema).parse(reply);
+      expect(candles.map(({ atMs }) => (atMs - FROM_MS) / 900_000)).toEqual([0, 1, 2, 3, 4]);
+      expect(candles.at(-1).close).toBe(priceUsd);
+      expect(await market.candles(unknown, '15m', FROM_MS, NOW_MS)).toEqual([]);
+    });
+
+    testIf(market.firstTouch)('finds a level that was reached, and no other', async () => {
+      const reached = { atOrBelowUsd: priceUsd, atOrAboveUsd: null };
+      const touch = touchSchema.parse(await market.firstTouch(pool, reached, FROM_MS, NOW_MS));
+      expect(touch.atMs).toBeGreaterThan(FROM_MS);
+      expect(+touch.priceUsd).toBeLessThanOrEqual(+priceUsd);
+      expect(await market.firstTouch(pool, reached, FROM_MS, touch.atMs)).toEqual(touch);
+      expect(await market.firstTouch(pool, reached, FROM_MS, touch.atMs - 1)).toBeNull();
+      expect(await market.firstTouch(pool, reached, NOW_MS, LATER_MS)).toBeNull();
+      expect(await market.firstTouch(unknown, reached, FROM_MS, NOW_MS)).toBeNull();
+    });
+
+    testIf(market.priceRange)('gives a range that holds the quote', async () => {
+      const { low, high } = await market.priceRange(pool, FROM_MS, NOW_MS);
+      expect([+low <= +priceUsd, +priceUsd <= +high]).toEqual([true, true]);
+      expect(await market.priceRange(pool, NOW_MS + 1, LATER_MS)).toBeNull();
+      expect(await market.priceRange(unknown, FROM_MS, NOW_MS)).toBeNull();
+    });
+
+    testIf(market.pricesAt)('has past prices from launch until now', async () => {
+      const moments = [NOW_MS + 1, NOW_MS, Date.parse(pool.createdAt) - 1];
+      expect(await market.pricesAt(pool, moments)).toEqual([null, priceUsd, null]);
+      expect(await market.pricesAt(unknown, [NOW_MS])).toEqual([null]);
+    });
+
+    testIf(market.pastQuote)('repeats a past quote, and has none to come', async () => {
+      const quote = await market.quote('base', pool.pairAddress);
+      jest.setSystemTime(LATER_MS);
+      expect(await market.pastQuote(pool, NOW_MS)).toEqual(quote);
+      expect((await market.pastQuote(pool, LATER_MS + 1)).priceUsd).toBeNull();
+    });
+
+    testIf(market.peerPrices)('prices peers at each moment, none of them to come', async () => {
+      const peers = await market.peerPrices(pool, [FROM_MS, NOW_MS]);
+      expect(peers.length).toBeGreaterThan(1);
+      expect(peers).toEqual(peers.map(() => [expect.any(String), expect.any(String)]));
+      expect(await market.peerPrices(pool, [FROM_MS, LATER_MS])).toEqual([]);
+    });
+
+    testIf(market.replay)(
+      'draws rounds that are over, and plays them on their own clock',
+      async () => {
+        for (const kind of roundKindSchema.options) {
+          const round = market.replay.draw(kind, 3_600_000, () => 0);
+          const { chainId, pairAddress } = listingSchema.parse(round.pool);
+          expect(round.startMs).toBeLessThanOrEqual(FROM_MS);
+          const quote = await market.replay.on(() => round.startMs).quote(chainId, pairAddress);
+          expect(Date.parse(quote.createdAt)).toBeLessThanOrEqual(round.startMs);
+          expect(Date.parse(quote.fetchedAt)).toBeLessThanOrEqual(round.startMs);
+        }
+      }
+    );
   });
 });

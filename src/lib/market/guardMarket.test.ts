@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { guardMarket } from '@/lib/market/guardMarket';
 import { faultOf } from '@/lib/market/marketData';
+import { usablePrice } from '@/lib/money/decimal';
 import { quoteSchema } from '@/types/market';
 import { listing, NOW_MS } from '@testing/orders';
 import { createStandInMarket } from '@testing/standInMarket';
@@ -62,7 +63,10 @@ test('offline, no price is asked for, but a bundled provider still lists pools',
   const { provider, state, market, quote } = setUp();
   state.online = false;
   expect([await quote(), provider.calls.quote]).toEqual(['offline', undefined]);
-  expect(await market.trending('solana')).toHaveLength(5);
+  await expect(market.pricesAt(listing(), [NOW_MS])).rejects.toMatchObject({ fault: 'offline' });
+  const unpriced = { priceUsd: null, liquidityUsd: null, change24h: null };
+  expect(await market.trending('solana')).toMatchObject(Array(5).fill(unpriced));
+  expect((await market.listPools('solana', 'all', 1)).pools).toMatchObject(Array(3).fill(unpriced));
 });
 
 test('a provider that throws, even at once, has failed', async () => {
@@ -121,6 +125,84 @@ test('any reply becomes a valid quote', async () => {
     fc.asyncProperty(reply, async (sent) => {
       const quote = await setUp({ quote: async () => sent }).market.quote('base', '0x1');
       expect(quoteSchema.safeParse(quote).success).toBe(true);
+    })
+  );
+});
+
+test('being offline is told before a wait for the provider', async () => {
+  const { provider, state, market } = setUp();
+  provider.setCondition('busy');
+  expect(await market.search('frog').catch(faultOf)).toBe('busy');
+  state.online = false;
+  expect(await market.search('frog').catch(faultOf)).toBe('offline');
+});
+
+test('an ability that the provider lacks stays missing', () => {
+  const { market } = setUp({ candles: undefined, replay: undefined });
+  expect([market.candles, market.replay, typeof market.firstTouch]).toEqual([
+    undefined,
+    undefined,
+    'function',
+  ]);
+});
+
+const replying = (ability, reply) => setUp({ [ability]: async () => reply }).market[ability];
+const candle = (atMs, changes) => ({
+  atMs,
+  open: '2',
+  high: '3',
+  low: '1',
+  close: '2',
+  ...changes,
+});
+
+test('every good candle is kept, oldest first, and a bad one is a gap', async () => {
+  const good = Array.from({ length: 3000 }, (_, index) => candle(index));
+  const bad = [
+    null,
+    candle(NaN),
+    candle(-1),
+    candle(9000),
+    candle(5, { low: '2.5' }),
+    candle(6, { open: 'x' }),
+  ];
+  const reply = [...good.toReversed(), candle(7), ...bad];
+  expect(await replying('candles', reply)(listing(), '1m', 0, 9000)).toEqual(good);
+});
+
+test('a touch that was not asked for is an error, and never a trade or an all-clear', async () => {
+  const touch = { atMs: 20, priceUsd: '0.4', liquidityUsd: 5 };
+  const ask = (reply) =>
+    replying('firstTouch', reply)(
+      listing(),
+      { atOrBelowUsd: '0.4', atOrAboveUsd: '1' },
+      10,
+      20
+    ).catch(faultOf);
+  expect([await ask(touch), await ask(null)]).toEqual([touch, null]);
+  for (const changes of [{ atMs: 10 }, { atMs: 21 }, { priceUsd: '0.41' }, { priceUsd: '0' }]) {
+    expect(await ask({ ...touch, ...changes })).toBe('failed');
+  }
+  expect(await ask(undefined)).toBe('failed');
+});
+
+test('prices that cannot be lined up with their moments are an error', async () => {
+  expect(await replying('pricesAt', ['1'])(listing(), [1, 2]).catch(faultOf)).toBe('failed');
+  expect(
+    await replying('priceRange', { low: '2', high: '1' })(listing(), 1, 2).catch(faultOf)
+  ).toBe('failed');
+  const peers = [
+    ['1', 2],
+    ['1', null],
+  ];
+  expect(await replying('peerPrices', peers)(listing(), [1, 2])).toEqual([['1', '2']]);
+});
+
+test("prices in bulk are read as a quote's is", async () => {
+  const nearMiss = fc.stringMatching(/^0?[0-9]{0,14}\.?0{0,26}[0-9]{0,4}$/);
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.oneof(nearMiss, fc.anything())), async (sent) => {
+      expect(await replying('pricesAt', sent)(listing(), sent)).toEqual(sent.map(usablePrice));
     })
   );
 });

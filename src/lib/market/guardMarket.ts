@@ -1,14 +1,7 @@
 import { BUSY_WAIT_MS, PROVIDER_TIMEOUT_MS } from '@/constants/limits';
 import { readCandles, readPeerPrices, readPrices, readRange } from '@/lib/market/bulkReplies';
 import { faultOf, MarketError, type MarketData, type ProviderRole } from '@/lib/market/marketData';
-import {
-  readHistory,
-  readListings,
-  readPoolPage,
-  readPools,
-  readQuote,
-  readTouch,
-} from '@/lib/market/replies';
+import { readListings, readPoolPage, readPools, readQuote, readTouch } from '@/lib/market/replies';
 import { offlineOr } from '@/lib/offline';
 import type { Pool } from '@/types/market';
 
@@ -84,7 +77,6 @@ export function guardMarket(provider: MarketData, connection: ConnectionReader):
       askForPrices(() => provider.quote(...args)).then((reply) =>
         readQuote(reply, connection.now())
       ),
-    history: ability(provider.history, (reply, ..._args) => readHistory(reply)),
     candles: ability(provider.candles, (reply, _pool, _interval, ...span) =>
       readCandles(reply, ...span)
     ),

@@ -7,7 +7,6 @@ import type {
   Pool,
   PoolPage,
   PoolRef,
-  PricePoint,
   PriceRange,
   Quote,
   RoundKind,
@@ -24,7 +23,7 @@ export interface MarketSource {
   credits: Record<ProviderRole, string>;
 }
 
-/** Lists and search come from one provider; quotes and price history from another. */
+/** Lists and search come from one provider; quotes and past prices from another. */
 export type ProviderRole = 'discovery' | 'quotes';
 
 /** What a provider implements. `guardMarket` adds timeouts, back-off and validation. */
@@ -37,13 +36,6 @@ export interface MarketData {
   search(text: string): Promise<Listing[]>;
   /** An unknown pool has a null price; it is not an error. */
   quote(chain: ChainId, pairAddress: string): Promise<Quote>;
-  /** Oldest first, up to `toMs`. A null `fromMs` asks for the pool's whole life. */
-  history?(
-    chain: ChainId,
-    pairAddress: string,
-    fromMs: number | null,
-    toMs: number
-  ): Promise<PricePoint[]>;
   /** Those that start in [fromMs, toMs), oldest first, from prices before `toMs` alone. Gaps are left out. */
   candles?(pool: PoolAddress, interval: Interval, fromMs: number, toMs: number): Promise<Candle[]>;
   /** The first price in (afterMs, untilMs] at or beyond either level. */

@@ -9,14 +9,12 @@ import { isoOf } from '@/lib/text/time';
 import {
   listingSchema,
   poolSchema,
-  pricePointSchema,
   quoteSchema,
   touchSchema,
   type Levels,
   type Listing,
   type Pool,
   type PoolPage,
-  type PricePoint,
   type Quote,
   type Touch,
 } from '@/types/market';
@@ -54,7 +52,6 @@ const touchReply = z.extend(touchSchema, {
   priceUsd: z.pipe(price, z.string()),
   liquidityUsd: figures.liquidityUsd,
 });
-const pointReply = z.extend(pricePointSchema, { priceUsd: z.pipe(price, z.string()) });
 const pageReply = z.object({ pools: z.unknown(), hasMore: z.boolean() });
 
 function rowsOf<Row>(schema: z.ZodMiniType<Row>, reply: unknown): Row[] {
@@ -70,10 +67,6 @@ export const readListings = (reply: unknown): Listing[] => rowsOf(listingReply, 
 export function readPoolPage(reply: unknown): PoolPage {
   const page = pageReply.safeParse(reply).data;
   return { pools: readPools(page?.pools), hasMore: page?.hasMore ?? false };
-}
-
-export function readHistory(reply: unknown): PricePoint[] {
-  return rowsOf(pointReply, reply).sort((a, b) => a.atMs - b.atMs);
 }
 
 /** A price with no readable timestamp is no price. */

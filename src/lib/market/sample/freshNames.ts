@@ -4,10 +4,10 @@ import type { Listing } from '@/types/market';
 
 // Any mood joins any subject, so check that no pair is a known token, brand or person. The two
 // counts share no factor, so neighbours differ in both words and a name is days from its repeat.
-const MOODS = `Soggy Feral Wobbly Salty Hangry Bougie Crispy Unpaid Lowkey Dizzy Smug Janky Toasty
-  Yappy Cursed Nosy Drippy Rowdy Lumpy Broke Zesty Moody Sneaky Chonky Tipsy Damp Sassy Woozy Humble
+const MOODS = `Soggy Feral Wobbly Queasy Hangry Bougie Crispy Unpaid Lowkey Dizzy Stoic Janky Toasty
+  Yappy Cursed Nosy Drippy Rowdy Lumpy Broke Zesty Moody Sneaky Oblong Frazzled Damp Sassy Woozy Humble
   Cranky Fussy Shook Lanky Sweaty Bouncy Cringe Snoozy Wonky Thrifty Clumsy Jumpy Scruffy Noisy Soupy
-  Rusty Spooked Overdue`.split(/\s+/);
+  Sheepish Spooked Overdue`.split(/\s+/);
 const SUBJECTS =
   `Goose Taco Possum Bagel Llama Gremlin Shrimp Waffle Pigeon Nugget Sloth Pickle Goblin
   Walrus Donut Ferret Ramen Gecko Uncle Crab Pretzel Moose Tofu Badger Intern Squid Burrito Otter Bean

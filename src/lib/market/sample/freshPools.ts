@@ -74,10 +74,28 @@ export function freshPoolByNumber(chainId: ChainId, launchNumber: number): Sampl
   };
 }
 
+function ifListed(chainId: ChainId, launchNumber: number, atMs: number): SamplePool | null {
+  const pool = freshPoolByNumber(chainId, launchNumber);
+  return pool.listedAtMs <= atMs && atMs < pool.delistedAtMs ? pool : null;
+}
+
+export const lastDueAt = (chainId: ChainId, atMs: number): number =>
+  floor(atMs / LAUNCH_GAP_MS[chainId]);
+
+export function freshPoolInSlot(
+  chainId: ChainId,
+  slotIndex: number,
+  atMs: number
+): SamplePool | null {
+  const lastDue = lastDueAt(chainId, atMs);
+  const back = wrap(lastDue - (slotIndex - firstSlotOf(chainId)), freshSlotCount(chainId));
+  return ifListed(chainId, lastDue - back, atMs);
+}
+
 /** The fresh pools listed on a chain, newest first. A collapsed one stays for a while. */
 export function freshPools(chainId: ChainId, atMs: number): SamplePool[] {
-  const newest = floor(atMs / LAUNCH_GAP_MS[chainId]);
+  const lastDue = lastDueAt(chainId, atMs);
   return Array.from({ length: freshSlotCount(chainId) }, (_, back) =>
-    freshPoolByNumber(chainId, newest - back)
-  ).filter((pool) => pool.listedAtMs <= atMs && atMs < pool.delistedAtMs);
+    ifListed(chainId, lastDue - back, atMs)
+  ).filter((pool) => pool !== null);
 }

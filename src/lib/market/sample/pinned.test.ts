@@ -5,6 +5,7 @@ import { createHash } from 'node:crypto';
 
 import { CHAIN_IDS } from '@/constants/chains';
 import { snapshot } from '@/lib/market/sample/bundled';
+import { freshPools } from '@/lib/market/sample/freshPools';
 import { listingFor } from '@/lib/market/sample/listings';
 import { priceAt } from '@/lib/market/sample/prices';
 import { sampleMarket } from '@testing/market/sampleMarket';
@@ -74,6 +75,19 @@ it('keeps every other pool too, listed and long dead', () => {
   }
   expect(digest.digest('hex')).toBe(
     '4037049452fd629b3cbee360d136ab9c849e62503c13dc30a0eef9d393581252'
+  );
+});
+
+it('keeps the fresh pools, and when each ends', () => {
+  const digest = createHash('sha256');
+  for (const atMs of [DAY_ONE_MS, DAY_ONE_MS + 6 * YEAR_MS]) {
+    for (const pool of CHAIN_IDS.flatMap((chainId) => freshPools(chainId, atMs))) {
+      const prices = [0, DAY_MS].map((laterMs) => priceAt(pool, atMs + laterMs));
+      digest.update(JSON.stringify([listingFor(pool), prices, pool.endsAtMs]));
+    }
+  }
+  expect(digest.digest('hex')).toBe(
+    '4b2f9ff984d4070aa9473c0eafe27248acee7aba8435e11602a6a4a88f0ade38'
   );
 });
 

@@ -1,37 +1,42 @@
 import { CHAIN_IDS } from '@/constants/chains';
-import { itemAt } from '@/lib/market/sample/portableMath';
+import { hash, pick, uniform } from '@/lib/market/sample/portableMath';
 import { isRugged } from '@/lib/market/sample/prices';
-import { listedPools } from '@/lib/market/sample/schedule';
+import { listedInSlot, slotCount } from '@/lib/market/sample/schedule';
 import { DAY_MS, HOUR_MS, wrap } from '@/lib/market/sample/time';
 import type { SamplePool } from '@/lib/market/sample/types';
 import type { RoundKind } from '@/types/market';
 
-const { floor } = Math;
+const { floor, max } = Math;
 
 /** How far back a round may start. */
 export const DRAW_SPAN_MS = 5 * 365 * DAY_MS;
 const YOUNG_FOR_MS = 14 * DAY_MS;
 
-function kindOf({ slot: { tier }, createdAtMs }: SamplePool, atMs: number): RoundKind | null {
+/** Judged only by what was known at the moment. A pool that had already collapsed is no round. */
+export function kindOf(pool: SamplePool, atMs: number): RoundKind | null {
+  const { tier } = pool.slot;
+  if (isRugged(pool, atMs)) return null;
   if (tier === 'established' || tier === 'fresh') return tier;
-  return atMs - createdAtMs < YOUNG_FOR_MS ? 'young' : null;
+  return atMs - pool.createdAtMs < YOUNG_FOR_MS ? 'young' : null;
 }
 
-/** Judged by what was known at the moment: a pool that had already collapsed is no round. */
-export function poolsOfKind(kind: RoundKind, atMs: number): SamplePool[] {
-  return CHAIN_IDS.flatMap((chainId) => listedPools(chainId, atMs)).filter(
-    (pool) => kindOf(pool, atMs) === kind && !isRugged(pool, atMs)
-  );
-}
-
-/** A round starts on the hour, so that its first candle is a whole one at any round's interval. */
+/**
+ * Tries random slots at random moments until one holds a pool of the kind, which gives each such
+ * pool and moment the same chance. A round starts on the hour, so its first candle is a whole one.
+ */
 export function drawRound(
   kind: RoundKind,
   latestStartMs: number,
   random: () => number
 ): { pool: SamplePool; startMs: number } {
-  const momentMs = floor(latestStartMs - random() * DRAW_SPAN_MS);
-  const startMs = momentMs - wrap(momentMs, HOUR_MS);
-  const pools = poolsOfKind(kind, startMs);
-  return { pool: itemAt(pools, floor(random() * pools.length)), startMs };
+  const drawSeed = floor(random() * 0x1_0000_0000);
+  const mostSlots = max(...CHAIN_IDS.map(slotCount));
+  for (let attempt = 0; ; attempt++) {
+    const seed = hash(drawSeed, attempt);
+    const momentMs = floor(latestStartMs - uniform(seed, 0) * DRAW_SPAN_MS);
+    const startMs = momentMs - wrap(momentMs, HOUR_MS);
+    const slotIndex = floor(uniform(seed, 1) * mostSlots);
+    const pool = listedInSlot(pick(seed, 2, CHAIN_IDS), slotIndex, startMs);
+    if (pool && kindOf(pool, startMs) === kind) return { pool, startMs };
+  }
 }

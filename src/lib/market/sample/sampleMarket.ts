@@ -2,7 +2,6 @@ import { INTERVAL_MS } from '@/constants/intervals';
 import type { MarketData, PoolAddress } from '@/lib/market/marketData';
 import { readAddress } from '@/lib/market/sample/addresses';
 import { freshPools } from '@/lib/market/sample/freshPools';
-import { historyOf } from '@/lib/market/sample/history';
 import { listingFor } from '@/lib/market/sample/listings';
 import { allPoolsPage, newPoolsPage, trendingRows } from '@/lib/market/sample/lists';
 import { priceAt } from '@/lib/market/sample/prices';
@@ -52,11 +51,6 @@ export const createSampleMarket = (now: Now): MarketData => ({
   async quote(chainId, pairAddress) {
     const pool = poolAt({ chainId, pairAddress });
     return pool ? quoteAt(pool, now()) : emptyQuote(now());
-  },
-
-  async history(chainId, pairAddress, fromMs, toMs) {
-    const pool = poolAt({ chainId, pairAddress });
-    return pool ? historyOf(pool, fromMs, Math.min(toMs, now())) : [];
   },
 
   async candles(address, interval, fromMs, toMs) {

@@ -2,6 +2,7 @@ import { snapshot } from '@/lib/market/sample/bundled';
 import { DRAW } from '@/lib/market/sample/draws';
 import {
   freshPoolByNumber,
+  freshPoolInSlot,
   freshPools,
   freshSlotCount,
   launchNumberOf,
@@ -95,6 +96,13 @@ export function poolInSlot(chainId: ChainId, slotIndex: number, atMs: number): S
 /** The pool in each slot that is never empty, in slot order. */
 export function lastingPools(chainId: ChainId, atMs: number): SamplePool[] {
   return snapshot.chains[chainId].slots.map((_, index) => poolInSlot(chainId, index, atMs));
+}
+
+/** Null for an empty slot, and for one that the chain lacks. */
+export function listedInSlot(chainId: ChainId, slotIndex: number, atMs: number): SamplePool | null {
+  if (slotIndex < snapshot.chains[chainId].slots.length)
+    return poolInSlot(chainId, slotIndex, atMs);
+  return slotIndex < slotCount(chainId) ? freshPoolInSlot(chainId, slotIndex, atMs) : null;
 }
 
 export function listedPools(chainId: ChainId, atMs: number): SamplePool[] {
