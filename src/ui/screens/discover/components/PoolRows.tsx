@@ -10,6 +10,7 @@ import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { RowList } from '@/ui/shared/components/RowList';
 import { AwayCard } from '@/ui/shared/connected/AwayCard';
+import { ReplayRow } from '@/ui/shared/connected/ReplayRow';
 
 /** The part of a list that was on screen. */
 export interface Place {
@@ -25,6 +26,14 @@ interface Props {
   place: Place | undefined;
   onMove(place: Place): void;
 }
+
+/** It scrolls away, which leaves a small screen to the rows. */
+const HEADER = (
+  <>
+    <AwayCard />
+    <ReplayRow />
+  </>
+);
 
 const renderRow = ({ item }: { item: ListedPool }): ReactElement => <PoolRow {...item} />;
 
@@ -55,7 +64,7 @@ export function PoolRows({ ref, list, refresh, place, onMove }: Props): ReactNod
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
         onMove({ top: contentOffset.y, bottom: contentOffset.y + layoutMeasurement.height })
       }
-      ListHeaderComponent={AwayCard}
+      ListHeaderComponent={HEADER}
       ListEmptyComponent={list.isLoading ? <Placeholder /> : empty}
       ListFooterComponent={
         list.hasMore ? <MoreButton fault={list.moreFault} onLoad={list.loadMore} /> : null
