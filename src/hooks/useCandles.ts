@@ -17,7 +17,6 @@ const MARGIN_CANDLES = 20;
 export interface Candles {
   /** Never later than the quote on screen. Null while there is nothing to draw. */
   series: Series | null;
-  hasEarlier: boolean;
   /** `failed` can come with a series, which is then an earlier one. */
   status: 'no-quote' | 'live' | 'failed';
   retry(): void;
@@ -78,7 +77,6 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   );
   return {
     series,
-    hasEarlier: series !== null && series.fromMs > firstMs && !hasFailed,
     status:
       toMs === undefined ? 'no-quote' : hasFailed && (series || !isFetching) ? 'failed' : 'live',
     retry: () => void refetch(),

@@ -39,7 +39,7 @@ function leaveWheelToPage(event: WheelEvent): void {
 
 /** On a phone this file and its imports are a bundle of their own, shown in a WebView. */
 export default function CandleCanvas(props: Props): ReactNode {
-  const { drawing, originMs, isLog, showsAll, hasEarlier } = props;
+  const { drawing, originMs, isLog, showsAll } = props;
   const host = useRef<HTMLDivElement>(null);
   const chart = useRef<CandleChart>(null);
   const [pickedMs, onPick] = useState<number | null>(null);
@@ -52,8 +52,8 @@ export default function CandleCanvas(props: Props): ReactNode {
   }, [originMs, onView]);
 
   useEffect(() => {
-    if (drawing) chart.current?.draw(drawing, { isLog, showsAll, hasEarlier });
-  }, [drawing, originMs, isLog, showsAll, hasEarlier]);
+    if (drawing) chart.current?.draw(drawing, { isLog, showsAll });
+  }, [drawing, originMs, isLog, showsAll]);
 
   return (
     <div

@@ -41,7 +41,6 @@ test('opens on a log scale and an interval that suits the age, from the launch',
   await openChart();
   expect(await given()).toMatchObject({
     isLog: true,
-    hasEarlier: false,
     drawing: { stepMs: DAY, fromMs: Date.parse('2026-12-01') },
   });
   expect(byId('price-chart')).toHaveAccessibleName(/Open \$0\.50, high .* last \$0\.50\./);
@@ -91,12 +90,11 @@ test('a pan loads earlier candles and their fills, as far as the launch', async 
   await launch({ values: seedStore({ trades: 70, gapMs: 12 * HOUR }) });
   await tap('pool-row');
   await tapLabel('4h');
-  const { drawing: first, onView, hasEarlier } = await given();
-  expect([hasEarlier, first.marks.length]).toEqual([true, 40]);
+  const { drawing: first, onView } = await given();
+  expect(first.marks).toHaveLength(40);
   act(() => onView({ stepMs: 4 * HOUR, fromMs: first.fromMs, toMs: first.fromMs + DAY }));
   const panned = await given();
   expect(panned).toMatchObject({
-    hasEarlier: false,
     drawing: { fromMs: Date.parse('2026-12-01') },
   });
   expect(panned.drawing.marks).toHaveLength(70);

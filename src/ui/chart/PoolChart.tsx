@@ -67,7 +67,6 @@ function Candlesticks({ fills: given, ...request }: Props): ReactNode {
           originMs={originMs}
           isLog={isLog}
           showsAll={isFixed}
-          hasEarlier={candles.hasEarlier}
           onView={setView}
         />
       </View>

@@ -4,7 +4,6 @@ import {
   PriceScaleMode,
   type AutoscaleInfo,
   type CandlestickData,
-  type MouseEventParams,
   type Time,
   type UTCTimestamp,
   type WhitespaceData,
@@ -13,15 +12,15 @@ import {
 import type { Bar, ChartView, Drawing } from '@/lib/chart/drawing';
 import { axisTimeLabel, crosshairTimeLabel, priceLabel } from '@/lib/chart/labels';
 import { axisRange, firstChangedSlot, priceUnit } from '@/lib/chart/scaling';
-import { CANDLE_LOOK, CANDLE_WIDTH, CHART_LOOK, RIGHT_ROOM } from '@/ui/chart/canvas/look';
+import { followCrosshair } from '@/ui/chart/canvas/crosshair';
+import { createFramer } from '@/ui/chart/canvas/framer';
+import { CANDLE_LOOK, CHART_LOOK } from '@/ui/chart/canvas/look';
 import { createOverlays } from '@/ui/chart/canvas/overlays';
 
 export interface Framing {
   isLog: boolean;
   /** Opens on every candle, instead of the latest. */
   showsAll: boolean;
-  /** False once there is nothing to pan back to. */
-  hasEarlier: boolean;
 }
 
 interface Listeners {
@@ -92,13 +91,6 @@ export function createCandleChart(
     return { time: timeOf(slot), open, high, low, close };
   }
 
-  function frame({ showsAll }: Framing): void {
-    if (showsAll) return timeScale.fitContent();
-    const fitting = (host.clientWidth - 3 * RIGHT_ROOM) / drawn.bars.length;
-    const barSpacing = Math.min(CANDLE_WIDTH.widest, Math.max(CANDLE_WIDTH.usual, fitting));
-    timeScale.applyOptions({ barSpacing, rightOffset: RIGHT_ROOM / barSpacing });
-  }
-
   function reportView(): void {
     const view = timeScale.getVisibleLogicalRange();
     if (!view) return;
@@ -107,36 +99,29 @@ export function createCandleChart(
   }
   timeScale.subscribeVisibleLogicalRangeChange(reportView);
 
-  const pick = ({ time }: MouseEventParams): void => onPick(time === undefined ? null : msOf(time));
-  chart.subscribeCrosshairMove(pick);
-  // A finger has no hover, and the library waits for a long press.
-  chart.subscribeClick((event) => {
-    const candle = event.seriesData.get(series);
-    if (candle && 'close' in candle) chart.setCrosshairPosition(candle.close, candle.time, series);
-    pick(event);
-  });
+  const clearPick = followCrosshair(chart, series, (time) =>
+    onPick(time === undefined ? null : msOf(time))
+  );
+  const frame = createFramer(host, timeScale);
 
   return {
-    draw(drawing, framing) {
+    draw(drawing, { isLog, showsAll }) {
       const isNewInterval = drawing.stepMs !== drawn.stepMs;
       const nextUnit = priceUnit(drawing);
       const changedSlot = nextUnit === unit ? firstChangedSlot(drawn, drawing) : null;
       [drawn, unit] = [drawing, nextUnit];
-      if (isNewInterval)
+      if (isNewInterval) {
         shiftMs = originMs ?? new Date(startOf(drawn.bars.length)).getTimezoneOffset() * 60_000;
-
-      chart.applyOptions({
-        rightPriceScale: { mode: PriceScaleMode[framing.isLog ? 'Logarithmic' : 'Normal'] },
-        timeScale: { fixLeftEdge: false },
-      });
+        clearPick();
+      }
+      series.priceScale().applyOptions({ mode: PriceScaleMode[isLog ? 'Logarithmic' : 'Normal'] });
       if (changedSlot === null) series.setData(drawn.bars.map(itemOf));
       else
         drawn.bars
           .slice(changedSlot)
           .forEach((bar, index) => series.update(itemOf(bar, changedSlot + index)));
       drawOverlays(drawn, unit, timeOf);
-      if (isNewInterval) frame(framing);
-      timeScale.applyOptions({ fixLeftEdge: !framing.hasEarlier });
+      frame(drawn.bars.length, showsAll, isNewInterval);
       reportView();
     },
     remove: () => chart.remove(),

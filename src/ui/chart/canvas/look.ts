@@ -9,9 +9,6 @@ import { palette } from '@/ui/shared/styles/palette';
 
 /** A phone's WebView has none of the app's fonts, and falls back on the system's. */
 export const FONT = 'Inter-Regular, system-ui, sans-serif';
-export const CANDLE_WIDTH = { usual: 6, widest: 20 };
-/** Keeps the last candle clear of the lines' titles. */
-export const RIGHT_ROOM = 48;
 
 const crosshairLine = { color: palette.muted, labelBackgroundColor: palette.hairline };
 
@@ -37,7 +34,7 @@ export const CHART_LOOK: DeepPartial<ChartOptions> = {
     borderColor: palette.hairline,
     timeVisible: true,
     allowBoldLabels: false,
-    maxBarSpacing: 2 * CANDLE_WIDTH.widest,
+    maxBarSpacing: 32,
     tickMarkMaxCharacterLength: 6,
   },
   // An upright drag scrolls the page.
