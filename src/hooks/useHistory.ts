@@ -1,20 +1,15 @@
 import { keepPreviousData, skipToken, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 
-import { SUMMARY_HOURS } from '@/constants/limits';
-import { useRoot, useTicking } from '@/hooks/useLive';
+import { useRoot } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
 import { afterFrame } from '@/lib/delay';
-import { summaryOf, type ProcessSummary } from '@/lib/discipline/summary';
 import { tokenKey } from '@/lib/market/identity';
 import { PAGE_SIZE, type Root } from '@/lib/storage/format';
 import { resetKey } from '@/lib/trading/book';
 import { isTradeEntry, type Holding, type TradeEntry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
-import type { DecisionNote, Trade } from '@/types/records';
-
-const MAX_CHART_TRADES = 100;
+import type { DecisionNote } from '@/types/records';
 
 /** History only grows, so its era and length name its contents. */
 const historyKey = ({ book }: Root, ...rest: unknown[]): unknown[] => [
@@ -61,24 +56,6 @@ export function useTradeList(token: PoolRef | undefined): TradeList {
   };
 }
 
-/** The latest trades in a token since about `fromMs`, for the chart. */
-export function useChartTrades(token: PoolRef, fromMs: number): Trade[] {
-  const { history } = useSimulator();
-  const root = useRoot();
-  const sinceMs = Math.floor(fromMs / millisecondsInHour) * millisecondsInHour;
-  const { data } = useQuery({
-    ...UNCHANGING,
-    queryKey: historyKey(root, 'chart', tokenKey(token), sinceMs),
-    async queryFn({ signal }) {
-      // The marks can wait for the page, or for a trade's toast, to be drawn.
-      await afterFrame();
-      return history.slice(root, { token, sinceMs, atLeast: MAX_CHART_TRADES, signal });
-    },
-    placeholderData: keepPreviousData,
-  });
-  return useMemo(() => data?.entries.filter(isTradeEntry).map(({ trade }) => trade) ?? [], [data]);
-}
-
 export function useLatestNote({ noteAt }: Holding): DecisionNote | undefined {
   const { history } = useSimulator();
   const root = useRoot();
@@ -90,18 +67,41 @@ export function useLatestNote({ noteAt }: Holding): DecisionNote | undefined {
   return data && isTradeEntry(data) ? data.note : undefined;
 }
 
-export function useProcessSummary(): (ProcessSummary & { damagedPages: number }) | undefined {
-  const { history, clock } = useSimulator();
+/** Every token ever traded, the latest first. */
+export function useTradedTokens(): PoolRef[] | undefined {
+  const { history } = useSimulator();
   const root = useRoot();
-  const minute = useTicking((nowMs) => Math.floor(nowMs / millisecondsInMinute));
-  return useQuery({
+  return useQuery<PoolRef[]>({
     ...UNCHANGING,
-    queryKey: historyKey(root, 'summary', minute),
-    queryFn: async ({ signal }) => {
-      const sinceMs = clock.now() - SUMMARY_HOURS * millisecondsInHour;
-      const { entries, damagedPages } = await history.slice(root, { sinceMs, signal });
-      return { ...summaryOf(entries), damagedPages };
-    },
+    queryKey: historyKey(root, 'tokens'),
+    queryFn: ({ signal }) => afterFrame().then(() => history.tokens(root, signal)),
     placeholderData: keepPreviousData,
   }).data;
+}
+
+export function useHasTraded(token: PoolRef): boolean {
+  const { history } = useSimulator();
+  const root = useRoot();
+  const key = tokenKey(token);
+  const isInRoot =
+    key in root.book.positions ||
+    Object.values(root.recent).some(
+      (entry) => isTradeEntry(entry) && tokenKey(entry.trade) === key
+    );
+  const { data } = useQuery({
+    ...UNCHANGING,
+    queryKey: ['traded', resetKey(root.book), root.pageCount, key],
+    enabled: !isInRoot && root.pageCount > 0,
+    async queryFn({ signal }) {
+      await afterFrame();
+      const { entries } = await history.slice(root, {
+        token,
+        tradesOnly: true,
+        atLeast: 1,
+        signal,
+      });
+      return entries.length > 0;
+    },
+  });
+  return isInRoot || data === true;
 }

@@ -6,6 +6,8 @@ import { sumCents } from '@/lib/review/costs';
 import { createPace, type Pace } from '@/lib/review/pace';
 import type { BriefTrade, Trip } from '@/types/review';
 
+const { floor, max, min, round, sign } = Math;
+
 export const PICKERS = 1000;
 export const LUCK_TRIPS = { min: 10, max: 100 };
 const TRADES_AT_ONCE = 32;
@@ -37,9 +39,9 @@ function copyTrade(copy: Copy, trade: BriefTrade, heldBefore: number, priceUsd: 
     return;
   }
   const kept = heldBefore && (copy.qty * Number(trade.heldQty)) / heldBefore;
-  const grossCents = Math.round((copy.qty - kept) * priceUsd * (1 - SLIPPAGE) * 100);
+  const grossCents = round((copy.qty - kept) * priceUsd * (1 - SLIPPAGE) * 100);
   copy.qty = kept;
-  copy.resultCents += grossCents - Math.round(grossCents * FEE);
+  copy.resultCents += grossCents - round(grossCents * FEE);
 }
 
 /** What the trip's dollars in, shares out and times would have made in each comparable pool. */
@@ -80,23 +82,23 @@ export async function luckOf(
     if (results.length === 0) continue;
     compared.push(trip);
     pickersCents = pickersCents.map(
-      (sum, picker) => sum + (results[Math.floor(uniform(picker, index) * results.length)] ?? 0)
+      (sum, picker) => sum + (results[floor(uniform(picker, index) * results.length)] ?? 0)
     );
   }
   const resultCents = sumCents(compared, (trip) => trip.realizedCents);
-  const lead = pickersCents.reduce((sum, cents) => sum + Math.sign(Number(resultCents) - cents), 0);
+  const lead = pickersCents.reduce((sum, cents) => sum + sign(Number(resultCents) - cents), 0);
   return {
     tripCount: compared.length,
     leftOutCount: latest.length - compared.length,
     resultCents,
     pickersCents: pickersCents.sort((a, b) => a - b),
-    worseCount: Math.floor((PICKERS + lead) / 2),
+    worseCount: floor((PICKERS + lead) / 2),
   };
 }
 
 /** The result that `share` of the pickers stayed under. */
 export const pickerAt = ({ pickersCents }: Luck, share: number): number =>
-  pickersCents[Math.round(share * (PICKERS - 1))] ?? 0;
+  pickersCents[round(share * (PICKERS - 1))] ?? 0;
 
 export interface Spread {
   counts: number[];
@@ -109,13 +111,13 @@ export interface Spread {
 /** Counts the pickers in equal columns. The outer 1% would flatten the rest, so they are left off. */
 export function spreadOf(luck: Luck, columns: number): Spread {
   const resultCents = Number(luck.resultCents);
-  const lowCents = Math.min(resultCents, pickerAt(luck, 0.01));
-  const highCents = Math.max(resultCents, pickerAt(luck, 0.99));
+  const lowCents = min(resultCents, pickerAt(luck, 0.01));
+  const highCents = max(resultCents, pickerAt(luck, 0.99));
   const placeOf = (cents: number): number =>
     highCents > lowCents ? (cents - lowCents) / (highCents - lowCents) : 0.5;
   const shown = luck.pickersCents
     .filter((cents) => cents >= lowCents && cents <= highCents)
-    .map((cents) => Math.min(columns - 1, Math.floor(placeOf(cents) * columns)));
+    .map((cents) => min(columns - 1, floor(placeOf(cents) * columns)));
   const counts = Array.from(
     { length: columns },
     (_, at) => shown.filter((column) => column === at).length

@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useTradeList } from '@/hooks/useHistory';
-import { inlineSymbol } from '@/lib/text/symbol';
+import { withDays } from '@/lib/review/days';
+import { shortSymbolText } from '@/lib/text/symbol';
 import type { StackProps } from '@/ui/navigation/routes';
+import { DayHeading } from '@/ui/screens/history/components/DayHeading';
 import { TokenFilter } from '@/ui/screens/history/components/TokenFilter';
 import { TradeRow } from '@/ui/screens/history/components/TradeRow';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
@@ -18,31 +20,36 @@ export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
   const [token, setToken] = useState(route.params?.token);
   const all = useTradeList(undefined);
   const { entries, damagedPages, hasMore, loadMore } = useTradeList(token);
+  const rows = useMemo(() => entries && withDays(entries, hasMore), [entries, hasMore]);
 
   return (
     <Page title="History" isPushed accessory={<SourceTag />}>
-      <TokenFilter
-        first={route.params?.token}
-        entries={all.entries}
-        chosen={token}
-        onChoose={setToken}
-      />
+      {all.entries && all.entries.length > 0 && (
+        <TokenFilter
+          first={route.params?.token}
+          entries={all.entries}
+          chosen={token}
+          onChoose={setToken}
+        />
+      )}
       {damagedPages > 0 && (
         <View style={layout.banner}>
           <DamageNotice pages={damagedPages} />
         </View>
       )}
-      {entries ? (
+      {rows ? (
         <RowList
           key={token?.tokenAddress}
-          data={entries}
-          keyExtractor={({ trade }) => trade.id}
-          renderItem={({ item }) => <TradeRow entry={item} />}
+          data={rows}
+          keyExtractor={(row) => (row.kind === 'day' ? row.id : row.trade.id)}
+          renderItem={({ item }) =>
+            item.kind === 'day' ? <DayHeading day={item} /> : <TradeRow entry={item} />
+          }
           onEndReached={hasMore ? loadMore : undefined}
           ListFooterComponent={hasMore ? <Placeholder rows={1} /> : null}
           ListEmptyComponent={
             <DiscoverPrompt
-              title={token ? `No trades in ${inlineSymbol(token.symbol)}` : 'No trades yet'}
+              title={token ? `No trades in ${shortSymbolText(token)}` : 'No trades yet'}
               detail="Every buy and sell is listed here."
             />
           }

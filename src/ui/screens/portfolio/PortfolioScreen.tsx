@@ -5,10 +5,14 @@ import { usePolling } from '@/hooks/usePolling';
 import { useTask } from '@/hooks/useTask';
 import { HoldingRow } from '@/ui/screens/portfolio/components/HoldingRow';
 import { PortfolioHead } from '@/ui/screens/portfolio/components/PortfolioHead';
+import { RecordLinks } from '@/ui/screens/portfolio/components/RecordLinks';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
 import { RowList } from '@/ui/shared/components/RowList';
+import { ReplayRow } from '@/ui/shared/connected/ReplayRow';
+
+const REPLAY = <ReplayRow testID="portfolio-replay" />;
 
 export function PortfolioScreen(): ReactNode {
   const positions = useBook((book) => book.positions);
@@ -25,13 +29,18 @@ export function PortfolioScreen(): ReactNode {
         renderItem={({ item }) => <HoldingRow holding={item} />}
         refresh={refresh}
         ListHeaderComponent={<PortfolioHead hasPositions={holdings.length > 0} onRetry={poll} />}
+        ListFooterComponent={holdings.length > 0 ? REPLAY : null}
         ListEmptyComponent={
-          <DiscoverPrompt
-            title="No positions yet"
-            detail="Pick a pool and make your first practice buy."
-          />
+          <>
+            {REPLAY}
+            <DiscoverPrompt
+              title="No positions yet"
+              detail="Pick a pool and make your first practice buy."
+            />
+          </>
         }
       />
+      <RecordLinks />
     </Page>
   );
 }

@@ -1,22 +1,41 @@
 import type { ReactNode } from 'react';
 
-import { useProcessSummary } from '@/hooks/useHistory';
 import { useBook } from '@/hooks/useLive';
-import { SummaryFigures } from '@/ui/screens/process_summary/components/SummaryFigures';
+import { useTradeWeeks, useTripWeeks } from '@/hooks/useSummary';
+import {
+  TRADE_FIGURES,
+  TRIP_FIGURES,
+} from '@/ui/screens/process_summary/components/summaryFigures';
+import { WeekTable } from '@/ui/screens/process_summary/components/WeekTable';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
-import { PackOffer } from '@/ui/shared/connected/PackOffer';
 import { Page } from '@/ui/shared/components/Page';
-import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { Scroller } from '@/ui/shared/components/Scroller';
+import { WorkStatus } from '@/ui/shared/components/WorkStatus';
+import { PackOffer } from '@/ui/shared/connected/PackOffer';
 import { layout } from '@/ui/shared/styles/layout';
 
-function OwnedSummary(): ReactNode {
-  const summary = useProcessSummary();
-  if (!summary) return <Placeholder rows={4} />;
+const TRADES = { title: 'Buys and sells', figures: TRADE_FIGURES, testID: 'summary-figure' };
+const TRIPS = { title: 'Closed round trips', figures: TRIP_FIGURES, testID: 'summary-trips' };
+
+function TripWeeks({ knownDamage }: { knownDamage: number }): ReactNode {
+  const trips = useTripWeeks();
+  if (!trips.result) return <WorkStatus work={trips} subject="your trips" />;
   return (
     <>
-      <DamageNotice pages={summary.damagedPages} />
-      <SummaryFigures summary={summary} />
+      {knownDamage === 0 && <DamageNotice pages={trips.result.damagedPages} />}
+      <WeekTable {...TRIPS} weeks={trips.result} />
+    </>
+  );
+}
+
+function OwnedSummary(): ReactNode {
+  const trades = useTradeWeeks();
+  if (!trades.result) return <WorkStatus work={trades} subject="your weeks" />;
+  return (
+    <>
+      <DamageNotice pages={trades.result.damagedPages} />
+      <WeekTable {...TRADES} weeks={trades.result} />
+      <TripWeeks knownDamage={trades.result.damagedPages} />
     </>
   );
 }
@@ -30,8 +49,9 @@ export function ProcessSummaryScreen(): ReactNode {
           <OwnedSummary />
         ) : (
           <>
-            <SummaryFigures summary={null} />
             <PackOffer testID="summary-purchase" />
+            <WeekTable {...TRADES} weeks={null} />
+            <WeekTable {...TRIPS} weeks={null} />
           </>
         )}
       </Scroller>

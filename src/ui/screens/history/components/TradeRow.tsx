@@ -2,32 +2,47 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
 import { rowPriceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
-import { momentText } from '@/lib/text/time';
+import { timeOfDayText } from '@/lib/text/time';
 import type { TradeEntry } from '@/types/book';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { SideTag } from '@/ui/shared/components/SideTag';
 import { Tap } from '@/ui/shared/components/Tap';
+import { TriggerTag } from '@/ui/shared/components/TriggerTag';
 import { toneOf } from '@/ui/shared/styles/palette';
 
-export const TradeRow = memo(function TradeRow({ entry }: { entry: TradeEntry }): ReactNode {
+interface Props {
+  entry: TradeEntry;
+  /** For a list with no day headings. */
+  when?: string;
+}
+
+export const TradeRow = memo(function TradeRow({ entry, when }: Props): ReactNode {
   const navigation = useNavigation();
   const { trade } = entry;
   const { side, qty, effectivePriceUsd, realizedPnlCents } = trade;
-  const time = momentText(trade.createdAt);
-  const fee = `Fee ${usdText(trade.feeCents)}`;
-  const result =
-    realizedPnlCents === null
-      ? `Spent ${usdText(trade.grossCents)}`
-      : `Realized ${signedUsdText(realizedPnlCents)}`;
+  const open = (): void => navigation.navigate('Trade', { entry });
   return (
-    <Tap testID="trade-row" label={null} onPress={() => navigation.navigate('Trade', { entry })}>
+    <Tap testID="trade-row" label={null} onPress={open}>
       <RowFrame
         pool={trade}
-        tags={<SideTag side={side} />}
-        figure={rowPriceText(effectivePriceUsd)}
+        tags={
+          <>
+            <SideTag side={side} />
+            <TriggerTag trigger={trade.trigger} />
+          </>
+        }
+        figure={usdText(side === 'buy' ? trade.grossCents : trade.netCents)}
         lines={[
-          { left: `Qty ${rowQuantityText(qty)}`, right: result, tone: toneOf(realizedPnlCents) },
-          { left: time, right: fee },
+          {
+            left: `${when ?? timeOfDayText(trade.createdAt)} · Fee ${usdText(trade.feeCents)}`,
+            right: realizedPnlCents === null ? '' : `Realized ${signedUsdText(realizedPnlCents)}`,
+            tone: toneOf(realizedPnlCents),
+          },
+          {
+            left: `${rowQuantityText(qty)} at ${rowPriceText(effectivePriceUsd)}`,
+            right: trade.usedLastKnown ? 'Last known price' : '',
+            tone: 'amber',
+          },
         ]}
       />
     </Tap>

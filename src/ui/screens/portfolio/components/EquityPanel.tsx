@@ -1,73 +1,86 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useEquityChange, useEquityCurve, type EquityChange } from '@/hooks/useEquityCurve';
 import { useTotals } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
-import { countText, percentText, signedUsdText, usdText } from '@/lib/money/display';
-import { styles } from '@/ui/screens/portfolio/styles/EquityPanel.styles';
+import { useAllTrips } from '@/hooks/useReview';
+import { useSimulator } from '@/hooks/useSimulator';
+import { countText, NO_FIGURE, percentText, signedUsdText, usdText } from '@/lib/money/display';
+import type { Range } from '@/lib/review/ranges';
+import { CURVE_HEIGHT, styles } from '@/ui/screens/portfolio/styles/EquityPanel.styles';
 import { AppText } from '@/ui/shared/components/AppText';
-import { FactCard } from '@/ui/shared/components/FactCard';
-import { FactRow } from '@/ui/shared/components/FactRow';
+import { EquityLine } from '@/ui/shared/components/EquityLine';
 import { FlashText } from '@/ui/shared/components/FlashText';
+import { RangeBar } from '@/ui/shared/components/RangeBar';
+import { WorkStatus } from '@/ui/shared/components/WorkStatus';
 import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
 import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
-export function EquityPanel(): ReactNode {
-  const { cash, startingCash, realizedPnl } = useBook((book) => book.portfolio);
-  const { equityCents, positionsCents, unrealizedCents, unpricedCount } = useTotals();
+function Balance({ change }: { change: EquityChange | undefined }): ReactNode {
+  const { equityCents, unpricedCount } = useTotals();
   const width = useContentWidth();
   const equity = usdText(equityCents);
-  const changeCents = equityCents - BigInt(startingCash);
-  // A total that leaves a position out must not pass for a whole one.
-  const partial = (label: string): string => (unpricedCount > 0 ? `${label} (incomplete)` : label);
+  const { changeCents = null, percent = null } = change ?? {};
+  return (
+    <View style={[layout.gutter, styles.balance]}>
+      <AppText tone="muted">{`Total equity${unpricedCount > 0 ? ' (incomplete)' : ''}`}</AppText>
+      <FlashText
+        testID="portfolio-equity"
+        variant="balance"
+        level={Number(equityCents)}
+        fadeMs={500}
+        maxFontSizeMultiplier={1}
+        style={[styles.amount, fitted(equity, width, 42)]}
+      >
+        {equity}
+      </FlashText>
+      {unpricedCount > 0 ? (
+        <AppText tone="amber" style={layout.centred}>
+          Leaves out {countText(unpricedCount, 'position')} with no price
+        </AppText>
+      ) : (
+        <AppText
+          testID="portfolio-change"
+          variant="lead"
+          tone={toneOf(changeCents)}
+          style={styles.amount}
+        >
+          {changeCents === null
+            ? NO_FIGURE
+            : `${signedUsdText(changeCents)} (${percentText(percent)})`}
+        </AppText>
+      )}
+    </View>
+  );
+}
 
+/** Equity, with its change and its curve over the chosen range. */
+export function EquityPanel(): ReactNode {
+  const { pricesAt } = useSimulator().connection.market;
+  const hasTraded = useBook(({ counts }) => counts.trades > 0);
+  const [chosen, setChosen] = useState<Range>('All');
+  const range = hasTraded ? chosen : 'All';
+  const curve = useEquityCurve(useAllTrips(), range);
+  const change = useEquityChange(curve, range);
   return (
     <>
-      <View style={styles.balance}>
-        <AppText tone="muted">{partial('Total equity')}</AppText>
-        <FlashText
-          testID="portfolio-equity"
-          variant="balance"
-          level={Number(equityCents)}
-          fadeMs={500}
-          maxFontSizeMultiplier={1}
-          style={[styles.amount, fitted(equity, width, 42)]}
-        >
-          {equity}
-        </FlashText>
-        {unpricedCount > 0 ? (
-          <AppText tone="amber" style={layout.centred}>
-            Leaves out {countText(unpricedCount, 'position')} with no price
-          </AppText>
-        ) : (
-          <AppText variant="lead" tone={toneOf(changeCents)} style={styles.amount}>
-            {`${signedUsdText(changeCents)} (${percentText((Number(changeCents) / startingCash) * 100)})`}
-          </AppText>
-        )}
-      </View>
-      <FactCard>
-        <FactRow label="Cash" testID="portfolio-cash" value={usdText(cash)} />
-        <FactRow
-          label="Realized P&L"
-          term="realized"
-          testID="portfolio-realized"
-          value={signedUsdText(realizedPnl)}
-          tone={toneOf(realizedPnl)}
-        />
-        <FactRow
-          label={partial('Positions value')}
-          testID="portfolio-positions"
-          value={usdText(positionsCents)}
-        />
-        <FactRow
-          label={partial('Unrealized P&L')}
-          term="unrealized"
-          testID="portfolio-unrealized"
-          value={signedUsdText(unrealizedCents)}
-          tone={toneOf(unrealizedCents)}
-        />
-      </FactCard>
+      <Balance change={change} />
+      {hasTraded && pricesAt && (
+        <>
+          <View style={[layout.gutter, styles.curve]}>
+            <WorkStatus work={curve} subject="the curve" />
+            {curve.result && <EquityLine points={curve.result.points} height={CURVE_HEIGHT} />}
+            {curve.result?.isComplete === false && (
+              <AppText variant="caption" tone="amber">
+                The curve is incomplete: some prices or trades are missing.
+              </AppText>
+            )}
+          </View>
+          <RangeBar chosen={range} onChoose={setChosen} />
+        </>
+      )}
     </>
   );
 }

@@ -2,10 +2,11 @@ import { memo, type ReactNode } from 'react';
 
 import { useKnownPrice } from '@/hooks/useQuote';
 import { NO_FIGURE, rowPriceText, rowQuantityText, usdText } from '@/lib/money/display';
+import { exitsText } from '@/lib/trading/exitWords';
 import { markOf, unrealizedText } from '@/lib/trading/marks';
 import { averageCost } from '@/lib/trading/pricing';
 import type { Holding } from '@/types/book';
-import { QuoteBadge } from '@/ui/shared/connected/QuoteBadge';
+import { RowBadge } from '@/ui/shared/connected/QuoteBadge';
 import { RowFrame } from '@/ui/shared/components/RowFrame';
 import { TokenTap } from '@/ui/shared/components/TokenTap';
 import { toneOf } from '@/ui/shared/styles/palette';
@@ -16,11 +17,12 @@ export const HoldingRow = memo(function HoldingRow({ holding }: { holding: Holdi
   const value = mark ? usdText(mark.valueCents) : NO_FIGURE;
   const result = unrealizedText(mark);
   const average = averageCost(holding);
+  const exits = exitsText(holding.exits);
   return (
     <TokenTap testID="position-row" listing={holding}>
       <RowFrame
         pool={holding}
-        tags={<QuoteBadge pool={holding} />}
+        tags={<RowBadge pool={holding} />}
         figure={value}
         lines={[
           {
@@ -32,6 +34,7 @@ export const HoldingRow = memo(function HoldingRow({ holding }: { holding: Holdi
             left: `Avg ${rowPriceText(average, 6)}`,
             right: `Mark ${rowPriceText(priceUsd, 6)}`,
           },
+          ...(exits ? [{ left: exits, right: '' }] : []),
         ]}
       />
     </TokenTap>

@@ -1,43 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Refresh } from '@/hooks/usePolling';
+import { BookFacts } from '@/ui/screens/portfolio/components/BookFacts';
 import { EquityPanel } from '@/ui/screens/portfolio/components/EquityPanel';
 import { styles } from '@/ui/screens/portfolio/styles/PortfolioHead.styles';
-import { OptionRow } from '@/ui/shared/components/OptionRow';
-import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
 import { SectionHeading } from '@/ui/shared/components/SectionHeading';
-import { layout } from '@/ui/shared/styles/layout';
+import { AwayCard } from '@/ui/shared/connected/AwayCard';
+import { PauseNotice } from '@/ui/shared/connected/PauseNotice';
+import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
 
-export function PortfolioHead({
-  hasPositions,
-  onRetry,
-}: {
+interface Props {
   hasPositions: boolean;
   onRetry: Refresh;
-}): ReactNode {
-  const navigation = useNavigation();
+}
+
+export function PortfolioHead({ hasPositions, onRetry }: Props): ReactNode {
   return (
     <>
       {hasPositions && <PricesNotice onRetry={onRetry} />}
-      <View style={layout.gutter}>
-        <EquityPanel />
-        <OptionRow
-          testID="portfolio-history"
-          label="History"
-          onPress={() => navigation.navigate('History')}
-        />
-        <OptionRow
-          testID="portfolio-summary"
-          label="Process Summary"
-          onPress={() => navigation.navigate('Summary')}
-        />
-        {hasPositions && (
-          <View style={styles.heading}>
-            <SectionHeading text="Positions" />
-          </View>
-        )}
+      <AwayCard />
+      <EquityPanel />
+      <View style={styles.facts}>
+        <BookFacts />
+        <PauseNotice />
+        {hasPositions && <SectionHeading text="Positions" />}
       </View>
     </>
   );

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { gaps } from '@/ui/shared/styles/gaps';
+import { palette } from '@/ui/shared/styles/palette';
+
+export const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: gaps.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  link: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+});
