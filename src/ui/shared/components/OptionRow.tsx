@@ -8,14 +8,15 @@ import { layout } from '@/ui/shared/styles/layout';
 
 export function OptionRow({
   icon = 'chevron-right',
+  isDestructive = false,
   ...rest
-}: Omit<TapProps, 'children'> & { icon?: IconName }): ReactNode {
+}: Omit<TapProps, 'children'> & { icon?: IconName; isDestructive?: boolean }): ReactNode {
   return (
     <Tap {...rest} style={[layout.row, styles.row]}>
-      <AppText variant="option" style={layout.fill}>
+      <AppText variant="option" tone={isDestructive ? 'rose' : 'text'} style={layout.fill}>
         {rest.label}
       </AppText>
-      <Icon name={icon} size={18} tone="mint" />
+      <Icon name={icon} size={18} tone={isDestructive ? 'rose' : 'mint'} />
     </Tap>
   );
 }
