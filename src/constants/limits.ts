@@ -7,7 +7,6 @@ export const QUANTITY_PLACES = 18;
 export const PRICE_MOVE_RATE = '0.02';
 export const MIN_PRICE_USD = '1e-24';
 export const MAX_PRICE_USD = '1e12';
-export const LARGE_ORDER_PERCENT = 1;
 
 export const MAX_POSITIONS = 1000;
 export const MAX_WATCH_ITEMS = 1000;

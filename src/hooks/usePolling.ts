@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsFetching, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
 
 import { QUOTE_POLL_MS } from '@/constants/limits';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -45,9 +45,3 @@ export const usePoolPolling = (pool: PoolRef, everyMs?: number): Refresh =>
 
 export const useIsAsking = (pool: PoolRef): boolean =>
   useIsFetching({ queryKey: quotesKey(poolKey(pool)) }) > 0;
-
-/** Refreshes every quote that the screen polls. */
-export function useRefreshAll(): Refresh {
-  const client = useQueryClient();
-  return () => client.refetchQueries({ queryKey: ['quotes'], type: 'active' });
-}

@@ -5,7 +5,8 @@ import { enterApp, launchApp, settled } from '@testing/model/runningApp';
 import { listing, valueOf } from '@testing/orders';
 
 import { poolKey } from '@/lib/market/identity';
-import { readQuotes } from '@/lib/storage/caches';
+import { savedQuotes } from '@/lib/storage/caches';
+import { QUOTES_KEY } from '@/lib/storage/keys';
 
 freezeTime();
 
@@ -140,19 +141,53 @@ describe('the last known price', () => {
     const { held, samples } = app.quotes.store.getState();
     expect(Object.keys(held)).toEqual(kept);
     expect(Object.keys(samples)).toEqual(kept);
-    expect(Object.keys(await readQuotes(disk))).toEqual(kept);
+    expect(Object.keys(await savedQuotes(disk))).toEqual(kept);
   });
 
-  test('never comes from a list, a search or a chart', async () => {
+  test('never comes from a list or a search', async () => {
     const disk = memoryDisk();
     const app = await enterApp({ disk });
     const { data } = await app.catalog.poolPage('solana', 'trending', 1);
     await app.catalog.search('frog');
-    await app.catalog.prices!(frog, null, Date.now());
     await settled();
 
     expect(data.pools[0]).toMatchObject({ ...frog, priceUsd: '0.5' });
     expect(app.state()).toMatchObject({ status: 'NO_QUOTE', priceUsd: null });
-    expect(await readQuotes(disk)).toEqual({});
+    expect(await savedQuotes(disk)).toEqual({});
   });
+});
+
+describe('a long list', () => {
+  const pools = Array.from({ length: 100 }, (_, index) => listing(index + 1));
+
+  test('is saved in one write', async () => {
+    const disk = memoryDisk();
+    const app = await enterApp({ disk });
+    app.market.setPools(pools);
+    disk.log.writes.length = 0;
+    await app.quotes.refresh(pools);
+    await settled();
+    expect(disk.log.writes).toEqual([QUOTES_KEY]);
+  });
+
+  test('is asked for no further once its screen is left', async () => {
+    const app = await enterApp();
+    const leaving = new AbortController();
+    app.market.setDelay(1000);
+    void app.quotes.refresh(pools, leaving.signal);
+    leaving.abort();
+    for (let second = 0; second < 5; second += 1) await pass(1000);
+    expect(app.market.calls.quote).toBe(25);
+  });
+});
+
+test('an old price blames the feed only while the provider has just sent it', async () => {
+  const app = await appWithQuote();
+  await pass(61_000);
+  expect(app.state().cause).toBe('asking');
+  app.market.setQuote({ ageSec: 90 });
+  await app.quotes.refresh([frog]);
+  expect(app.state().cause).toBe('lagging');
+  await pass(31_000);
+  expect(app.state().cause).toBe('asking');
 });

@@ -10,6 +10,7 @@ import { createExits, type ExitCommands } from '@/stores/exits';
 import { createExporter, type Exporter } from '@/stores/exporter';
 import { createConnection, type Connection } from '@/stores/connection';
 import { createCatalog, type Catalog } from '@/stores/catalog';
+import { createImporter, type Importer } from '@/stores/importer';
 import { createPack, type Pack } from '@/stores/pack';
 import { createQuotes, type Quotes } from '@/stores/quotes';
 import {
@@ -52,6 +53,7 @@ export interface Simulator {
   pack: Pack;
   review: Review;
   exporter: Exporter;
+  importer: Importer;
   toasts: Toasts;
   /** Notes typed into a ticket that was closed without a trade, by token key. */
   drafts: Map<string, NoteText>;
@@ -115,6 +117,7 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
     pack,
     review: createReview(record),
     exporter: createExporter(device, record, now),
+    importer: createImporter(device, record, quotes, now),
     toasts,
     drafts,
     openTicket: () => openTicket(record, trades, now),

@@ -90,12 +90,18 @@ export class ExitWorld {
       case 'close':
         return device.close();
       case 'kill':
+        await this.stayAway();
         if (await device.kill(step.afterWrites, (app) => app.exits.settle()))
           this.tally('killed while filling');
         return;
       case 'open tab':
         return device.tabs.length < 2 && device.openTab();
       case 'poll every tab':
+        return this.pollEveryTab(step);
+      case 'wake both tabs':
+        await this.stayAway();
+        await device.openTab();
+        await device.openTab();
         return this.pollEveryTab(step);
       case 'hear other tab':
         return device.hearOtherTab();
@@ -117,6 +123,11 @@ export class ExitWorld {
     this.account.followClock();
   }
 
+  private stayAway(): Promise<void> {
+    this.device.close();
+    return this.wait(45_000);
+  }
+
   private watchTape(afterMs: number, untilMs: number): void {
     for (const atMs of ticksBetween(afterMs, untilMs))
       this.account.watchTick(atMs, (pool) => tapePrice(pool, atMs)).forEach(this.tally);
@@ -126,7 +137,10 @@ export class ExitWorld {
     return app.phase() === 'ready' && app.book().counts.entries < this.account.lines.length;
   }
 
-  private async pollEveryTab({ pool, diskFails }: ExitStepOf<'poll every tab'>): Promise<void> {
+  private async pollEveryTab({
+    pool,
+    diskFails,
+  }: ExitStepOf<'poll every tab' | 'wake both tabs'>): Promise<void> {
     const { device } = this;
     const behind = device.tabs.filter((app) => this.isBehind(app)).length;
     if (behind > 0 && diskFails) this.tally('a fill that could not be saved');
@@ -140,8 +154,7 @@ export class ExitWorld {
   /** The wipe overtakes a settlement that is already asking the provider. */
   private async wipe({ kind, tab }: ExitStepOf<'reset' | 'erase'>): Promise<void> {
     await this.auditRecords();
-    this.device.close();
-    await this.wait(45_000);
+    await this.stayAway();
     const app = await this.device.pickUp(tab);
     if (this.isBehind(app)) this.tally(`${kind} while exits are due`);
     await Promise.all([app.exits.settle(), app.record[kind](), this.steady.record[kind]()]);

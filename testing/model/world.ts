@@ -1,6 +1,7 @@
 import type { Purchase } from '@/lib/billing/billing';
 import type { Disk } from '@/lib/device/ports';
-import type { Confirmed, Ticket } from '@/stores/tickets';
+import type { Ticket } from '@/stores/tickets';
+import type { Confirmed } from '@/stores/trades';
 
 import { memoryDisk } from '../fakeDevice';
 import { buyOrder, NOTES, NOW_MS } from '../orders';

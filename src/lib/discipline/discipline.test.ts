@@ -1,6 +1,6 @@
 import { capRoomCents, withCapHit } from '@/lib/discipline/cap';
 import { checkedNotes } from '@/lib/discipline/notes';
-import { pauseLeftMs, withPauseSettled } from '@/lib/discipline/pauses';
+import { pauseLeftMs, withPauseSettled, withRules } from '@/lib/discipline/pauses';
 import { summaryOf } from '@/lib/discipline/summary';
 import { newBook, resetBook } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
@@ -65,6 +65,14 @@ describe('cap', () => {
     ]);
   });
 
+  test.each([
+    [15_000, 0, 'Cap reached: $0 left'],
+    [15_040, 40, 'Cap reached: $0.40 left'],
+    [20_000, 0, 'The smallest buy is $1.'],
+  ])('at %d, a buy of %d cents says "%s"', (capCents, spendCents, title) =>
+    expect(refusalWords(buy(set(book, { capCents }), 0, spendCents).refusal).title).toBe(title)
+  );
+
   test('is kept for each token', () =>
     expect(capRoomCents(book, listing(2, { symbol: 'FROG' }))).toBe(20_000));
 
@@ -116,6 +124,15 @@ describe('rapid buying', () => {
     expect(pauseLeftMs(bought(rapid, 0, 1, 5.01), at(5.01))).toBe(0);
   });
 
+  test('buys from before it was last switched on do not count', () => {
+    const switched = (book, ...states) =>
+      states.reduce((last, rapidOn) => withRules(last, { rapidOn }), book);
+    const afterOneMore = (book) => pauseLeftMs(bought(book, 1), at(1));
+    expect(afterOneMore(switched(bought(switched(rapid, false), 0, 0), true))).toBe(0);
+    expect(afterOneMore(switched(bought(rapid, 0, 0), false, true))).toBe(0);
+    expect(afterOneMore(switched(bought(rapid, 0, 0), true))).toBe(MINUTE);
+  });
+
   test('only later buys count toward the next pause', () => {
     expect(pauseLeftMs(bought(rapid, 0, 0, 0, 1, 1), at(1))).toBe(0);
     expect(pauseLeftMs(bought(rapid, 0, 0, 0, 1, 1, 1), at(1))).toBe(MINUTE);
@@ -134,6 +151,7 @@ test.each([
     } = valueOf(sell(set(lossPaused, { lossPauseMin }), '0.4', 1));
     expect(pauseLeftMs(book, at(1))).toBe(left * MINUTE);
     expect(Date.parse(entry.pause.endsAt)).toBe(at(1 + lossPauseMin));
+    expect(Date.parse(entry.pause.resumesAt ?? entry.pause.endsAt)).toBe(at(1 + left));
   }
 );
 
