@@ -101,3 +101,12 @@ test('sparklines are not even asked for until the first rows are drawn', async (
   expect(await askedAtFirstRows).toBeUndefined();
   await expect(app.all('sparkline')).toHaveCount(5);
 });
+
+test('a double tap on Load more loads one page and opens no token', async ({ app, page }) => {
+  await app.start();
+  await app.market('setPools', Array(9).fill({}));
+  await app.label('All Pools').click();
+  await app.label('Load more').dblclick({ delay: 60 });
+  await page.waitForTimeout(500);
+  await expect(app.all('pool-row')).toHaveCount(6);
+});

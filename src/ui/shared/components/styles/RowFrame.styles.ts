@@ -25,5 +25,5 @@ export const styles = StyleSheet.create({
   // With these least widths, the charts of most rows line up.
   names: { flexShrink: 1, minWidth: '46%', gap: gaps.xs },
   figures: { minWidth: '30%', paddingLeft: gaps.xs, gap: gaps.xs },
-  chart: { flex: 1, height: 26, overflow: 'hidden' },
+  chart: { flex: 1, minWidth: gaps.lg, height: 26 },
 });
