@@ -1,5 +1,6 @@
+import { useProgressTask, type ProgressTask } from '@/hooks/useProgressTask';
 import { useSimulator } from '@/hooks/useSimulator';
-import { useTask, type Task } from '@/hooks/useTask';
+import type { Wiped } from '@/stores/record';
 
 const UNSWEPT = {
   title: 'Some old data is still on this device',
@@ -7,11 +8,14 @@ const UNSWEPT = {
   isProblem: true,
 };
 
-/** Runs Reset or Erase. The result is false where nothing changed. */
-export function useWipe(kind: 'reset' | 'erase', onDone?: () => void): Task<boolean> {
-  const { record, toasts } = useSimulator();
-  return useTask(async () => {
-    const result = await record[kind]();
+/** Runs Reset, Erase or an import. The result is false where nothing changed. */
+export function useWipe(
+  wipe: (onProgress: (share: number) => void) => Promise<Wiped>,
+  onDone?: () => void
+): ProgressTask<boolean> {
+  const { toasts } = useSimulator();
+  return useProgressTask(async (onProgress) => {
+    const result = await wipe(onProgress);
     if (!result.ok) return false;
     onDone?.();
     if (!result.value.swept) toasts.show(UNSWEPT);

@@ -65,7 +65,7 @@ function auditAgainst({ cash, realizedPnl, held }: Tally, file: FileRecords): vo
 }
 
 function auditBalance({ portfolio, positions }: FileRecords): void {
-  const total = positions.reduce((sum, { costBasis }) => sum + costBasis, portfolio.cash);
+  const total = positions.reduce<number>((sum, { costBasis }) => sum + costBasis, portfolio.cash);
   demand(
     Number.isSafeInteger(total) && total === portfolio.startingCash + portfolio.realizedPnl,
     () => 'The portfolio’s cash and positions do not balance with its realizedPnl.'

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
+import { useSimulator } from '@/hooks/useSimulator';
 import { useWipe } from '@/hooks/useWipe';
-import type { Book } from '@/types/book';
+import type { Root } from '@/lib/storage/format';
 import { portfolioLines, watchLine, WipeLists } from '@/ui/modals/wipe/components/WipeLists';
 import { Dialog } from '@/ui/shared/components/Dialog';
 import { Field } from '@/ui/shared/components/Field';
@@ -11,16 +12,16 @@ const WORD = 'ERASE';
 
 interface Props {
   /** Null where the record could not be opened, and so cannot be counted. */
-  book: Book | null;
+  root: Root | null;
   onClose(): void;
 }
 
-export function EraseDialog({ book, onClose }: Props): ReactNode {
+export function EraseDialog({ root, onClose }: Props): ReactNode {
   const [text, setText] = useState('');
-  const erase = useWipe('erase');
+  const erase = useWipe(useSimulator().record.erase);
   const typed = text.trim();
-  const goes = book
-    ? [...portfolioLines(book), `${watchLine(book)}, your settings and saved prices`]
+  const goes = root
+    ? [...portfolioLines(root), `${watchLine(root)}, your settings and saved prices`]
     : ['Everything that this app has stored'];
   return (
     <Dialog

@@ -6,12 +6,14 @@ import { PackSection } from '@/ui/screens/settings/components/PackSection';
 import { LegalPoints } from '@/ui/shared/components/LegalPoints';
 import { Page } from '@/ui/shared/components/Page';
 import { Scroller } from '@/ui/shared/components/Scroller';
+import { StorageNotice } from '@/ui/shared/connected/StorageNotice';
 import { layout } from '@/ui/shared/styles/layout';
 
 export function SettingsScreen(): ReactNode {
   return (
     <Page title="Settings">
       <Scroller contentContainerStyle={[layout.content, layout.sections]}>
+        <StorageNotice />
         <PackSection />
         <DataSection />
         <LegalPoints />
