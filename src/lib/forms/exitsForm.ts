@@ -10,7 +10,13 @@ import {
   sixDigits,
   times,
 } from '@/lib/money/decimal';
-import { parsePercent, parsePrice, typedUnit, type Typed } from '@/lib/money/typedAmount';
+import {
+  parsePercent,
+  parsePrice,
+  splitSign,
+  typedUnit,
+  type Typed,
+} from '@/lib/money/typedAmount';
 import { done, refused } from '@/types/outcome';
 import type { ExitLevels } from '@/types/records';
 
@@ -38,8 +44,8 @@ export const UNEDITED: ExitFields = {
 };
 
 const SIDES = {
-  stop: { move: minus, sign: /^\s*[-−–]\s*/, otherSign: /^\s*\+/, word: 'below' },
-  target: { move: plus, sign: /^\s*\+\s*/, otherSign: /^\s*[-−–]/, word: 'above' },
+  stop: { move: minus, wrongSign: '+', word: 'below' },
+  target: { move: plus, wrongSign: '-', word: 'above' },
 };
 
 export const levelOf = (levels: ExitLevels | null, kind: ExitKind): string | null =>
@@ -49,11 +55,13 @@ export const isEdited = ({ stop, target, targetPercent }: ExitFields): boolean =
   (stop ?? target ?? targetPercent) !== null;
 
 function percentLevel(kind: ExitKind, typed: string, quoteUsd: string | null): Typed<string> {
-  const { move, sign, otherSign, word } = SIDES[kind];
-  if (otherSign.test(typed)) return refused(`A ${kind} must be ${word} the quote.`);
-  const percent = parsePercent(typed.replace(sign, ''));
+  const { move, wrongSign, word } = SIDES[kind];
+  const { sign, rest } = splitSign(typed);
+  const percent = parsePercent(rest);
   if (!percent.ok) return percent;
-  if (!isPositive(percent.value)) return refused(`A ${kind} must be ${word} the quote.`);
+  if (sign === wrongSign || !isPositive(percent.value)) {
+    return refused(`A ${kind} must be ${word} the quote.`);
+  }
   if (kind === 'stop' && compare(percent.value, '100') >= 0) {
     return refused('A stop must be less than 100% below the quote.');
   }

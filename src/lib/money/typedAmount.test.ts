@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { exactQuantityText, plainUsd, usdText } from '@/lib/money/display';
-import { parseQuantity, parseUsd } from '@/lib/money/typedAmount';
+import { parseCount, parseQuantity, parseUsd } from '@/lib/money/typedAmount';
 
 test.each([
   [
@@ -108,4 +108,12 @@ test('any text gives an exact value or a message', () => {
       );
     })
   );
+});
+
+test.each([
+  [['20', ' 20 ', '20.', '20.0', '٢٠'], 20],
+  [['1,440', '1 440'], 1440],
+  [['$20', '20 USD', '20%', '20.5', '1.000', '0', '1441', '-5', ''], undefined],
+])('%j as minutes are %s', (texts, value) => {
+  for (const text of texts) expect(parseCount(text, { min: 1, max: 1440 }).value).toBe(value);
 });

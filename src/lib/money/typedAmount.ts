@@ -15,6 +15,7 @@ interface Digits {
 
 const CURRENCY = /^(?:US)?\$\s*|\s*(?:\$|USD)$/gi;
 const PERCENT = /^[%٪]\s*|\s*[%٪]$/g;
+const MINUS = /^[-−–]/;
 const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\u061c]/g;
 const GROUPED = /^[1-9]\d{0,2}([,.' ])\d{3}(?:\1\d{3})*$|^[1-9]\d?(?:,\d{2})+,\d{3}$/;
 /** Such as 1,000: a thousand in English, and one in German. */
@@ -39,7 +40,7 @@ function bareNumber(typed: string, unit?: RegExp): Typed<string> {
   const plain = westernised(typed);
   const text = (unit ? plain.replace(unit, '') : plain).replace(/^\+/, '');
   if (text === '') return refused('Enter an amount.');
-  if (/^[-−–]/.test(text)) return refused('The amount cannot be negative.');
+  if (MINUS.test(text)) return refused('The amount cannot be negative.');
   if (/\de[+-]?\d/i.test(text))
     return refused('Write the number out in full, without an exponent.');
   if (/[^\d.,' ]/.test(text) || !/\d/.test(text)) {
@@ -99,6 +100,13 @@ export function parseQuantity(typed: string): Typed<string> {
 /** Also reads a price that was copied from a screen, with its zeros folded. */
 export const parsePrice = (typed: string): Typed<string> =>
   parseDecimal(unfolded(typed) ?? typed, CURRENCY);
+
+/** Splits off a leading sign, for a field in which it names a direction. */
+export function splitSign(typed: string): { sign: '+' | '-' | null; rest: string } {
+  const text = typed.length > MAX_AMOUNT_LENGTH ? typed : westernised(typed);
+  const sign = text.startsWith('+') ? '+' : MINUS.test(text) ? '-' : null;
+  return { sign, rest: sign ? text.slice(1) : text };
+}
 
 export const parsePercent = (typed: string): Typed<string> => parseDecimal(typed, PERCENT);
 
