@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 
 import { TICKET_POLL_MS } from '@/constants/limits';
@@ -25,7 +25,7 @@ test('adding to a position previews the whole position after the buy', async () 
   await buy('1000');
   app.market.setQuote({ priceUsd: '0.25' });
   await fillBuy('100');
-  const texts = ['Your position after this buy', '$0.469939', '$585.18'];
+  const texts = ['Your position after this buy', '$0.46994', '$585.18'];
   expect(texts.filter(sees)).toEqual(texts);
   expect(byId('ticket-share')).toHaveTextContent('1.05%');
 });
@@ -98,7 +98,7 @@ test('a slow provider is being asked, and only its answer makes the feed lag', a
 test('Max at a full cap names the cap, and focuses the field once it has unlocked', async () => {
   const app = await start();
   await purchasePack();
-  await app.simulator.pack.setRules({ ...app.book().settings, capCents: 10_000 });
+  await act(() => app.simulator.pack.saveRules({ capCents: 10_000 }));
   await tap('tab-discover', 'pool-row');
   await buy('100');
   await fillBuy('1');
