@@ -11,7 +11,12 @@ const EVENTS = [
   ...['paused', 'quote-not-recent', 'price-moved', 'cap-reached', 'notes', 'other-pool'],
   ...['below-minimum', 'more-than-cash', 'no-position', 'not-positive', 'more-than-held'],
   ...['superseded', 'not-saved', 'reset during a re-fetch', 'erase during a re-fetch'],
-  ...['tap on a ticket that is waiting', 'tap on a ticket that is used', 'clock accepted'],
+  ...[
+    'tap on a ticket that is waiting',
+    'tap on a ticket that is used',
+    'clock accepted',
+    'replay round',
+  ],
 ];
 
 freezeTime();

@@ -9,7 +9,7 @@ const STEPS = Number(process.env.MODEL_STEPS ?? 30_000) / 15;
 const EVENTS = [
   ...['stop', 'target', 'partial target', 'levels', 'paused', 'no-position'],
   ...['killed while filling', 'two tabs race to fill', 'a fill that could not be saved'],
-  ...['reset while exits are due', 'erase while exits are due'],
+  ...['reset while exits are due', 'erase while exits are due', 'exits due in an imported file'],
 ];
 
 freezeTime();

@@ -54,6 +54,14 @@ export class Account {
     return Object.assign(new Account(), { watched, hasPack, rules, pause });
   }
 
+  copy(): Account {
+    const { positions, lines } = structuredClone({
+      positions: [...this.positions],
+      lines: this.lines,
+    });
+    return Object.assign(new Account(), this, { positions: new Map(positions), lines });
+  }
+
   setRules(rules: Partial<PackRules>): void {
     if (!rules.rapidOn) this.buyTimesMs = [];
     this.rules = rules;

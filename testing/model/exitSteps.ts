@@ -41,6 +41,9 @@ export const anyExitStep = weighted(
   [5, step('hear other tab', {})],
   [6, step('network', { tab, on: fc.boolean() })],
   [6, step('foreground', { tab, on: fc.boolean() })],
+  [4, step('export', { tab })],
+  [2, step('import', {})],
+  [1, step('replay round', { seed: fc.nat() })],
   [2, step('reset', { tab })],
   [2, step('erase', { tab })]
 );

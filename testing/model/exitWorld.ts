@@ -1,16 +1,16 @@
 import { armedIn, armedSinceMs } from '@/lib/exits/triggers';
 import { poolKey } from '@/lib/market/identity';
 import { isTradeEntry } from '@/types/book';
-import type { Outcome } from '@/types/outcome';
-import type { ExitLevels } from '@/types/records';
 
-import { buyOrder, NOW_MS, valueOf } from '../orders';
-import { Account, type Plan } from './account';
-import { halfEven, priceText, quantityText } from './arithmetic';
+import { NOW_MS, valueOf } from '../orders';
+import { playRound } from '../replay';
+import { auditReview } from '../review/auditReview';
+import { exportedText, importText } from '../transfer';
+import { Account } from './account';
 import { agree, auditBook, auditHistory, auditPlans } from './audit';
-import type { ExitStep, ExitStepOf, TypedPlan } from './exitSteps';
+import { booked, type Command } from './exitOrders';
+import type { ExitStep, ExitStepOf } from './exitSteps';
 import { pass } from './fakeTime';
-import type { KnownQuote } from './marketView';
 import { launchApp, settled, type App } from './runningApp';
 import { POOLS } from './steps';
 import { createTapeMarket, tapePrice, ticksBetween, touchOnTape } from './tape';
@@ -18,22 +18,6 @@ import { UnsteadyDevice } from './unsteadyDevice';
 
 const RULES = { lossPauseOn: true, lossPauseMin: 1 };
 const POLL_MS = 20_000;
-
-type Command = ExitStepOf<'buy' | 'sell' | 'set' | 'remove'>;
-
-function planAt(price: bigint, { stop, target, percent }: TypedPlan): Plan {
-  const level = (share: number | null) => (share === null ? null : (price * BigInt(share)) / 100n);
-  return { stop: level(stop), target: level(target), percent };
-}
-
-const levelsOf = ({ stop, target, percent }: Plan): ExitLevels => ({
-  stopPriceUsd: stop === null ? null : priceText(stop),
-  targetPriceUsd: target === null ? null : priceText(target),
-  targetPercent: percent,
-});
-
-const levelRefusal = (plan: TypedPlan | null) =>
-  plan?.stop === 100 || plan?.target === 100 ? 'levels' : null;
 
 /**
  * One user's commands go to an app that stays open, to one that does not, and to an auditor who
@@ -43,6 +27,7 @@ export class ExitWorld {
   private steady!: App;
   private device = new UnsteadyDevice();
   private account!: Account;
+  private file: { text: string; account: Account; atMs: number } | null = null;
 
   constructor(private tally: (event: string) => void) {}
 
@@ -75,6 +60,7 @@ export class ExitWorld {
     await auditHistory(this.steady, this.account);
     const [made, due] = [await tradesOf(tab), await tradesOf(this.steady)];
     agree('A closed app makes the trades of an open one', made, due);
+    await auditReview(tab);
   }
 
   private async take(step: ExitStep): Promise<unknown> {
@@ -109,6 +95,20 @@ export class ExitWorld {
         return device.tabs[step.tab]?.device.setOnline(step.on);
       case 'foreground':
         return device.tabs[step.tab]?.device.setForeground(step.on);
+      case 'export': {
+        const tab = await device.pickUp(step.tab);
+        await tab.exits.settle();
+        this.file = {
+          text: await exportedText(tab),
+          account: this.account.copy(),
+          atMs: Date.now(),
+        };
+        return;
+      }
+      case 'import':
+        return this.importFile();
+      case 'replay round':
+        return playRound(await device.pickUp(0), step.seed);
       case 'reset':
       case 'erase':
         return this.wipe(step);
@@ -164,11 +164,32 @@ export class ExitWorld {
     await this.wait(RULES.lossPauseMin * 60_000);
   }
 
+  /** The file's exits fill as if it had been in use since it was made. */
+  private async importFile(): Promise<void> {
+    if (!this.file) return;
+    const { text, account, atMs } = this.file;
+    await this.auditRecords();
+    await this.stayAway();
+    // An import keeps a pause that is running, which only the open app may know of.
+    while (this.account.pause) await this.wait(45_000);
+    for (const app of [this.steady, await this.device.pickUp(0)])
+      valueOf(await importText(app, text));
+    this.account = account.copy();
+    this.watchTape(atMs, Date.now());
+    if (this.account.lines.length > account.lines.length)
+      this.tally('exits due in an imported file');
+    await this.wait(0);
+  }
+
   private async command(step: Command): Promise<void> {
     const price = tapePrice(step.pool, Date.now());
     if (price === null) return;
     const tab = await this.device.pickUp(step.tab);
-    const { expected, send } = this.order(step, { price, isRecent: true, status: 'RECENT' });
+    const { expected, send } = booked(this.account, step, {
+      price,
+      isRecent: true,
+      status: 'RECENT',
+    });
     for (const app of [this.steady, tab]) {
       // A screen shows the pool before any command, but a buy must settle exits by itself.
       if (step.kind !== 'buy') await app.quotes.refresh([POOLS[step.pool].listing]);
@@ -180,48 +201,6 @@ export class ExitWorld {
     auditBook(tab, this.account);
     auditPlans(tab, this.account);
   }
-
-  /** Books a command with the auditor, and gives the same command for an app. */
-  private order(step: Command, quote: KnownQuote): Order {
-    const { account } = this;
-    const { pool } = step;
-    const { listing } = POOLS[pool];
-    const held = account.positionIn(pool);
-    switch (step.kind) {
-      case 'buy': {
-        const buy = { pool, spend: BigInt(step.spend), preview: quote.price, hasNotes: true };
-        const plan = step.plan && planAt(quote.price, step.plan);
-        const exits = plan ? levelsOf(plan) : undefined;
-        const order = { ...buyOrder(step.spend, priceText(quote.price), listing), exits };
-        const expected = account.buyRefusal(buy, quote) ?? levelRefusal(step.plan);
-        if (!expected) account.buy(buy, quote);
-        if (!expected && plan) account.positionIn(pool)!.plan = plan;
-        return { expected, send: (app) => app.trades.buy(order) };
-      }
-      case 'sell': {
-        const qty = halfEven((held?.qty ?? 100n) * BigInt(step.percent), 100n);
-        const expected = account.sellRefusal(pool, qty, quote);
-        if (!expected) account.sell(pool, qty, quote);
-        const order = { pool: listing, qty: quantityText(qty) };
-        return { expected, send: (app) => app.openTicket().sell(order) };
-      }
-      case 'set': {
-        const plan = planAt(quote.price, step.plan);
-        const expected = held ? levelRefusal(step.plan) : 'no-position';
-        if (held && !expected) held.plan = plan;
-        return { expected, send: (app) => app.exits.set(listing, levelsOf(plan)) };
-      }
-      case 'remove':
-        if (held?.plan) held.plan = step.which && { ...held.plan, [step.which]: null };
-        return { expected: null, send: (app) => app.exits.remove(listing, step.which) };
-    }
-  }
-}
-
-interface Order {
-  /** The reason for refusing it, if any. */
-  expected: string | null;
-  send(app: App): Promise<Outcome<unknown, { reason: string }>>;
 }
 
 /** Every field of every trade. */

@@ -96,6 +96,7 @@ export const anyStep = weighted(
   [5, step('rules', { rules })],
   [3, step('purchase', { outcome: fc.constantFrom('paid', 'cancelled', 'unreachable') })],
   [6, step('restart', {})],
+  [1, step('replay round', { seed: fc.nat() })],
   [1, step('reset', racing)],
   [1, step('erase', racing)],
   [35, step('age gate', {})]

@@ -5,6 +5,8 @@ import type { Confirmed } from '@/stores/trades';
 
 import { memoryDisk } from '../fakeDevice';
 import { buyOrder, NOTES, NOW_MS } from '../orders';
+import { playRound } from '../replay';
+import { auditReview } from '../review/auditReview';
 import { Account } from './account';
 import { halfEven, quantityText } from './arithmetic';
 import { agree, auditBook, auditHistory, auditQuote } from './audit';
@@ -124,9 +126,12 @@ export class World {
         return app.pack.purchase();
       case 'restart':
         return this.restart();
+      case 'replay round':
+        if (await playRound(app, step.seed)) this.tally('replay round');
+        return;
       case 'reset':
       case 'erase':
-        if (account) await auditHistory(app, account);
+        if (account) await auditHistory(app, account).then(() => auditReview(app));
         if (this.open.some(({ onEnd }) => onEnd)) this.tally(`${step.kind} during a re-fetch`);
         void app.record[step.kind]();
         this.account = account && step.kind === 'reset' ? account.afterReset() : null;
