@@ -1,7 +1,8 @@
 import { poolKey } from '@/lib/market/identity';
+import { cents } from '@/lib/money/cents';
 import { encoded } from '@/lib/storage/format';
 import { QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
-import { laidOut } from '@/lib/storage/replacement';
+import { laidOut, type Replacement } from '@/lib/storage/replacement';
 import { BLOCK, blockKey, needsOf } from '@/lib/storage/spaceReserve';
 import { newBook, watched } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
@@ -9,6 +10,7 @@ import { portionOf } from '@/lib/trading/pricing';
 import type { Entry } from '@/types/book';
 import type { Listing } from '@/types/market';
 import type { Settings } from '@/types/records';
+import type { ReplayRound } from '@/types/replay';
 
 import { buyOrder, listing, moment, NOW_MS, valueOf } from './orders';
 
@@ -23,11 +25,8 @@ interface Seed {
   settings?: Partial<Settings>;
 }
 
-/**
- * The stored values of a long history, made by the real ledger and laid out in one pass. Rounds of
- * $2 buys alternate with rounds that sell half.
- */
-export function seedStore(seed: Seed): Map<string, string> {
+/** A long history made by the real ledger. Rounds of $2 buys alternate with rounds that sell half. */
+export function seedRecord(seed: Seed) {
   const { trades, watch = [], untilMs = NOW_MS, gapMs = 600_000, settings } = seed;
   const pools: NonNullable<Seed['pools']> = seed.pools ?? [listing()];
   let book = newBook('portfolio-seed', untilMs - trades * gapMs);
@@ -61,11 +60,40 @@ export function seedStore(seed: Seed): Map<string, string> {
     };
   }
 
+  return { book, entries, quotes };
+}
+
+/** The stored values of such a history. */
+export function seedStore(seed: Seed): Map<string, string> {
+  const { book, entries, quotes } = seedRecord(seed);
   const values = new Map([[QUOTES_KEY, encoded({ items: quotes })]]);
   const { root, values: lazy } = laidOut(book, { entries, rounds: [], damagedPages: 0 });
   for (const [key, text] of lazy) values.set(key, text());
   const rootText = encoded(root);
-  const blocks = trades > 0 ? needsOf(rootText, book).warning : 0;
+  const blocks = seed.trades > 0 ? needsOf(rootText, book).warning : 0;
   for (let index = 0; index < blocks; index += 1) values.set(blockKey(index), BLOCK);
   return values.set(ROOT_KEY, rootText);
+}
+
+export function seedRound(id = 'round-0'): ReplayRound {
+  const at = new Date(NOW_MS).toISOString();
+  return {
+    ...listing(),
+    id,
+    kind: 'fresh',
+    startedAt: at,
+    endedAt: at,
+    playedAt: at,
+    resultCents: cents(-250),
+    costsCents: 250,
+    drawdownCents: 250,
+    holdingCents: cents(0),
+    trades: [],
+  };
+}
+
+/** Such a history and one round, as an import hands them to storage. */
+export function seedReplacement(seed: Seed): Replacement {
+  const { book, entries } = seedRecord(seed);
+  return { book: () => book, entries, rounds: [seedRound()], damagedPages: 0 };
 }

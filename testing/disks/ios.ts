@@ -1,4 +1,5 @@
 import { createSteps, totalOf, type Medium, type MediumMaker } from './medium';
+import { secondCopyOn } from './secondCopy';
 
 const MANIFEST = 'manifest.json';
 const MAX_INLINE_LENGTH = 1024;
@@ -28,6 +29,7 @@ export const iosMedium: MediumMaker = (values = new Map()) => {
 
   const medium: Medium = {
     values: files,
+    copies: new Map(),
     steps,
     capacity: Infinity,
     used: () => totalOf(files, Buffer.byteLength),
@@ -48,10 +50,11 @@ export const iosMedium: MediumMaker = (values = new Map()) => {
 
       return {
         hasFragileIndex: true,
+        secondCopy: secondCopyOn(medium),
         async getItem(key) {
           if (manifest.get(key) !== null) return manifest.get(key) ?? null;
           if (cache.has(key)) return cache.get(key)!;
-          const failed = files.has(key) && steps.fails();
+          const failed = files.has(key) && steps.fails('read');
           // A file that cannot be read is taken for one that is not there.
           if (failed || !files.has(key)) manifest.delete(key);
           else cache.set(key, files.get(key)!);

@@ -1,7 +1,8 @@
 import type { Disk } from '@/lib/device/ports';
 
 export const FAULTS = ['kill', 'one error', 'lasting errors'] as const;
-export type Fault = (typeof FAULTS)[number];
+export const READ_FAULTS = ['one failed read', 'lasting failed reads'] as const;
+export type Fault = (typeof FAULTS)[number] | (typeof READ_FAULTS)[number];
 
 /** Counts the steps that a back end takes on its medium, and breaks a chosen one. */
 export function createSteps() {
@@ -12,14 +13,15 @@ export function createSteps() {
     plan: (fault: Fault, after = 0) => void (planned = { fault, at: steps.count + after }),
     heal: () => void (planned = null),
     /** Takes a step, and says whether it fails. After a kill it throws, so nothing more happens. */
-    fails(): boolean {
+    fails(kind?: 'read'): boolean {
       const step = steps.count++;
       if (!planned || step < planned.at) return false;
       if (planned.fault === 'kill') throw new Error('The app was killed');
-      return planned.fault === 'lasting errors' || step === planned.at;
+      if (planned.fault.includes('read') && kind !== 'read') return false;
+      return planned.fault.startsWith('lasting') || step === planned.at;
     },
-    take(): void {
-      if (steps.fails()) throw new Error('Disk error');
+    take(kind?: 'read'): void {
+      if (steps.fails(kind)) throw new Error('Disk error');
     },
   };
   return steps;
@@ -29,12 +31,14 @@ export function createSteps() {
 export interface Medium {
   /** Everything physically there, whether the back end lists it or not. */
   values: Map<string, string>;
+  /** The files of the second copy, which a browser does not have. */
+  copies: Map<string, string>;
   steps: ReturnType<typeof createSteps>;
   /** In the back end's own unit, as `used` is. */
   capacity: number;
   used(): number;
   /** The back end as a newly started app finds it. */
-  boot(): Disk;
+  boot(): Disk & { secondCopy?: Disk };
 }
 
 export type MediumMaker = (values?: Map<string, string>) => Medium;

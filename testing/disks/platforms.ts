@@ -10,6 +10,7 @@ export const PLATFORMS: [string, MediumMaker][] = [
 
 /** The app's keys that are listed, and its files that are there without being listed. */
 export async function tracesOn(medium: Medium): Promise<string[]> {
-  const names = new Set([...(await medium.boot().getAllKeys()), ...medium.values.keys()]);
+  const listed = await medium.boot().getAllKeys();
+  const names = new Set([...listed, ...medium.values.keys(), ...medium.copies.keys()]);
   return [...names].filter((name) => name.startsWith('memesim:')).sort();
 }

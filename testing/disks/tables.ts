@@ -1,10 +1,12 @@
 import { createSteps, totalOf, type Medium, type MediumMaker } from './medium';
+import { secondCopyOn } from './secondCopy';
 
 interface Traits {
   capacity: number;
   sizeOf(text: string): number;
   maxReadableSize: number;
   removesAtomically: boolean;
+  hasSecondCopy: boolean;
 }
 
 /** A back end that keeps one table and replaces a value whole or not at all. */
@@ -13,25 +15,30 @@ function tableMedium({
   sizeOf,
   maxReadableSize,
   removesAtomically,
+  hasSecondCopy,
 }: Traits): MediumMaker {
   return (initial = new Map()) => {
     const values = new Map(initial);
     const steps = createSteps();
     const medium: Medium = {
       values,
+      copies: new Map(),
       steps,
       capacity,
       used: () => totalOf(values, sizeOf),
       boot: () => ({
+        secondCopy: hasSecondCopy ? secondCopyOn(medium) : undefined,
         async getItem(key) {
-          steps.take();
+          steps.take('read');
           if (sizeOf(values.get(key) ?? '') > maxReadableSize) throw new Error('Row too big');
           return values.get(key) ?? null;
         },
         async setItem(key, value) {
           steps.take();
-          const after = totalOf(new Map(values).set(key, value), sizeOf);
-          if (after > Math.max(medium.capacity, medium.used())) throw new Error('Storage is full');
+          const old = values.get(key);
+          const growth = sizeOf(value) - (old === undefined ? -sizeOf(key) : sizeOf(old));
+          if (growth > 0 && medium.used() + growth > medium.capacity)
+            throw new Error('Storage is full');
           values.set(key, value);
         },
         async multiRemove(keys) {
@@ -45,7 +52,7 @@ function tableMedium({
           if (failures.length > 0) throw new Error('Disk error');
         },
         async getAllKeys() {
-          steps.take();
+          steps.take('read');
           return [...values.keys()];
         },
       }),
@@ -60,6 +67,7 @@ export const androidMedium = tableMedium({
   sizeOf: Buffer.byteLength,
   maxReadableSize: 2 * 2 ** 20,
   removesAtomically: true,
+  hasSecondCopy: true,
 });
 
 /** localStorage: a quota in characters, which every key of the origin shares. */
@@ -68,4 +76,5 @@ export const browserMedium = tableMedium({
   sizeOf: (text) => text.length,
   maxReadableSize: Infinity,
   removesAtomically: false,
+  hasSecondCopy: false,
 });

@@ -1,11 +1,14 @@
 import { FAULTS, type Fault, type Medium, type MediumMaker } from '@testing/disks/medium';
 import { PLATFORMS, tracesOn } from '@testing/disks/platforms';
-import { freezeTime } from '@testing/model/fakeTime';
-import { launchApp, settled, type App } from '@testing/model/runningApp';
+import { holdsText, inMemory, restart, wholeRecord } from '@testing/disks/restart';
+import storeV1 from '@testing/fixtures/store-v1.json';
+import { freezeTime, shiftClock } from '@testing/model/fakeTime';
+import { settled, type App } from '@testing/model/runningApp';
 import { listing, NOTES, valueOf } from '@testing/orders';
-import { seedStore } from '@testing/seedStore';
+import { seedReplacement, seedRound, seedStore } from '@testing/seedStore';
 
 import { PAGE_SIZE } from '@/lib/storage/format';
+import { generationOf, ROOT_KEY } from '@/lib/storage/keys';
 import type { Outcome } from '@/types/outcome';
 
 freezeTime();
@@ -13,51 +16,56 @@ freezeTime();
 beforeEach(() => void jest.spyOn(Math, 'random').mockReturnValue(0.5));
 afterEach(() => void jest.restoreAllMocks());
 
+const PAUSES_OVER_MS = 86_400_000;
 const FOREIGN = new Map([
   ['other-app:small', 'kept'],
   ['other-app:large', 'kept'.repeat(500)],
 ]);
 
 interface Change {
-  /** Null for a device on which the app has never run. */
-  trades: number | null;
+  store: () => Map<string, string>;
   make(app: App): Promise<Outcome<unknown, unknown>>;
 }
 
+const seeds = new Map<number, Map<string, string>>();
+const withTrades = (trades: number) => () => {
+  if (!seeds.has(trades)) seeds.set(trades, seedStore({ trades, settings: { packOwned: true } }));
+  return seeds.get(trades)!;
+};
+const LONG = withTrades(PAGE_SIZE * 2 + 3);
+const FROM_1_0_1 = () => new Map(Object.entries(storeV1));
+
+// It has the same portfolio id and reset count as the record that it replaces, and no notes.
+const FILE = seedReplacement({ trades: PAGE_SIZE * 2 + 1, pools: [listing(2), listing(3)] });
+const importFile = (app: App) => app.record.replace(FILE);
+
 const CHANGES: Record<string, Change> = {
-  'a buy': { trades: PAGE_SIZE + 3, make: (app) => app.buy(5000, listing(2)) },
-  'a sell': { trades: PAGE_SIZE + 3, make: (app) => app.sell() },
-  'a buy that fills a page': { trades: PAGE_SIZE * 2, make: (app) => app.buy() },
-  'a sell that fills the first page': { trades: PAGE_SIZE, make: (app) => app.sell() },
-  'a Reset': { trades: PAGE_SIZE * 2 + 3, make: (app) => app.record.reset() },
-  'an Erase': { trades: PAGE_SIZE * 2 + 3, make: (app) => app.record.erase() },
-  'the age gate': { trades: null, make: (app) => app.record.confirmAge() },
+  'a buy': { store: withTrades(PAGE_SIZE + 3), make: (app) => app.buy(5000, listing(2)) },
+  'a sell': { store: withTrades(PAGE_SIZE + 3), make: (app) => app.sell() },
+  'a buy that fills a page': { store: withTrades(PAGE_SIZE * 2), make: (app) => app.buy() },
+  'a sell that fills the first page': { store: withTrades(PAGE_SIZE), make: (app) => app.sell() },
+  'a finished round': { store: LONG, make: (app) => app.record.rounds.add(app.root(), seedRound()) },
+  'a round in progress': {
+    store: LONG,
+    make: (app) => app.record.side.write(app.root(), 'round', { atMs: 1 }),
+  },
+  'a Reset': { store: LONG, make: (app) => app.record.reset() },
+  'an Erase': { store: LONG, make: (app) => app.record.erase() },
+  'an import': { store: LONG, make: importFile },
+  'the age gate': { store: () => new Map(), make: (app) => app.record.confirmAge() },
+  'the first sell after the upgrade': { store: FROM_1_0_1, make: (app) => app.sell() },
+  'a Reset after the upgrade': { store: FROM_1_0_1, make: (app) => app.record.reset() },
+  'an import after the upgrade': { store: FROM_1_0_1, make: importFile },
 };
 
-const seeds = new Map<number, Map<string, string>>();
-function storeOf(trades: number | null): Map<string, string> {
-  if (trades === null) return FOREIGN;
-  const settings = { packOwned: true };
-  if (!seeds.has(trades)) seeds.set(trades, seedStore({ trades, settings }));
-  return new Map([...FOREIGN, ...seeds.get(trades)!]);
-}
-
-function restart(medium: Medium): Promise<App> {
-  medium.steps.heal();
-  return launchApp({ disk: medium.boot() });
-}
-
-const inMemory = (app: App) => ({ phase: app.phase(), book: app.record.root()?.book });
-
-async function whole(app: App) {
-  const root = app.record.root();
-  return { ...inMemory(app), history: root && (await app.history.slice(root, {})) };
-}
+const mediumFor = (makeMedium: MediumMaker, { store }: Change): Medium =>
+  makeMedium(new Map([...FOREIGN, ...store()]));
 
 /** Makes a change with one of its steps broken, or with none. */
 async function attempt(medium: Medium, { make }: Change, fault?: Fault, step?: number) {
   const app = await restart(medium);
   await app.catalog.poolPage('solana', 'trending', 1);
+  await app.record.keepUp();
   await settled();
   const first = medium.steps.count;
   if (fault) medium.steps.plan(fault, step);
@@ -68,10 +76,10 @@ async function attempt(medium: Medium, { make }: Change, fault?: Fault, step?: n
 }
 
 async function statesAround(makeMedium: MediumMaker, change: Change) {
-  const medium = makeMedium(storeOf(change.trades));
-  const before = await whole(await restart(medium));
+  const medium = mediumFor(makeMedium, change);
+  const before = await wholeRecord(await restart(medium));
   const { ok, stepCount } = await attempt(medium, change);
-  const after = await whole(await restart(medium));
+  const after = await wholeRecord(await restart(medium));
   expect(ok).toBe(true);
   expect(after).not.toEqual(before);
   return { before, after, steps: Array.from({ length: stepCount }, (_, step) => step) };
@@ -85,18 +93,17 @@ async function expectErasable(medium: Medium, app: App): Promise<void> {
   for (const [key, value] of FOREIGN) expect(await medium.boot().getItem(key)).toBe(value);
 }
 
-const holdsNotes = (medium: Medium): boolean =>
-  [...medium.values.values()].some((value) => value.includes(NOTES.thesis));
+const holdsNotes = (medium: Medium): boolean => holdsText(medium, NOTES.thesis);
 
 describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
   describe.each(Object.entries(CHANGES))('%s', (_name, change) => {
     test.each(FAULTS)('is all or nothing, with %s at any step', async (fault) => {
       const { before, after, steps } = await statesAround(makeMedium, change);
       for (const step of steps) {
-        const medium = makeMedium(storeOf(change.trades));
+        const medium = mediumFor(makeMedium, change);
         const { app, ok } = await attempt(medium, change, fault, step);
         const restarted = await restart(medium);
-        const state = await whole(restarted);
+        const state = await wholeRecord(restarted);
 
         expect([step, state]).toEqual([step, ok ? after : before]);
         expect(inMemory(app)).toEqual(inMemory(restarted));
@@ -108,35 +115,36 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
     test('can be made again after errors at any step, without a restart', async () => {
       const { after, steps } = await statesAround(makeMedium, change);
       for (const step of steps) {
-        const medium = makeMedium(storeOf(change.trades));
+        const medium = mediumFor(makeMedium, change);
         const { app, ok } = await attempt(medium, change, 'lasting errors', step);
         if (!ok) valueOf(await change.make(app));
-        expect([step, await whole(await restart(medium))]).toEqual([step, after]);
+        expect([step, await wholeRecord(await restart(medium))]).toEqual([step, after]);
       }
     });
 
     test('leaves a record that takes further trades after errors at any step', async () => {
       for (const step of (await statesAround(makeMedium, change)).steps) {
-        const medium = makeMedium(storeOf(change.trades));
+        const medium = mediumFor(makeMedium, change);
         const { app } = await attempt(medium, change, 'lasting errors', step);
         valueOf(await app.record.confirmAge());
+        shiftClock(PAUSES_OVER_MS);
         valueOf(await app.buy());
         valueOf(await app.sell());
 
         expect(await app.entries()).toHaveLength(app.book().counts.entries);
-        expect(await whole(await restart(medium))).toEqual(await whole(app));
+        expect(await wholeRecord(await restart(medium))).toEqual(await wholeRecord(app));
         await expectErasable(medium, app);
       }
     });
   });
 
-  test.each(['a Reset', 'an Erase'])(
+  test.each(['a Reset', 'an Erase', 'an import'])(
     '%s removes the notes of a half-written page, wherever either is killed',
     async (name) => {
       const rollOver = CHANGES['a buy that fills a page'];
       for (const first of (await statesAround(makeMedium, rollOver)).steps) {
         for (let second = 0, isCutShort = true; isCutShort; second += 1) {
-          const medium = makeMedium(storeOf(rollOver.trades));
+          const medium = mediumFor(makeMedium, rollOver);
           await attempt(medium, rollOver, 'kill', first);
           const { ok, stepCount } = await attempt(medium, CHANGES[name], 'kill', second);
           await restart(medium);
@@ -148,17 +156,48 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
   );
 
   test.each(['reset', 'erase'] as const)('%s removes a page that failed to read', async (wipe) => {
-    const medium = makeMedium(storeOf(PAGE_SIZE * 2 + 3));
+    const medium = makeMedium(LONG());
     const app = await restart(medium);
-    medium.steps.plan('one error');
+    medium.steps.plan('one failed read');
     expect((await app.history.slice(app.root(), {})).damagedPages).toBe(1);
 
     valueOf(await app.record[wipe]());
     expect(holdsNotes(medium)).toBe(false);
   });
 
+  test.each(FAULTS)('an import from recovery is all or nothing, with %s at any step', async (fault) => {
+    const change = { store: () => new Map(LONG()).set(ROOT_KEY, '{"formatVersion":2,'), make: importFile };
+    const { before, after, steps } = await statesAround(makeMedium, change);
+    expect(before.phase).toBe('recovery');
+    for (const step of steps) {
+      const medium = mediumFor(makeMedium, change);
+      const { ok } = await attempt(medium, change, fault, step);
+      const restarted = await restart(medium);
+      expect([step, await wholeRecord(restarted)]).toEqual([step, ok ? after : before]);
+      expect([step, holdsNotes(medium)]).toEqual([step, !ok]);
+      valueOf(await restarted.record.erase());
+      expect([step, await tracesOn(medium)]).toEqual([step, []]);
+    }
+  });
+
+  test('what a killed import wrote is cleared, and never joins a later record', async () => {
+    const change = CHANGES['an import'];
+    for (const step of (await statesAround(makeMedium, change)).steps) {
+      const [cleared, reset] = [mediumFor(makeMedium, change), mediumFor(makeMedium, change)];
+      const { ok } = await attempt(cleared, change, 'kill', step);
+      await (await restart(cleared)).record.keepUp();
+      const generations = new Set((await tracesOn(cleared)).map(generationOf));
+      expect([step, generations]).toEqual([step, new Set([null, ok ? 1 : 0])]);
+
+      await attempt(reset, change, 'kill', step);
+      valueOf(await (await restart(reset)).record.reset());
+      const left = (await tracesOn(reset)).filter((key) => generationOf(key) !== null);
+      expect([step, left]).toEqual([step, []]);
+    }
+  });
+
   test('a second launch in one process does not show a trade that failed to save', async () => {
-    const medium = makeMedium(storeOf(3));
+    const medium = makeMedium(withTrades(3)());
     const { app, ok } = await attempt(medium, CHANGES['a sell'], 'lasting errors', 0);
     await app.launch();
     expect([ok, app.book().counts.trades]).toEqual([false, 3]);
