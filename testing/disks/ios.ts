@@ -1,4 +1,4 @@
-import { createSteps, totalOf, type Medium, type MediumMaker } from './medium';
+import { createSteps, hasRoom, totalOf, type Medium, type MediumMaker } from './medium';
 import { secondCopyOn } from './secondCopy';
 
 const MANIFEST = 'manifest.json';
@@ -16,7 +16,7 @@ export const iosMedium: MediumMaker = (values = new Map()) => {
 
   function writeFile(name: string, text: string): boolean {
     // An atomic write makes a second file first, so the old one's room is no help.
-    if (steps.fails() || medium.used() + Buffer.byteLength(text) > medium.capacity) return false;
+    if (steps.fails() || !hasRoom(medium, Buffer.byteLength(text))) return false;
     files.set(name, text);
     return true;
   }

@@ -46,3 +46,6 @@ export type MediumMaker = (values?: Map<string, string>) => Medium;
 export function totalOf(values: Map<string, string>, sizeOf: (text: string) => number): number {
   return [...values].reduce((sum, [key, value]) => sum + sizeOf(key) + sizeOf(value), 0);
 }
+
+export const hasRoom = (medium: Medium, size: number): boolean =>
+  medium.capacity === Infinity || medium.used() + size <= medium.capacity;

@@ -1,4 +1,4 @@
-import { createSteps, totalOf, type Medium, type MediumMaker } from './medium';
+import { createSteps, hasRoom, totalOf, type Medium, type MediumMaker } from './medium';
 import { secondCopyOn } from './secondCopy';
 
 interface Traits {
@@ -37,8 +37,7 @@ function tableMedium({
           steps.take();
           const old = values.get(key);
           const growth = sizeOf(value) - (old === undefined ? -sizeOf(key) : sizeOf(old));
-          if (growth > 0 && medium.used() + growth > medium.capacity)
-            throw new Error('Storage is full');
+          if (growth > 0 && !hasRoom(medium, growth)) throw new Error('Storage is full');
           values.set(key, value);
         },
         async multiRemove(keys) {

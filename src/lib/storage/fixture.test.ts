@@ -1,8 +1,14 @@
+import { PLATFORMS, tracesOn } from '@testing/disks/platforms';
+import { holdsText, restart } from '@testing/disks/restart';
 import { memoryDisk } from '@testing/fakeDevice';
+import cutShort from '@testing/fixtures/store-v1-cut-short.json';
 import storeV1 from '@testing/fixtures/store-v1.json';
 import { freezeTime, pass } from '@testing/model/fakeTime';
 import { launchApp } from '@testing/model/runningApp';
 import { listing, valueOf } from '@testing/orders';
+
+import { ROOT_KEY } from '@/lib/storage/keys';
+import type { Trade } from '@/types/records';
 
 // Users hold stores like this one. Neither the file nor these figures may ever be changed.
 
@@ -103,6 +109,21 @@ describe('a store written by format version 1', () => {
     });
   });
 
+  test('lists its tokens, and knows when its last trade was', async () => {
+    const { app, data } = await openFixture();
+    const traded = new Set(data.trades.map((trade: Trade) => trade.tokenAddress).reverse());
+    const tokens = await app.history.tokens(app.root());
+    expect(tokens.map(({ tokenAddress }) => tokenAddress)).toEqual([...traded]);
+    expect(app.book().latestTradeMs).toBe(Date.parse(data.trades[106].createdAt));
+  });
+
+  test('loses only the entry that is damaged', async () => {
+    const values = new Map(Object.entries(storeV1));
+    const key = 'memesim:history:1:0';
+    values.set(key, values.get(key)!.replace('"side":"buy"', '"side":null'));
+    expect((await openFixture(memoryDisk(values))).data.trades).toHaveLength(106);
+  });
+
   test('serves out its pause, and goes on into a new page', async () => {
     const { app, disk, data } = await openFixture();
     expect(await app.buy()).toMatchObject({ refusal: { reason: 'paused' } });
@@ -112,5 +133,25 @@ describe('a store written by format version 1', () => {
 
     const { trades } = (await openFixture(disk)).data;
     expect([trades.length, trades.slice(0, 107)]).toEqual([148, data.trades]);
+  });
+});
+
+describe.each(PLATFORMS)('on %s, a store that version 1 was killed in', (_platform, makeMedium) => {
+  const NOTE = 'volume is climbing';
+  const killedIn = (wipe: keyof typeof cutShort) =>
+    makeMedium(new Map(Object.entries(storeV1)).set(ROOT_KEY, cutShort[wipe]));
+
+  test('during a Reset finishes it', async () => {
+    const medium = killedIn('reset');
+    expect(holdsText(medium, NOTE)).toBe(true);
+    const app = await restart(medium);
+    expect(app.book().portfolio).toMatchObject({ cash: 1_000_000, resetCount: 2 });
+    expect(Object.keys(app.book().watchlist)).toHaveLength(2);
+    expect([await app.entries(), holdsText(medium, NOTE)]).toEqual([[], false]);
+  });
+
+  test('during an Erase finishes it', async () => {
+    const medium = killedIn('erase');
+    expect([(await restart(medium)).phase(), await tracesOn(medium)]).toEqual(['gate', []]);
   });
 });

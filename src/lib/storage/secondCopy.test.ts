@@ -125,7 +125,9 @@ describe.each([
   test('Reset clears the history from the copy, and Erase clears it all', async () => {
     const { medium, app } = await usedPhone(makeMedium);
     valueOf(await app.record.reset());
-    const left = [NOTES.thesis, seedRound().id, 'in progress'].filter((it) => holdsText(medium, it));
+    const left = [NOTES.thesis, seedRound().id, 'in progress'].filter((it) =>
+      holdsText(medium, it)
+    );
     expect([left, medium.copies.has(ROOT_KEY)]).toEqual([[], true]);
     valueOf(await app.record.erase());
     expect(await tracesOn(medium)).toEqual([]);
