@@ -1,4 +1,4 @@
-import { createSteps, hasRoom, totalOf, type Medium, type MediumMaker } from './medium';
+import { createScale, createSteps, hasRoom, type Medium, type MediumMaker } from './medium';
 import { secondCopyOn } from './secondCopy';
 
 const MANIFEST = 'manifest.json';
@@ -32,7 +32,7 @@ export const iosMedium: MediumMaker = (values = new Map()) => {
     copies: new Map(),
     steps,
     capacity: Infinity,
-    used: () => totalOf(files, Buffer.byteLength),
+    used: createScale(files, Buffer.byteLength),
     boot() {
       const manifest: Manifest = new Map(JSON.parse(files.get(MANIFEST)!));
       const cache = new Map<string, string>();

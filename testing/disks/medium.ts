@@ -43,8 +43,18 @@ export interface Medium {
 
 export type MediumMaker = (values?: Map<string, string>) => Medium;
 
-export function totalOf(values: Map<string, string>, sizeOf: (text: string) => number): number {
-  return [...values].reduce((sum, [key, value]) => sum + sizeOf(key) + sizeOf(value), 0);
+/** Gives the size of the values as they stand, measuring only those that have changed. */
+export function createScale(values: Map<string, string>, sizeOf: (text: string) => number) {
+  const measured = new Map<string, { value: string; size: number }>();
+  return (): number => {
+    let total = 0;
+    values.forEach((value, key) => {
+      if (measured.get(key)?.value !== value)
+        measured.set(key, { value, size: sizeOf(key) + sizeOf(value) });
+      total += measured.get(key)!.size;
+    });
+    return total;
+  };
 }
 
 export const hasRoom = (medium: Medium, size: number): boolean =>

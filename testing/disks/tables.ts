@@ -1,4 +1,4 @@
-import { createSteps, hasRoom, totalOf, type Medium, type MediumMaker } from './medium';
+import { createScale, createSteps, hasRoom, type Medium, type MediumMaker } from './medium';
 import { secondCopyOn } from './secondCopy';
 
 interface Traits {
@@ -25,7 +25,7 @@ function tableMedium({
       copies: new Map(),
       steps,
       capacity,
-      used: () => totalOf(values, sizeOf),
+      used: createScale(values, sizeOf),
       boot: () => ({
         secondCopy: hasSecondCopy ? secondCopyOn(medium) : undefined,
         async getItem(key) {

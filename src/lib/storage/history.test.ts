@@ -72,6 +72,7 @@ describe('with 50,000 trades', () => {
   test('the last 168 hours are found behind pages made while the clock was set back', async () => {
     const { app, read } = await longHistory();
     setClock(NOW_MS - 1000 * HOUR_MS);
+    valueOf(await app.acceptClock());
     for (let count = 0; count < 100; count += 1) valueOf(await app.buy(100));
     setClock(NOW_MS);
     valueOf(await app.buy(100));
@@ -87,6 +88,7 @@ describe('with 50,000 trades', () => {
   test('a clock set back a day adds only that day’s pages to the last 168 hours', async () => {
     const { app, read } = await longHistory();
     setClock(NOW_MS - 24 * HOUR_MS);
+    valueOf(await app.acceptClock());
     valueOf(await app.buy(100));
     expect(await read({ sinceMs: WEEK_AGO_MS - 24 * HOUR_MS })).toMatchObject({
       ids: ids(50_000, 48_847),

@@ -59,8 +59,11 @@ function fragileIndexGuard(disk: Disk): IndexGuard {
     hasNewSuspect = true;
   }
 
-  async function beforeIndexSave(): Promise<void> {
+  function assertNotHeld(): void {
     if (lost.size > 0) throw new IndexHeldError('A value could not be read');
+  }
+
+  async function saveJournal(): Promise<void> {
     if (hasNewSuspect && suspects.size > 0)
       await disk.setItem(JOURNAL_KEY, [...suspects].slice(-JOURNAL_LENGTH).join('\n'));
     hasNewSuspect = false;
@@ -68,14 +71,17 @@ function fragileIndexGuard(disk: Disk): IndexGuard {
 
   async function remove(keys: readonly string[]): Promise<void> {
     const known = await listing();
-    await beforeIndexSave();
+    assertNotHeld();
+    // On a full disk, only the removal makes room for the journal.
+    await saveJournal().catch(ignoreDiskError);
     for (const key of keys) known.delete(key);
     await disk.multiRemove(keys);
   }
 
   async function add(key: string, value: string): Promise<void> {
+    assertNotHeld();
     suspect(key);
-    await beforeIndexSave();
+    await saveJournal();
     await disk.setItem(key, value).catch(async (error: unknown) => {
       // Otherwise the next index would list a value that was reported as not saved.
       await disk.multiRemove([key]).catch(ignoreDiskError);

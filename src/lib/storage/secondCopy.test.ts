@@ -62,6 +62,7 @@ describe('when Android deletes the database', () => {
   });
 
   test('a record from release 1.0.1 comes back, though it has only been opened', async () => {
+    jest.setSystemTime(new Date('2027-01-06T21:03:30.000Z'));
     const medium = androidMedium(new Map(Object.entries(storeV1)));
     const record = await wholeRecord(await restart(medium));
     await pass(2000);
