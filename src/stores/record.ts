@@ -79,10 +79,12 @@ export function createRecordStore(device: Device, now: Now): RecordStore {
   const side = createSideValues(disk, rootFile, queue);
   const index = createTokenIndex(disk, (...saved) => void side.write(...saved));
   const history = createHistory(disk, index);
+  store.subscribe(({ root }, before) => {
+    if (root?.book.generation !== before.root?.book.generation) index.forget();
+  });
 
   async function wiped(stored: Stored): Promise<Wiped> {
     adopt(stored);
-    index.forget();
     const swept = await vault.tidy(stored).catch(ignoreDiskError);
     if (swept) adopt(swept);
     return done({ swept: swept !== null });

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import type { Disk } from '@/lib/device/ports';
 
-const DRAFT_NAME = 'draft';
+const DRAFT_SUFFIX = '.draft';
 
 // iOS backs up documents but not caches. Android backs up neither, and may clear its caches.
 const folder = (): Directory =>
@@ -23,18 +23,18 @@ export const secondCopy: Disk | undefined = {
     return file.exists ? file.text() : null;
   },
   async setItem(key, value) {
-    const draft = fileOf(`${key}:${DRAFT_NAME}`);
+    const draft = fileOf(key + DRAFT_SUFFIX);
     draft.create({ intermediates: true, overwrite: true });
     draft.write(value);
     await draft.move(fileOf(key), { overwrite: true });
   },
   async multiRemove(keys) {
-    for (const key of keys) [key, `${key}:${DRAFT_NAME}`].map(fileOf).forEach(remove);
+    for (const key of keys) [key, key + DRAFT_SUFFIX].map(fileOf).forEach(remove);
   },
   async getAllKeys() {
     const names = folder().exists ? folder().list() : [];
     // A draft that a kill left behind is listed under its key, and so is removed with it.
-    const keys = names.map(({ name }) => name.replaceAll('~', ':').replace(`:${DRAFT_NAME}`, ''));
+    const keys = names.map(({ name }) => name.replaceAll('~', ':').replace(DRAFT_SUFFIX, ''));
     return [...new Set(keys)];
   },
 };

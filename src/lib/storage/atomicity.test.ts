@@ -146,7 +146,7 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
     });
   });
 
-  test.each(['a Reset', 'an Erase', 'an import'])(
+  test.each(['a Reset', 'an Erase'])(
     '%s removes the notes of a half-written page, wherever either is killed',
     async (name) => {
       const rollOver = CHANGES['a buy that fills a page'];

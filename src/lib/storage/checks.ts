@@ -2,8 +2,6 @@ import { assert } from '@/lib/assert';
 import { isBalanced } from '@/lib/trading/book';
 import { bookSchema, entrySchema, type Book, type Change } from '@/types/book';
 
-/** What could not be read back must never be written. */
-
 function changedIn<Item>(
   items: Record<string, Item>,
   before?: Record<string, Item>
@@ -23,6 +21,7 @@ export function assertSoundBook(book: Book, before?: Book): void {
   assert(isBalanced(book), 'cash plus cost basis equals starting cash plus realized P&L');
 }
 
+/** What could not be read back must never be written. */
 export function assertSoundChange({ book, entries = [] }: Change, before: Book): void {
   assertSoundBook(book, before);
   assert(

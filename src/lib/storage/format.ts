@@ -85,8 +85,6 @@ export function soundEntries(byId: Record<string, unknown>, page: number): Entry
   });
 }
 
-export const pageCountOf = (root: Root): number => root.pageCount;
-
 export function decodedRoot(text: string): Root | Erasing | RootProblem {
   const root = decoded(text, rootSchema);
   if (!root) {

@@ -1,10 +1,9 @@
 import { uniqueBy } from '@/lib/collections';
 import { createYielder } from '@/lib/delay';
-import type { Disk } from '@/lib/device/ports';
 import { poolRefOf, tokenKey } from '@/lib/market/identity';
 import { PAGE_SIZE, sequenceOf, subjectOf, timeOf, type Root } from '@/lib/storage/format';
-import { readPage as pageOn, type Page } from '@/lib/storage/pages';
-import { createSafeDisk, type SafeDisk } from '@/lib/storage/safeDisk';
+import { readPage } from '@/lib/storage/pages';
+import type { SafeDisk } from '@/lib/storage/safeDisk';
 import { PART_PAGES, type TokenIndex } from '@/lib/storage/tokenIndex';
 import { isTradeEntry, type Entry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
@@ -83,7 +82,7 @@ export function createHistory(disk: SafeDisk, index: TokenIndex): History {
       while (next !== null && entries.length < atLeast && !signal?.aborted) {
         if (token && next < root.pageCount) next = await pageWith(root, token, next, query);
         if (next === null) break;
-        const page = await pageOn(disk, root, next);
+        const page = await readPage(disk, root, next);
         entries.push(...page.entries.filter(isWanted).reverse());
         if (page.isDamaged) damagedPages += 1;
         const restIsTooOld = sinceMs !== undefined && (page.olderUntilMs ?? Infinity) < sinceMs;
@@ -98,7 +97,7 @@ export function createHistory(disk: SafeDisk, index: TokenIndex): History {
       let lostPages = fromSequence === 0 ? root.lostPages : 0;
       for (let at = pageAt(root, fromSequence); at <= root.pageCount; at += 1) {
         if (signal?.aborted) return;
-        const page = await pageOn(disk, root, at);
+        const page = await readPage(disk, root, at);
         const entries = page.entries.filter((entry) => sequenceOf(entry) >= fromSequence);
         const nextSequence = Math.min((at + 1) * PAGE_SIZE, root.book.counts.entries);
         // A gap before `fromSequence` was reported by the walk that got that far.
@@ -110,7 +109,7 @@ export function createHistory(disk: SafeDisk, index: TokenIndex): History {
     },
 
     async entry(root, sequence) {
-      const { entries } = await pageOn(disk, root, pageAt(root, sequence));
+      const { entries } = await readPage(disk, root, pageAt(root, sequence));
       return entries.find((entry) => sequenceOf(entry) === sequence) ?? null;
     },
 
@@ -127,9 +126,4 @@ export function createHistory(disk: SafeDisk, index: TokenIndex): History {
       return uniqueBy(pools, tokenKey);
     },
   };
-}
-
-export async function readPage(disk: Disk, root: Root, index: number): Promise<Page | null> {
-  const page = await pageOn(createSafeDisk(disk), root, index);
-  return page.isDamaged && page.entries.length === 0 ? null : page;
 }

@@ -72,9 +72,7 @@ export function createRootFile(disk: SafeDisk): RootFile {
   }
 
   const blocksFor = (purpose: Leaving | 'warning'): number =>
-    latest?.stored.root && purpose !== 'nothing'
-      ? needsOf(latest.text, latest.stored.root.book)[purpose]
-      : 0;
+    latest?.stored.root ? needsOf(latest.text, latest.stored.root.book)[purpose] : 0;
 
   return {
     read: async () => (await read().catch(ignoreDiskError)) ?? inRecovery('unreadable'),
@@ -86,7 +84,7 @@ export function createRootFile(disk: SafeDisk): RootFile {
       const needs = needsOf(text, root.book);
       const isGrowth = leaving === 'partialSells';
       if (isGrowth && needs.isRootFull) throw new DiskError('The root is full');
-      await reserve.withRoom(leaving === 'nothing' ? 0 : needs[leaving], async () => {
+      await reserve.withRoom(needs[leaving], async () => {
         await first?.();
         await disk.setItem(ROOT_KEY, text);
       });

@@ -10,7 +10,7 @@ import * as z from 'zod/mini';
 
 import { tokenKey } from '@/lib/market/identity';
 import { PAGE_SIZE } from '@/lib/storage/format';
-import { LISTS_KEY } from '@/lib/storage/keys';
+import { LISTS_KEY, RESERVE_KEY } from '@/lib/storage/keys';
 import { portionOf } from '@/lib/trading/pricing';
 
 freezeTime();
@@ -39,7 +39,11 @@ const isNearlyFull = (app: App): boolean => app.record.store.getState().isNearly
 /** As full as it gets: buys have stopped, and something else has taken what they left. */
 async function fullWith(makeMedium: MediumMaker, positions: number) {
   const pools = Array.from({ length: positions }, (_, index) => listing(index + 1));
-  const medium = makeMedium(seedStore({ trades: positions, pools }));
+  const values = seedStore({ trades: positions, pools });
+  // Buying through the blocks that give the warning would only take longer.
+  const blocks = [...values.keys()].filter((key) => key.startsWith(RESERVE_KEY));
+  for (const key of blocks.slice(-4)) values.delete(key);
+  const medium = makeMedium(values);
   const app = await appOn(medium);
   await fillUp(medium);
   await buyUntilRefused(app, positions);

@@ -17,12 +17,15 @@ const SELL_BYTES = 1024;
 const CLOSE_BYTES = 512;
 /** A target's partial fill, and the notice of each fill. */
 const EXITS_BYTES = 1536;
+/** Settings, and the list of fills that the user has not seen. */
+const SPARE_BYTES = 32 * 1024;
 const PARTIAL_SELLS = { each: 4, min: 128, max: 800 };
 /** About 400 trades between the warning and the first refused buy. */
 const WARNING_BLOCKS = 4;
 
 /** How many blocks hold the room for each purpose and those before it. */
 export interface Needs {
+  nothing: 0;
   closing: number;
   partialSells: number;
   warning: number;
@@ -38,14 +41,14 @@ export function needsOf(rootText: string, book: Book): Needs {
   const closing = blocks(
     positions.reduce(
       (bytes, { exits }) => bytes + CLOSE_BYTES + (exits ? EXITS_BYTES : 0),
-      rootBytes + 32 * SELL_BYTES
+      rootBytes + SPARE_BYTES
     )
   );
   const { each, min, max } = PARTIAL_SELLS;
   const partialSells =
     closing + blocks(SELL_BYTES * Math.min(Math.max(each * positions.length, min), max));
   const isRootFull = rootBytes > MAX_ROOT_BYTES;
-  return { closing, partialSells, warning: partialSells + WARNING_BLOCKS, isRootFull };
+  return { nothing: 0, closing, partialSells, warning: partialSells + WARNING_BLOCKS, isRootFull };
 }
 
 export const blockKey = (index: number): string => `${RESERVE_KEY}:${index}`;

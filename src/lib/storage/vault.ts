@@ -1,5 +1,6 @@
 import { assert } from '@/lib/assert';
 import { createYielder } from '@/lib/delay';
+import { tokenKey } from '@/lib/market/identity';
 import { assertSoundChange } from '@/lib/storage/checks';
 import { ignoreDiskError } from '@/lib/storage/diskError';
 import type { Root } from '@/lib/storage/format';
@@ -24,7 +25,6 @@ import {
   sweepEverything,
   sweepOtherGenerations,
 } from '@/lib/storage/sweep';
-import { tokenKey } from '@/lib/market/identity';
 import { resetBook } from '@/lib/trading/book';
 import { isTradeEntry, type Book, type Change } from '@/types/book';
 import { replayRoundSchema, type ReplayRound } from '@/types/replay';
@@ -54,7 +54,7 @@ function leavingOf({ book, entries = [] }: Change, priority: WritePriority): Lea
 }
 
 export function createVault(disk: SafeDisk, rootFile: RootFile): Vault {
-  /** Ends the record that `before` began, in favour of one of a later generation. */
+  /** Puts a record of a later generation in the place of `before`. */
   async function switchTo(root: Root, before: Root | null, leaving: Leaving): Promise<Stored> {
     const orphanKeys = (await orphanKeysOf(disk, before)).filter(
       (key) => (generationOf(key) ?? Infinity) < root.book.generation
@@ -92,6 +92,7 @@ export function createVault(disk: SafeDisk, rootFile: RootFile): Vault {
       const generation = await nextGeneration(disk, before);
       const book = { ...replacement.book(before?.book ?? null), generation };
       const { root, values } = laidOut(book, replacement);
+      // An unreadable root would keep iOS from taking any new key.
       if (!before) await disk.giveUpLost();
       const yieldToScreen = createYielder();
       try {
