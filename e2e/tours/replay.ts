@@ -19,7 +19,7 @@ export async function replayTour(
   await check('start');
   await app.fillBuy('2000');
   await app.tap('ticket-exits');
-  await app.id('exit-stop').fill('60');
+  await app.id('exit-stop').fill('90');
   await check('ticket');
   await app.confirm();
   for (let step = 0; step < 12; step += 1) await app.tap('replay-step');

@@ -23,6 +23,9 @@ import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
 import type { ReplayRound } from '@/types/replay';
 
+/** Candles before the start, which hold a buy made before the first step. */
+const LEAD_IN = 6;
+
 interface Props {
   round: ReplayRound;
   next: Task<void>;
@@ -49,7 +52,7 @@ export function DebriefPage({ round, next, onPastRounds }: Props): ReactNode {
           <PoolChart
             pool={round}
             interval={interval}
-            earliestMs={startMs}
+            earliestMs={startMs - playedMs(kind, LEAD_IN)}
             untilMs={playheadMs({ kind, startMs })}
             fills={trades}
           />
