@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 
 import { useAfterFrame } from '@/hooks/useAfterFrame';
@@ -48,7 +50,9 @@ export function useChartFills(pool: PoolRef, sinceMs: number | undefined): Trade
     queryFn: sinceMs === undefined ? skipToken : read,
     placeholderData: keepPreviousData,
     staleTime: Infinity,
-    gcTime: 0,
+    gcTime: millisecondsInMinute,
+    // A long read is dropped while a ticket covers the chart.
+    subscribed: useIsFocused(),
     structuralSharing: false,
   });
   const isBehind = data !== undefined && !isPlaceholderData && data.entryCount < entryCount;

@@ -35,6 +35,8 @@ export interface CandleChart {
 }
 
 const AXIS_DIGITS = 4;
+/** In pixels, for the arrow and word of a fill at the highest or lowest price. */
+const MARK_ROOM = { above: 32, below: 32 };
 const NOTHING: Drawing = { fromMs: 0, stepMs: 0, bars: [], marks: [], levels: {} };
 
 export function createCandleChart(
@@ -82,7 +84,7 @@ export function createCandleChart(
       ...(view.to >= drawn.bars.length - 1 ? Object.values(drawn.levels) : []),
     ].map((price) => price / unit);
     const { minValue, maxValue } = info.priceRange;
-    return { ...info, priceRange: axisRange([minValue, maxValue, ...prices]) };
+    return { margins: MARK_ROOM, priceRange: axisRange([minValue, maxValue, ...prices]) };
   }
 
   function itemOf(bar: Bar | null, slot: number): CandlestickData | WhitespaceData {

@@ -17,6 +17,8 @@ export function createFramer(host: HTMLElement, timeScale: ITimeScaleApi<Time>):
     if (!isNewInterval && barCount === framed.barCount) return;
     if (showsAll) {
       const margin = Math.max(1, barCount * MARGIN_SHARE);
+      // The price axis takes its width only after this.
+      timeScale.applyOptions({ lockVisibleTimeRangeOnResize: true });
       timeScale.setVisibleLogicalRange({ from: -margin, to: barCount - 1 + margin });
       framed = { ...framed, barCount };
       return;

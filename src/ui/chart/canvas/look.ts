@@ -28,7 +28,7 @@ export const CHART_LOOK: DeepPartial<ChartOptions> = {
     borderVisible: false,
     entireTextOnly: true,
     minimumWidth: 56,
-    scaleMargins: { top: 0.12, bottom: 0.12 },
+    scaleMargins: { top: 0, bottom: 0 },
   },
   timeScale: {
     borderColor: palette.hairline,

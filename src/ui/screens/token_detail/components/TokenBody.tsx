@@ -14,6 +14,7 @@ import { StatStrip } from '@/ui/screens/token_detail/components/StatStrip';
 import { TokenFacts } from '@/ui/screens/token_detail/components/TokenFacts';
 import { Scroller } from '@/ui/shared/components/Scroller';
 import { PositionExits } from '@/ui/shared/connected/PositionExits';
+import { TripLink } from '@/ui/shared/connected/TripLink';
 import { layout } from '@/ui/shared/styles/layout';
 
 /** All that scrolls. Each slice comes under the one before it, so nothing jumps. */
@@ -29,12 +30,11 @@ export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): R
       {holding && poolKey(holding) !== poolKey(pool) && <OtherPoolNotice holding={holding} />}
       {hasCandles && <ChartPanel pool={pool} />}
       <View style={layout.content}>
-        {holding && (
-          <View>
-            <PositionResult holding={holding} />
-            <PositionExits holding={holding} />
-          </View>
-        )}
+        <View>
+          {holding && <PositionResult holding={holding} />}
+          {holding && <PositionExits holding={holding} />}
+          {hasDetails && <TripLink token={pool} />}
+        </View>
         {hasDetails && (
           <>
             {holding && <HoldingCard holding={holding} />}
