@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { matching } from '@/lib/search/matching';
 import { searchTermsOf } from '@/lib/search/query';

@@ -56,9 +56,6 @@ export function shortSymbolText({ symbol, tokenAddress }: Named): string {
 export const nameText = ({ name }: Pick<Listing, 'name'>): string =>
   isolated(safeText(name) || 'No name');
 
-export const inlineSymbol = (symbol: string): string =>
-  shortSymbolText({ symbol, tokenAddress: '?' });
-
 /** Equal for two symbols that a reader cannot tell apart by more than case. */
 export const symbolKey = (symbol: string): string =>
   visibleText(symbol).replace(/^\$| /g, '').toLowerCase();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CHAIN_IDS } from '@/constants/chains';
 import { RECENT_MS } from '@/constants/limits';
