@@ -1,8 +1,13 @@
+import { parse } from 'papaparse';
+
+import { ROOT_KEY } from '@/lib/storage/keys';
 import { memoryDisk } from '@testing/fakeDevice';
 import { fillRecord } from '@testing/model/busyRecord';
 import { freezeTime } from '@testing/model/fakeTime';
-import { enterApp, settled, type App } from '@testing/model/runningApp';
-import { NOTES, valueOf } from '@testing/orders';
+import { enterApp, launchApp, settled, type App } from '@testing/model/runningApp';
+import { buyOrder, listing, NOTES, valueOf } from '@testing/orders';
+import { seedStore } from '@testing/seedStore';
+import { exportedText, finishedRound } from '@testing/transfer';
 
 freezeTime();
 
@@ -12,20 +17,20 @@ const FIELDS = {
   settings:
     'ageConfirmed packOwned capCents lossPauseOn lossPauseMin rapidOn rapidCount rapidWindowMin ' +
     'rapidPauseMin pauseUntil pauseReason',
-  positions: `${POOL} name source qty costBasis openedAt updatedAt`,
+  positions: `${POOL} name source qty costBasis openedAt updatedAt exits`,
   trades:
     `${POOL} source side qty quotePriceUsd effectivePriceUsd grossCents feeCents netCents ` +
-    'realizedPnlCents quoteStatus quoteAgeSec usedLastKnown createdAt',
+    'realizedPnlCents quoteStatus quoteAgeSec usedLastKnown trigger liquidityUsd createdAt',
   notes: 'id tradeId thesis invalidation createdAt',
   watchlist: `${POOL} name addedAt`,
   pauseEvents: 'id reason startedAt endsAt',
   capHits: `${POOL} attemptedCents capCents createdAt`,
+  replayRounds:
+    `${POOL} name kind startedAt endedAt playedAt resultCents costsCents drawdownCents ` +
+    'holdingCents trades',
 };
 
-async function exported(app: App) {
-  valueOf(await app.exporter.record(() => {}));
-  return JSON.parse(app.device.exportFile.text!);
-}
+const exported = async (app: App) => JSON.parse(await exportedText(app));
 
 /** An export that has read nothing yet, and goes on when it is released. */
 async function stalledExport() {
@@ -45,9 +50,10 @@ async function stalledExport() {
 test('the export has exactly the documented parts and fields', async () => {
   const app = await enterApp();
   await fillRecord(app);
+  valueOf(await app.record.rounds.add(app.root(), finishedRound('round-1')));
   const { formatVersion, exportedAt, ...parts } = await exported(app);
 
-  expect([formatVersion, exportedAt]).toEqual([1, '2027-01-06T12:00:00.000Z']);
+  expect([formatVersion, exportedAt]).toEqual([2, '2027-01-06T12:00:00.000Z']);
   expect(Object.keys(parts).sort()).toEqual(Object.keys(FIELDS).sort());
   for (const [part, fields] of Object.entries(FIELDS))
     expect(Object.keys([parts[part]].flat()[0]).sort()).toEqual(fields.split(' ').sort());
@@ -91,7 +97,9 @@ test.each(['reset', 'erase'] as const)('an export overtaken by %s makes no file'
 
 test('a file that cannot be written is reported', async () => {
   const app = await enterApp();
-  jest.spyOn(app.device.exportFile, 'share').mockRejectedValue(new Error('No room'));
+  jest.spyOn(app.device.exportFile, 'create').mockImplementation(() => {
+    throw new Error('No room');
+  });
   expect(await app.exporter.record(() => {})).toEqual({ ok: false, refusal: 'failed' });
 });
 
@@ -100,4 +108,58 @@ test('a launch removes the previous export file', async () => {
   await exported(app);
   await app.launch();
   expect(app.device.exportFile.text).toBeNull();
+});
+
+test('a long history is written as it is read, in small pieces', async () => {
+  const disk = memoryDisk(seedStore({ trades: 1500 }));
+  const app = await launchApp({ disk });
+  const pieces: [length: number, readsSoFar: number][] = [];
+  jest.spyOn(app.device.exportFile, 'create').mockReturnValue({
+    append: ({ length }) => void pieces.push([length, disk.log.reads.length]),
+    share: async () => {},
+  });
+  valueOf(await app.exporter.record());
+  expect(Math.max(...pieces.map(([length]) => length))).toBeLessThan(130_000);
+  expect(new Set(pieces.map(([, reads]) => reads)).size).toBeGreaterThan(4);
+});
+
+test('the CSV keeps text as text and sums as numbers', async () => {
+  const app = await enterApp();
+  await app.usePack();
+  const notes = { thesis: '=SUM(A1), "déjà vu" 🐸', invalidation: '-20% from here\nor less' };
+  const pool = listing(1, { symbol: '@FROG' });
+  valueOf(await app.openTicket().buy({ ...buyOrder(10_000, '0.5', pool), notes }));
+  valueOf(await app.sell('100', pool));
+  valueOf(await app.exporter.csv());
+
+  const { kind, text } = app.device.exportFile;
+  expect([kind, text![0], text!.split('\r\n').length]).toEqual(['trades', '\ufeff', 4]);
+  expect(parse(text!, { header: true, skipEmptyLines: true }).data).toMatchObject([
+    {
+      createdAt: '2027-01-06T12:00:00.000Z',
+      symbol: "'@FROG",
+      qty: '197.524752475247524752',
+      grossUsd: '100.00',
+      realizedPnlUsd: '',
+      thesis: `'${notes.thesis}`,
+      invalidation: `'${notes.invalidation}`,
+    },
+    { side: 'sell', trigger: 'manual', realizedPnlUsd: '-1.25', thesis: '' },
+  ]);
+});
+
+test.each([
+  ['is whole', (root: string) => root.replace('"cash":', '"cash":-')],
+  ['is cut short', (root: string) => root.slice(0, root.indexOf('receipt-token') + 11)],
+])('the recovery file has its own name, and leaves out a token that %s', async (_, damage) => {
+  const disk = memoryDisk();
+  await fillRecord(await enterApp({ disk }));
+  disk.values.set(ROOT_KEY, damage(disk.values.get(ROOT_KEY)!));
+  const app = await launchApp({ disk });
+  valueOf(await app.exporter.raw());
+
+  const { kind, text } = app.device.exportFile;
+  expect(kind).toBe('recovery');
+  expect(text).not.toContain('receipt-');
+  expect(Object.keys(JSON.parse(text!))).toEqual([...disk.values.keys()]);
 });
