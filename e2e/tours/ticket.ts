@@ -41,9 +41,9 @@ export async function ticketTour(
   await check('sell-dust');
 
   await page.clock.setSystemTime((await page.evaluate(() => Date.now())) - 3_600_000);
-  await app.sees('Accept time');
+  await app.sees('clock was set back');
   await check('sell-clock-back');
-  await app.label('Accept time').click();
+  await app.label('Accept').click();
   await app.tap('ticket-close', 'nav-back');
 
   // A new launch starts the stand-in at $0.50, far beyond the target.

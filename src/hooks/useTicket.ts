@@ -39,8 +39,6 @@ export function useTicket(pool: Listing): TicketState {
 
   const ticket = useRef<Ticket>(null);
   useEffect(() => {
-    // An earlier toast would cover the badge.
-    toasts.dismiss();
     const opened = (ticket.current = openTicket());
     // The screen outlives its closing by an animation, and no buy may fill in that time.
     const stop = navigation.addListener('beforeRemove', opened.close);
@@ -48,7 +46,7 @@ export function useTicket(pool: Listing): TicketState {
       stop();
       opened.close();
     };
-  }, [navigation, openTicket, toasts]);
+  }, [navigation, openTicket]);
 
   function setbackOf(side: Side, refusal: Refusal): Setback {
     if (refusal.reason === 'notes') return fieldSetback(form, refusal.problems);

@@ -58,8 +58,8 @@ export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
     remedy: 'Check this device’s date and time, then retry.',
   },
   'clock-back': {
-    name: 'This device’s clock is behind your record',
-    remedy: 'Correct it, or accept it as right. Review then notes the change.',
+    name: 'The clock was set back',
+    remedy: 'Correct it, or accept the time.',
   },
 };
 

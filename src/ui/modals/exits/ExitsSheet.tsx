@@ -10,7 +10,7 @@ import { wasChangedByExit } from '@/lib/exits/levels';
 import { clearedOnly } from '@/lib/forms/exitsForm';
 import { priceText } from '@/lib/money/display';
 import { ExitInputs } from '@/ui/modals/exits/components/ExitInputs';
-import { HeldExits } from '@/ui/modals/exits/components/HeldExits';
+import { RemoveButtons } from '@/ui/modals/exits/components/RemoveButtons';
 import { ConfirmBar } from '@/ui/modals/shared/ConfirmBar';
 import { Sheet } from '@/ui/modals/shared/Sheet';
 import type { StackProps } from '@/ui/navigation/routes';
@@ -54,7 +54,7 @@ export function ExitsSheet({ route }: StackProps<'Exits'>): ReactNode {
       <AppText variant="detail" tone="muted">
         {`Quote ${priceText(priceUsd)} · Slippage 1% · Fee 0.25%`}
       </AppText>
-      {held && <HeldExits held={held} isLocked={isBusy} onRemove={(kind) => remove([kind])} />}
+      {held && <RemoveButtons held={held} isLocked={isBusy} onRemove={(kind) => remove([kind])} />}
       {holding && (
         <ExitInputs form={form} held={held} size={holding} priceUsd={priceUsd} isLocked={isBusy} />
       )}

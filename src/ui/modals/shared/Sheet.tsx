@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSimulator } from '@/hooks/useSimulator';
 import { shortSymbolText } from '@/lib/text/symbol';
 import type { PoolRef } from '@/types/market';
 import { ContractLines } from '@/ui/modals/shared/ContractLines';
@@ -49,6 +50,9 @@ const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
 export function Sheet({ verb, pool, isSmall = false, pinned, children }: Props): ReactNode {
   const { goBack } = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
+  const { toasts } = useSimulator();
+  // An earlier toast would cover the header.
+  useEffect(() => toasts.dismiss(), [toasts]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -129,13 +129,12 @@ test('a clock set back blocks buying until its notice is accepted', async () => 
   const app = await startHolding();
   jest.setSystemTime(Date.now() - 86_400_000);
   await pass(1000);
-  expect([sees('clock is behind'), byId('token-buy').props.accessibilityState.disabled]).toEqual([
-    true,
-    true,
-  ]);
+  expect([sees('clock was set back'), byId('token-buy').props.accessibilityState.disabled]).toEqual(
+    [true, true]
+  );
   await tap('nav-back', 'tab-portfolio');
-  await tapLabel('Accept time');
-  expect([sees('clock is behind'), app.book().clockChanges]).toEqual([false, 1]);
+  await tapLabel('Accept');
+  expect([sees('clock was set back'), app.book().clockChanges]).toEqual([false, 1]);
   await tap('position-row');
   expect(byId('token-buy')).toBeEnabled();
 });

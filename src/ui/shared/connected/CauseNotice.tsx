@@ -26,8 +26,8 @@ export function CauseNotice({ cause, provider, title, effect, onRetry }: Props):
   const busySec = useBusySeconds(provider);
   const retry = useTask(onRetry);
   const accept = useTask(async () => {
-    if ((await acceptClock()).ok) await onRetry();
-    else toasts.show({ ...NOT_SAVED, isProblem: true });
+    if (!(await acceptClock()).ok) return toasts.show({ ...NOT_SAVED, isProblem: true });
+    await onRetry();
   });
   const waitSec = cause === 'offline' || cause === 'clock-back' ? 0 : busySec;
   const { name, remedy } = CAUSE_WORDS[cause];
@@ -35,7 +35,7 @@ export function CauseNotice({ cause, provider, title, effect, onRetry }: Props):
 
   function action(): NoticeProps['action'] {
     if (cause === 'clock-back') {
-      return { label: 'Accept time', onPress: accept.run, disabled: accept.isRunning };
+      return { label: 'Accept', onPress: accept.run, disabled: accept.isRunning };
     }
     // Offline, a bundled provider still lists its pools, but no quote can come.
     if (cause === 'asking' || (cause === 'offline' && provider === 'quotes')) return undefined;

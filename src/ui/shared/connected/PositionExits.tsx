@@ -10,6 +10,7 @@ import type { Holding } from '@/types/book';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Icon } from '@/ui/shared/components/Icon';
 import { Tap } from '@/ui/shared/components/Tap';
+import { styles } from '@/ui/shared/connected/styles/PositionExits.styles';
 import { layout } from '@/ui/shared/styles/layout';
 
 function WaitingLine(): ReactNode {
@@ -38,7 +39,7 @@ export function PositionExits({ holding }: { holding: Holding }): ReactNode {
       onPress={() => navigation.navigate('Exits', { pool: listingOf(holding) })}
       style={layout.row}
     >
-      <View style={layout.fill}>
+      <View style={styles.words}>
         <AppText variant="value" tone={levels === null ? 'mint' : 'text'}>
           {levels ?? 'Set a stop or target'}
         </AppText>

@@ -50,7 +50,7 @@ export function SellSide({ holding, form, isLocked }: Props): ReactNode {
       <Field
         ref={ref}
         testID="ticket-quantity"
-        label="Quantity or percent"
+        label="Quantity or %"
         aside={`You hold ${quantityText(holding.qty)}`}
         placeholder="0"
         inputMode="decimal"

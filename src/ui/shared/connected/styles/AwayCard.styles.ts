@@ -6,7 +6,7 @@ import { palette } from '@/ui/shared/styles/palette';
 export const styles = StyleSheet.create({
   card: {
     marginHorizontal: gaps.gutter,
-    marginTop: gaps.sm,
+    marginVertical: gaps.sm,
     paddingLeft: 12,
     borderWidth: 1,
     borderColor: palette.teal,
