@@ -161,6 +161,26 @@ describe('a fill', () => {
     expect(app.book().settings.pauseUntil).toBe(isoOf(filledAtMs + 15 * MINUTE_MS));
   });
 
+  test('inside a longer pause records when buying resumed, though the app was closed', async () => {
+    const { app, quote, relaunch } = await armed();
+    await app.usePack({
+      lossPauseOn: true,
+      lossPauseMin: 1,
+      rapidOn: true,
+      rapidCount: 2,
+      rapidPauseMin: 60,
+    });
+    [await app.buy(), await app.buy()].forEach(valueOf);
+    app.stop();
+    quote('0.3');
+    shiftClock(120 * MINUTE_MS);
+    const next = await relaunch();
+    expect((await next.entries()).at(-1)).toMatchObject({
+      pause: { reason: 'loss', resumesAt: isoOf(NOW_MS + 60 * MINUTE_MS) },
+    });
+    expect(next.book().settings.pauseUntil).toBeNull();
+  });
+
   test('long ago never shortens a pause that is running', async () => {
     const { app, quote } = await armed();
     valueOf(await app.buy(10_000, listing(2)));

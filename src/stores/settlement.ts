@@ -29,6 +29,8 @@ export interface Settlement {
   settlePools(pools: readonly PoolRef[]): Promise<SettleFault | null>;
   /** Fills what the provider can tell at once. For a command that must not wait for it. */
   settleWithoutWaiting(pool: PoolRef): Promise<void>;
+  /** True where no exit can still fill at or before this moment. */
+  isSettledUntil(atMs: number): boolean;
   onFill(listener: (fills: readonly Trade[]) => void): () => void;
   /** Marks the moment from which the user is watching, and settles what came before. */
   resume(): void;
@@ -132,6 +134,9 @@ export function createSettlement(
         await commit((book) => withFound(book, untilMs));
       }
     },
+
+    isSettledUntil: (atMs) =>
+      checks.covers(armed(), atMs) && checks.found(armed(), atMs).length === 0,
 
     onFill(listener) {
       listeners.add(listener);

@@ -88,6 +88,14 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
   const removeExport = (): void => void exportFile.remove().catch(() => undefined);
   const resetKeyIn = ({ root }: RecordState): string | null => root && resetKey(root.book);
 
+  /** A pause that has ended is kept while an exit may yet fill inside it, and record its end. */
+  function settlePause(): void {
+    const pauseUntil = record.root()?.book.settings.pauseUntil;
+    if (!pauseUntil) return;
+    const endMs = Date.parse(pauseUntil);
+    if (endMs > now() || settlement.isSettledUntil(endMs)) pack.settlePause();
+  }
+
   // Memory follows the record, so an Erase in another tab clears this one too.
   record.store.subscribe((state, before) => {
     if (before.phase === 'loading') return;
@@ -138,22 +146,23 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
       await record.load();
       await quotes.load();
       await record.tidy();
-      pack.settlePause();
+      settlePause();
       settlement.resume();
     },
 
     listen() {
       const stops = [
         signals.onOnline((online) => {
+          const hasReconnected = online && !connection.store.getState().online;
           connection.store.setState({ online });
-          if (online) void settlement.settle();
+          if (hasReconnected) void settlement.settle();
         }),
         signals.onForeground((foreground) => {
           if (foreground && !connection.store.getState().foreground) settlement.resume();
           connection.store.setState({ foreground });
           clock.setRunning(foreground);
         }),
-        clock.store.subscribe(pack.settlePause),
+        clock.store.subscribe(settlePause),
         clock.store.subscribe(settlement.settleIfDue),
         record.startUpkeep(),
         otherTabs?.onWrite((key) => {

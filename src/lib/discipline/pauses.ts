@@ -48,7 +48,8 @@ function paused(book: Book, reason: PauseReason, minutes: number, id: string, at
   const pause = { id, reason, startedAt: isoOf(atMs), endsAt: isoOf(atMs + lengthMs) };
   const { pauseUntil } = book.settings;
   if (pauseUntil !== null && Date.parse(pauseUntil) >= atMs + lengthMs) {
-    return { book, pause: { ...pause, resumesAt: pauseUntil } };
+    const overlaps = Date.parse(pauseUntil) - book.pauseLengthMs <= atMs + lengthMs;
+    return { book, pause: overlaps ? { ...pause, resumesAt: pauseUntil } : pause };
   }
   const settings = { ...book.settings, pauseUntil: pause.endsAt, pauseReason: reason };
   return { book: { ...book, settings, pauseLengthMs: lengthMs }, pause };
