@@ -7,6 +7,9 @@ import { pick, uniform } from '@/lib/market/sample/portableMath';
 import { plainDecimal } from '@/lib/market/sample/prices';
 import { createSampleMarket } from '@/lib/market/sample/sampleMarket';
 import { lastingPools } from '@/lib/market/sample/schedule';
+import { encoded } from '@/lib/storage/format';
+import { ROOT_KEY } from '@/lib/storage/keys';
+import { laidOut } from '@/lib/storage/replacement';
 import { newBook } from '@/lib/trading/book';
 import { applyBuy, applySell } from '@/lib/trading/ledger';
 import { portionOf } from '@/lib/trading/pricing';
@@ -97,3 +100,9 @@ export const replacementOf = ({ book, entries }: Player) => ({
   rounds: [],
   damagedPages: 0,
 });
+
+/** A player's history as stored values. */
+export function storeOf(player: Player): Map<string, string> {
+  const { root, values } = laidOut(player.book, replacementOf(player));
+  return new Map(values.map(([key, text]) => [key, text()])).set(ROOT_KEY, encoded(root));
+}
