@@ -1,13 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useMemo } from 'react';
 
-import { useTotals } from '@/hooks/useHolding';
 import { useBook, useTicking } from '@/hooks/useLive';
 import { useReviewWork, type Work } from '@/hooks/useReviewWork';
 import { useSimulator } from '@/hooks/useSimulator';
 import { percentOfCents } from '@/lib/review/costs';
 import { curveMoments, equityCurve, type Curve } from '@/lib/review/equityCurve';
 import { rangeStartMs, type Range } from '@/lib/review/ranges';
+import type { Totals } from '@/lib/trading/marks';
 import type { AllTrips } from '@/stores/review';
 
 /** Each of these adds a minute between workings, since each is priced at every point. */
@@ -25,10 +25,13 @@ export interface EquityChange {
 }
 
 /** The past is worked out about once a minute. The last point is always the equity on Portfolio. */
-export function useEquityCurve(all: Work<AllTrips>, range: Range): Work<LiveCurve> {
+export function useEquityCurve(
+  all: Work<AllTrips>,
+  range: Range,
+  { equityCents, unpricedCount }: Totals
+): Work<LiveCurve> {
   const { connection, clock, exits } = useSimulator();
   const { pricesAt } = connection.market;
-  const { equityCents, unpricedCount } = useTotals();
   const minutes = useBook(
     ({ positions }) => 1 + Math.floor(Object.keys(positions).length / POSITIONS_A_MINUTE)
   );
@@ -65,8 +68,11 @@ export function useEquityCurve(all: Work<AllTrips>, range: Range): Work<LiveCurv
 }
 
 /** Equity now against the range's start. Undefined until that is known, which for All is at once. */
-export function useEquityChange(curve: Work<LiveCurve>, range: Range): EquityChange | undefined {
-  const { equityCents, unpricedCount } = useTotals();
+export function useEquityChange(
+  curve: Work<LiveCurve>,
+  range: Range,
+  { equityCents, unpricedCount }: Totals
+): EquityChange | undefined {
   const startingCash = useBook(({ portfolio }) => portfolio.startingCash);
   if (range !== 'All' && !curve.result && !curve.fault) return undefined;
   const startCents = range === 'All' ? BigInt(startingCash) : curve.result?.startCents;

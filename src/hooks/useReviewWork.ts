@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 
 import { useBook } from '@/hooks/useLive';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
@@ -29,7 +29,8 @@ interface Job<Result> {
 
 /** Long work over the record. It reports its progress, and stops when its screen is left. */
 export function useReviewWork<Result>({ name, version, run }: Job<Result>): Work<Result> {
-  const subject = hashKey([useBook(resetKey), ...name]);
+  // Each user of a job runs its own, so that it is the one to hear the progress.
+  const subject = hashKey([useId(), useBook(resetKey), ...name]);
   const [progress, setProgress] = useState<number | null>(null);
 
   function paceFor(signal: AbortSignal): Pace {

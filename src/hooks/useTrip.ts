@@ -13,8 +13,8 @@ import { readTrip, type TripWithEntries } from '@/lib/review/tripEntries';
 import type { PoolRef } from '@/types/market';
 
 interface TripWork extends Work<TripWithEntries | null> {
-  /** True once a long trip is known to be the open one, while its older trades are being read. */
-  isOpenSoFar: boolean;
+  /** Known early for a long trip, while its older trades are still being read. */
+  isOpen: boolean;
 }
 
 /** The trip that holds a trade, or else the token's latest. Null where there is none. */
@@ -22,7 +22,7 @@ export function useTrip(token: PoolRef, tradeId?: string): TripWork {
   const { history } = useSimulator();
   const root = useRoot();
   const { positions, counts } = root.book;
-  const [isOpenSoFar, setOpenSoFar] = useState(false);
+  const [isOpenSoFar, setOpenSoFar] = useState(!tradeId && tokenKey(token) in positions);
   const work = useReviewWork({
     name: ['trip', tokenKey(token), tradeId],
     version: [counts.entries],
@@ -38,7 +38,7 @@ export function useTrip(token: PoolRef, tradeId?: string): TripWork {
         pace
       ),
   });
-  return { ...work, isOpenSoFar };
+  return { ...work, isOpen: work.result?.trip.isOpen ?? isOpenSoFar };
 }
 
 /** An open trip's follows the quote on screen, and a closed trip's the clock. */

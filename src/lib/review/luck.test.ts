@@ -48,9 +48,9 @@ test('of 1,000 random traders, 3 to 7% land in each outer 5%', async () => {
   const places = [];
   for (let trader = 0; trader < 1000; trader += 1) {
     const luck = await luckOfTrader((pools, index) => pick(7_000_000 + trader, index, pools));
-    places.push(luck.worseCount / PICKERS);
+    places.push(luck);
   }
-  for (const isOuter of [(place) => place < 0.05, (place) => place > 0.95]) {
+  for (const isOuter of [(luck) => luck.betterCount > 950, (luck) => luck.worseCount > 950]) {
     expect(places.filter(isOuter).length).toBeGreaterThanOrEqual(30);
     expect(places.filter(isOuter).length).toBeLessThanOrEqual(70);
   }
@@ -61,7 +61,7 @@ test('a trader with foresight lands at the top, and its opposite at the bottom',
   const ranked = (pools) => [...pools].sort((a, b) => gain(b) - gain(a));
   const best = await luckOfTrader((pools) => ranked(pools)[0]);
   const worst = await luckOfTrader((pools) => ranked(pools).at(-1));
-  expect([best.worseCount, worst.worseCount]).toEqual([PICKERS, 0]);
+  expect([best.worseCount, worst.betterCount]).toEqual([PICKERS, PICKERS]);
   expect([spreadOf(best, 10).place, spreadOf(worst, 10).place]).toEqual([1, 0]);
 });
 

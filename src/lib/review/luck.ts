@@ -6,7 +6,7 @@ import { sumCents } from '@/lib/review/costs';
 import { createPace, type Pace } from '@/lib/review/pace';
 import type { BriefTrade, Trip } from '@/types/review';
 
-const { floor, max, min, round, sign } = Math;
+const { floor, max, min, round } = Math;
 
 export const PICKERS = 1000;
 export const LUCK_TRIPS = { min: 10, max: 100 };
@@ -22,8 +22,9 @@ export interface Luck {
   resultCents: bigint;
   /** Each picker's result, lowest first. */
   pickersCents: number[];
-  /** The pickers that did worse than the user. A tie counts as half. */
+  /** The pickers on each side of the user. The rest tied. */
   worseCount: number;
+  betterCount: number;
 }
 
 interface Copy {
@@ -86,13 +87,15 @@ export async function luckOf(
     );
   }
   const resultCents = sumCents(compared, (trip) => trip.realizedCents);
-  const lead = pickersCents.reduce((sum, cents) => sum + sign(Number(resultCents) - cents), 0);
+  // Floats can be a cent off on a trip, which must not break a tie.
+  const leads = pickersCents.map((cents) => cents - Number(resultCents));
   return {
     tripCount: compared.length,
     leftOutCount: latest.length - compared.length,
     resultCents,
     pickersCents: pickersCents.sort((a, b) => a - b),
-    worseCount: floor((PICKERS + lead) / 2),
+    worseCount: leads.filter((lead) => lead < -compared.length).length,
+    betterCount: leads.filter((lead) => lead > compared.length).length,
   };
 }
 

@@ -131,7 +131,7 @@ test('each breakdown shares out every closed trip and every cent', async () => {
 test.each([
   [isoOf(NOW_MS - HOUR_MS + 1), 'Under an hour old'],
   [isoOf(NOW_MS - HOUR_MS), 'An hour to a day old'],
-  [isoOf(NOW_MS - 720 * HOUR_MS), 'Over 30 days old'],
+  [isoOf(NOW_MS - 720 * HOUR_MS), 'Over a month old'],
   [null, 'Age unknown'],
 ])('a pool launched at %s is "%s" at entry', async (createdAt, name) => {
   const groups = await byPoolAge(tripsBy(roundTrip()), async () => ({ createdAt }));

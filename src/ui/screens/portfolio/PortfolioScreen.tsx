@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useBook } from '@/hooks/useLive';
 import { usePolling } from '@/hooks/usePolling';
@@ -6,13 +7,18 @@ import { useTask } from '@/hooks/useTask';
 import { HoldingRow } from '@/ui/screens/portfolio/components/HoldingRow';
 import { PortfolioHead } from '@/ui/screens/portfolio/components/PortfolioHead';
 import { RecordLinks } from '@/ui/screens/portfolio/components/RecordLinks';
+import { styles } from '@/ui/screens/portfolio/styles/PortfolioScreen.styles';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
 import { RowList } from '@/ui/shared/components/RowList';
 import { ReplayRow } from '@/ui/shared/connected/ReplayRow';
 
-const REPLAY = <ReplayRow testID="portfolio-replay" />;
+const REPLAY = (
+  <View style={styles.replay}>
+    <ReplayRow testID="portfolio-replay" />
+  </View>
+);
 
 export function PortfolioScreen(): ReactNode {
   const positions = useBook((book) => book.positions);
@@ -33,10 +39,7 @@ export function PortfolioScreen(): ReactNode {
         ListEmptyComponent={
           <>
             {REPLAY}
-            <DiscoverPrompt
-              title="No positions yet"
-              detail="Pick a pool and make your first practice buy."
-            />
+            <DiscoverPrompt title="No positions yet" detail="Pick a pool to practise a buy." />
           </>
         }
       />

@@ -17,6 +17,7 @@ import type { StackProps } from '@/ui/navigation/routes';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
 import { NoteCard } from '@/ui/shared/connected/NoteCard';
+import { Headline } from '@/ui/shared/components/Headline';
 import { OptionRow } from '@/ui/shared/components/OptionRow';
 import { Page } from '@/ui/shared/components/Page';
 import { PoolFacts } from '@/ui/shared/components/PoolFacts';
@@ -41,6 +42,18 @@ export function TradeDetailScreen({ route, navigation }: StackProps<'Trade'>): R
   return (
     <Page title={symbolText(trade)} isPushed accessory={accessory}>
       <Scroller contentContainerStyle={layout.content}>
+        <Headline
+          label={trade.side === 'buy' ? 'Spent' : 'Received'}
+          figure={usdText(trade.side === 'buy' ? trade.grossCents : trade.netCents)}
+          detail={
+            realizedPnlCents === null
+              ? undefined
+              : {
+                  text: `Realized ${signedUsdText(realizedPnlCents)}`,
+                  tone: toneOf(realizedPnlCents),
+                }
+          }
+        />
         <OptionRow testID="trade-trip" label="See the whole round trip" onPress={openTrip} />
         <FactCard title="Fill">
           <FactRow label="Time" value={momentText(trade.createdAt)} />
@@ -55,13 +68,6 @@ export function TradeDetailScreen({ route, navigation }: StackProps<'Trade'>): R
           <FactRow label="Gross" value={usdText(trade.grossCents)} />
           <FactRow label="Fee" value={usdText(trade.feeCents)} />
           <FactRow label="Net" value={usdText(trade.netCents)} />
-          {realizedPnlCents !== null && (
-            <FactRow
-              label="Realized P&L"
-              value={signedUsdText(realizedPnlCents)}
-              tone={toneOf(realizedPnlCents)}
-            />
-          )}
           {pause && (
             <FactRow
               label="Paused buying until"

@@ -42,7 +42,9 @@ export function WorkStatus({ work, subject }: Props): ReactNode {
   return (
     <View style={layout.row}>
       <AppText variant="caption" tone="amber" style={layout.fill}>
-        {`${CAUSE_WORDS[fault].name}. Past prices are needed for ${subject}.`}
+        {fault === 'failed'
+          ? `Could not work out ${subject}.`
+          : `${CAUSE_WORDS[fault].name}. Past prices are needed for ${subject}.`}
       </AppText>
       {fault !== 'offline' && (
         <Tap label={`Retry ${subject}`} onPress={retry}>

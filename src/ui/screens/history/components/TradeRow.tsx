@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { rowPriceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
 import { timeOfDayText } from '@/lib/text/time';
 import type { TradeEntry } from '@/types/book';
-import { RowFrame } from '@/ui/shared/components/RowFrame';
+import { RowFrame, type RowLine } from '@/ui/shared/components/RowFrame';
 import { SideTag } from '@/ui/shared/components/SideTag';
 import { Tap } from '@/ui/shared/components/Tap';
 import { TriggerTag } from '@/ui/shared/components/TriggerTag';
@@ -15,6 +15,8 @@ interface Props {
   /** For a list with no day headings. */
   when?: string;
 }
+
+const LAST_KNOWN: RowLine = { left: '', right: 'At the last known price', tone: 'amber' };
 
 export const TradeRow = memo(function TradeRow({ entry, when }: Props): ReactNode {
   const navigation = useNavigation();
@@ -34,15 +36,15 @@ export const TradeRow = memo(function TradeRow({ entry, when }: Props): ReactNod
         figure={usdText(side === 'buy' ? trade.grossCents : trade.netCents)}
         lines={[
           {
-            left: `${when ?? timeOfDayText(trade.createdAt)} · Fee ${usdText(trade.feeCents)}`,
+            left: when ?? timeOfDayText(trade.createdAt),
             right: realizedPnlCents === null ? '' : `Realized ${signedUsdText(realizedPnlCents)}`,
             tone: toneOf(realizedPnlCents),
           },
           {
             left: `${rowQuantityText(qty)} at ${rowPriceText(effectivePriceUsd)}`,
-            right: trade.usedLastKnown ? 'Last known price' : '',
-            tone: 'amber',
+            right: `Fee ${usdText(trade.feeCents)}`,
           },
+          ...(trade.usedLastKnown ? [LAST_KNOWN] : []),
         ]}
       />
     </Tap>

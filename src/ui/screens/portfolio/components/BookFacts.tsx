@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTotals } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
 import { signedUsdText, usdText } from '@/lib/money/display';
+import type { Totals } from '@/lib/trading/marks';
 import { styles } from '@/ui/screens/portfolio/styles/BookFacts.styles';
 import { FactRow } from '@/ui/shared/components/FactRow';
 import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
 
-export function BookFacts(): ReactNode {
+export function BookFacts({ totals }: { totals: Totals }): ReactNode {
   const { cash, realizedPnl } = useBook((book) => book.portfolio);
-  const { positionsCents, unrealizedCents, unpricedCount } = useTotals();
+  const { positionsCents, unrealizedCents, unpricedCount } = totals;
   // A total that leaves a position out must not pass for a whole one.
   const partial = (label: string): string => (unpricedCount > 0 ? `${label} (incomplete)` : label);
   return (

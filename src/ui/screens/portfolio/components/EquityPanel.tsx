@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useEquityChange, useEquityCurve, type EquityChange } from '@/hooks/useEquityCurve';
-import { useTotals } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
 import { useAllTrips } from '@/hooks/useReview';
 import { useSimulator } from '@/hooks/useSimulator';
 import { countText, NO_FIGURE, percentText, signedUsdText, usdText } from '@/lib/money/display';
 import type { Range } from '@/lib/review/ranges';
+import type { Totals } from '@/lib/trading/marks';
 import { CURVE_HEIGHT, styles } from '@/ui/screens/portfolio/styles/EquityPanel.styles';
 import { AppText } from '@/ui/shared/components/AppText';
 import { EquityLine } from '@/ui/shared/components/EquityLine';
@@ -18,8 +18,12 @@ import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
 import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
-function Balance({ change }: { change: EquityChange | undefined }): ReactNode {
-  const { equityCents, unpricedCount } = useTotals();
+interface Props {
+  totals: Totals;
+}
+
+function Balance({ totals, change }: Props & { change: EquityChange | undefined }): ReactNode {
+  const { equityCents, unpricedCount } = totals;
   const width = useContentWidth();
   const equity = usdText(equityCents);
   const { changeCents = null, percent = null } = change ?? {};
@@ -57,16 +61,16 @@ function Balance({ change }: { change: EquityChange | undefined }): ReactNode {
 }
 
 /** Equity, with its change and its curve over the chosen range. */
-export function EquityPanel(): ReactNode {
+export function EquityPanel({ totals }: Props): ReactNode {
   const { pricesAt } = useSimulator().connection.market;
   const hasTraded = useBook(({ counts }) => counts.trades > 0);
   const [chosen, setChosen] = useState<Range>('All');
   const range = hasTraded ? chosen : 'All';
-  const curve = useEquityCurve(useAllTrips(), range);
-  const change = useEquityChange(curve, range);
+  const curve = useEquityCurve(useAllTrips(), range, totals);
+  const change = useEquityChange(curve, range, totals);
   return (
     <>
-      <Balance change={change} />
+      <Balance totals={totals} change={change} />
       {hasTraded && pricesAt && (
         <>
           <View style={[layout.gutter, styles.curve]}>

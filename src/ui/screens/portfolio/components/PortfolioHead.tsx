@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTotals } from '@/hooks/useHolding';
 import type { Refresh } from '@/hooks/usePolling';
 import { BookFacts } from '@/ui/screens/portfolio/components/BookFacts';
 import { EquityPanel } from '@/ui/screens/portfolio/components/EquityPanel';
@@ -9,6 +10,8 @@ import { SectionHeading } from '@/ui/shared/components/SectionHeading';
 import { AwayCard } from '@/ui/shared/connected/AwayCard';
 import { PauseNotice } from '@/ui/shared/connected/PauseNotice';
 import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
+import { StorageNotice } from '@/ui/shared/connected/StorageNotice';
+import { layout } from '@/ui/shared/styles/layout';
 
 interface Props {
   hasPositions: boolean;
@@ -16,13 +19,15 @@ interface Props {
 }
 
 export function PortfolioHead({ hasPositions, onRetry }: Props): ReactNode {
+  const totals = useTotals();
   return (
     <>
       {hasPositions && <PricesNotice onRetry={onRetry} />}
+      <StorageNotice style={layout.banner} />
       <AwayCard />
-      <EquityPanel />
+      <EquityPanel totals={totals} />
       <View style={styles.facts}>
-        <BookFacts />
+        <BookFacts totals={totals} />
         <PauseNotice />
         {hasPositions && <SectionHeading text="Positions" />}
       </View>

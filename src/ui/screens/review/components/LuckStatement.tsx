@@ -13,7 +13,7 @@ const ALL_PICKERS = countText(PICKERS, 'random picker');
 
 function noteOn(luck: Luck): string {
   const [low, high] = [pickerAt(luck, 0.05), pickerAt(luck, 0.95)];
-  const isUsual = luck.resultCents >= low && luck.resultCents <= high;
+  const isUsual = Math.max(luck.worseCount, luck.betterCount) <= 0.95 * PICKERS;
   return [
     `Each copied your last ${luck.tripCount} trips, at your sizes and times, in random pools of the same kind.`,
     `Nine in ten ended between ${signedUsdText(low)} and ${signedUsdText(high)}.`,
@@ -27,12 +27,10 @@ function noteOn(luck: Luck): string {
     .join(' ');
 }
 
-function leadOn({ worseCount, pickersCents, resultCents }: Luck): string {
-  if (pickersCents.every((cents) => cents === Number(resultCents))) {
-    return `All ${ALL_PICKERS} did the same as you`;
-  }
-  const [count, way] =
-    worseCount > PICKERS / 2 ? [worseCount, 'worse'] : [PICKERS - worseCount, 'better'];
+function leadOn({ worseCount, betterCount }: Luck): string {
+  const count = Math.max(worseCount, betterCount);
+  if (count === 0) return `All ${ALL_PICKERS} did the same as you`;
+  const way = worseCount > betterCount ? 'worse' : 'better';
   return `${count === PICKERS ? 'All' : `${count} of`} ${ALL_PICKERS} did ${way} than you`;
 }
 
@@ -49,7 +47,7 @@ export const LuckStatement = memo(function LuckStatement({
     return (
       <Statement
         lead="Too few trips to compare with luck"
-        note={`That takes ${LUCK_TRIPS.min} closed trips with past prices, and there ${tripCount === 1 ? 'is' : 'are'} ${tripCount}. ${ALL_PICKERS} then copy your trades in other pools.`}
+        note={`With ${LUCK_TRIPS.min} closed trips, ${ALL_PICKERS} copy your trades in other pools. This range has ${tripCount} to copy.`}
       />
     );
   }

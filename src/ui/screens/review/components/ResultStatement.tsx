@@ -36,9 +36,9 @@ export function ResultStatement(props: Props): ReactNode {
   const isHidingLoss = realizedCents > 0 && changeCents < 0;
   return (
     <Statement
-      lead={`${period} you are`}
+      lead={`${period}, you are`}
       figure={{
-        text: changeCents ? `${direction} ${size}` : 'even',
+        text: changeCents ? `${direction}\u00a0${size}` : 'even',
         tone: changeCents ? toneOf(changeCents) : 'text',
         testID: 'review-result',
       }}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useEquityChange, useEquityCurve } from '@/hooks/useEquityCurve';
+import { useTotals } from '@/hooks/useHolding';
 import { useBook } from '@/hooks/useLive';
 import type { Work } from '@/hooks/useReviewWork';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -37,8 +38,9 @@ export function Statements({ range, all, totals }: Props): ReactNode {
   const { pricesAt } = useSimulator().connection.market;
   const { realizedPnl } = useBook(({ portfolio }) => portfolio);
   const isClockChanged = useBook(({ clockChanges }) => clockChanges > 0);
-  const curve = useEquityCurve(all, range);
-  const changeCents = useEquityChange(curve, range)?.changeCents;
+  const marked = useTotals();
+  const curve = useEquityCurve(all, range, marked);
+  const changeCents = useEquityChange(curve, range, marked)?.changeCents;
   const damagedPages = all.result?.damagedPages ?? 0;
   // The book has the whole record's result, so that needs no history.
   const realizedCents = range === 'All' ? BigInt(realizedPnl) : totals?.realizedCents;

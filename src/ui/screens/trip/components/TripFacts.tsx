@@ -1,51 +1,67 @@
 import { useMemo, type ReactNode } from 'react';
 
-import { signedUsdText, usdText } from '@/lib/money/display';
+import { useTicking } from '@/hooks/useLive';
+import { useKnownPrice } from '@/hooks/useQuote';
+import { NO_FIGURE, signedUsdText, usdText } from '@/lib/money/display';
 import { costsOf } from '@/lib/review/costs';
 import type { TripWithEntries } from '@/lib/review/tripEntries';
 import { heldMs } from '@/lib/review/trips';
 import { durationText } from '@/lib/text/time';
-import { exitFillText } from '@/lib/trading/exitWords';
+import { exitFillText, exitsText } from '@/lib/trading/exitWords';
+import { markOf, unrealizedText } from '@/lib/trading/marks';
 import type { Holding } from '@/types/book';
 import type { Trade } from '@/types/records';
-import { HeldFacts } from '@/ui/screens/trip/components/OpenPosition';
-import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
 import { toneOf } from '@/ui/shared/styles/palette';
 
-interface Props {
-  found: TripWithEntries;
-  /** Set while the trip is open. */
-  holding: Holding | undefined;
+/** These come from the book, so they show before the trip's trades are read. */
+export function HeldFacts({ holding }: { holding: Holding }): ReactNode {
+  const mark = markOf(holding, useKnownPrice(holding));
+  const held = useTicking((nowMs) => durationText(nowMs - Date.parse(holding.openedAt)));
+  const exits = exitsText(holding.exits);
+  return (
+    <>
+      <FactRow
+        label="Still held"
+        testID="trip-held"
+        value={mark ? usdText(mark.valueCents) : NO_FIGURE}
+      />
+      <FactRow
+        label="Unrealized"
+        value={unrealizedText(mark)}
+        tone={toneOf(mark?.unrealizedCents)}
+      />
+      {exits !== null && <FactRow label="Exits" value={exits} />}
+      <FactRow label="Held for" value={held} />
+    </>
+  );
 }
 
 const endingOf = (trade: Trade): string =>
   exitFillText(trade) ?? (trade.usedLastKnown ? 'Sold at the last known price' : 'Sold by hand');
 
-export function TripFacts({ found: { trip, entries }, holding }: Props): ReactNode {
+export function TripFacts({ found: { trip, entries } }: { found: TripWithEntries }): ReactNode {
   const { totalCents } = useMemo(() => costsOf(trip.trades), [trip]);
-  const closing = holding ? undefined : entries.at(-1)?.trade;
+  const hasSold = entries.some(({ trade }) => trade.side === 'sell');
+  const closing = trip.isOpen ? undefined : entries.at(-1)?.trade;
   return (
-    <FactCard>
-      {holding && <HeldFacts holding={holding} />}
+    <>
       {closing && (
         <>
-          <FactRow label="Held for" value={durationText(heldMs(trip))} />
           <FactRow label="Ended" testID="trip-ending" value={endingOf(closing)} />
+          <FactRow label="Held for" value={durationText(heldMs(trip))} />
         </>
       )}
-      {holding && trip.proceedsCents > 0 && (
+      <FactRow label="Spent" value={usdText(trip.spentCents)} />
+      {hasSold && <FactRow label="Got back" value={usdText(trip.proceedsCents)} />}
+      {hasSold && trip.isOpen && (
         <FactRow
           label="Realized"
           value={signedUsdText(trip.realizedCents)}
           tone={toneOf(trip.realizedCents)}
         />
       )}
-      <FactRow label="Spent" value={usdText(trip.spentCents)} />
-      {(closing || trip.proceedsCents > 0) && (
-        <FactRow label="Got back" value={usdText(trip.proceedsCents)} />
-      )}
       <FactRow label="Fees and slippage" testID="trip-costs" value={usdText(totalCents)} />
-    </FactCard>
+    </>
   );
 }

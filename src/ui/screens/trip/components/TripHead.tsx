@@ -1,50 +1,59 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasCandles } from '@/hooks/useCandles';
+import type { Work } from '@/hooks/useReviewWork';
 import type { TripWithEntries } from '@/lib/review/tripEntries';
 import type { Holding } from '@/types/book';
-import type { DecisionNote } from '@/types/records';
 import { FlatteryNotices } from '@/ui/screens/trip/components/FlatteryNotices';
 import { HindsightCard } from '@/ui/screens/trip/components/HindsightCard';
-import { ResultSoFar } from '@/ui/screens/trip/components/OpenPosition';
 import { TripChart } from '@/ui/screens/trip/components/TripChart';
-import { TripFacts } from '@/ui/screens/trip/components/TripFacts';
-import { TripResult } from '@/ui/screens/trip/components/TripResult';
+import { HeldFacts, TripFacts } from '@/ui/screens/trip/components/TripFacts';
+import { ResultSoFar, TripResult } from '@/ui/screens/trip/components/TripResult';
 import { styles } from '@/ui/screens/trip/styles/TripHead.styles';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
+import { FactCard } from '@/ui/shared/components/FactCard';
 import { SectionHeading } from '@/ui/shared/components/SectionHeading';
+import { WorkStatus } from '@/ui/shared/components/WorkStatus';
 import { NoteCard } from '@/ui/shared/connected/NoteCard';
 
 interface Props {
-  found: TripWithEntries;
+  work: Work<TripWithEntries | null>;
   /** Set while the trip is open. */
   holding: Holding | undefined;
-  note: DecisionNote | undefined;
 }
 
-export function TripHead({ found, holding, note }: Props): ReactNode {
-  const { trip, damagedPages } = found;
+export function TripHead({ work, holding }: Props): ReactNode {
+  const hasChart = useHasCandles();
+  const found = work.result ?? undefined;
+  const note = found?.entries[0]?.note;
   return (
     <>
       <View style={styles.part}>
-        <DamageNotice pages={damagedPages} />
         {holding ? (
-          <ResultSoFar holding={holding} trip={trip} />
+          <ResultSoFar holding={holding} found={found} />
         ) : (
-          <TripResult
-            label={damagedPages > 0 ? 'Result (may be incomplete)' : 'Result'}
-            resultCents={trip.realizedCents}
-            spentCents={trip.spentCents}
-          />
+          <TripResult label="Result" found={found} unrealizedCents={0n} />
         )}
-        <FlatteryNotices found={found} />
+        <WorkStatus work={work} subject="this trip" />
+        <DamageNotice pages={found?.damagedPages ?? 0} />
+        {found && <FlatteryNotices found={found} />}
       </View>
-      <TripChart key={trip.last.id} found={found} />
+      {hasChart && (
+        <View style={styles.chart}>
+          {found && <TripChart key={found.trip.last.id} found={found} />}
+        </View>
+      )}
       <View style={styles.part}>
-        <TripFacts found={found} holding={holding} />
+        {(holding ?? found) && (
+          <FactCard>
+            {holding && <HeldFacts holding={holding} />}
+            {found && <TripFacts found={found} />}
+          </FactCard>
+        )}
         {note && <NoteCard title="Notes at entry" note={note} />}
-        <HindsightCard found={found} />
-        <SectionHeading text="Trades" />
+        {found && <HindsightCard found={found} />}
+        {found && <SectionHeading text="Trades" />}
       </View>
     </>
   );

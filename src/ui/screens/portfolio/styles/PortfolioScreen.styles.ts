@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export const styles = StyleSheet.create({
-  chart: { height: 240 },
+  replay: { marginTop: 12 },
 });
