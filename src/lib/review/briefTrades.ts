@@ -1,6 +1,6 @@
 import { poolRefOf, tokenKey } from '@/lib/market/identity';
 import { isPositive, minus, plus } from '@/lib/money/decimal';
-import { slippageCentsOf } from '@/lib/review/costs';
+import { cashChangeOf, slippageCentsOf } from '@/lib/review/costs';
 import type { Trade } from '@/types/records';
 import type { BriefTrade } from '@/types/review';
 
@@ -21,7 +21,7 @@ export function briefOf(trade: Trade, previous: BriefTrade | undefined): BriefTr
     id: trade.id,
     pool: isOpening ? poolRefOf(trade) : previous.pool,
     atMs: isOpening ? madeAtMs : Math.max(madeAtMs, previous.atMs),
-    cashCents: trade.side === 'buy' ? -trade.grossCents : trade.netCents,
+    cashCents: cashChangeOf(trade),
     realizedCents: trade.realizedPnlCents,
     feeCents: trade.feeCents,
     slippageCents: slippageCentsOf(trade),

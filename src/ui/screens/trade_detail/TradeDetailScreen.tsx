@@ -11,6 +11,7 @@ import {
   usdText,
 } from '@/lib/money/display';
 import { ageSecText, STATUS_WORDS } from '@/lib/quotes/wording';
+import { cashChangeOf } from '@/lib/review/costs';
 import { symbolText } from '@/lib/text/symbol';
 import { EXIT_NAMES } from '@/lib/trading/exitWords';
 import type { StackProps } from '@/ui/navigation/routes';
@@ -44,12 +45,12 @@ export function TradeDetailScreen({ route, navigation }: StackProps<'Trade'>): R
       <Scroller contentContainerStyle={layout.content}>
         <Headline
           label={trade.side === 'buy' ? 'Spent' : 'Received'}
-          figure={usdText(trade.side === 'buy' ? trade.grossCents : trade.netCents)}
+          figure={usdText(Math.abs(cashChangeOf(trade)))}
           detail={
             realizedPnlCents === null
               ? undefined
               : {
-                  text: `Realized ${signedUsdText(realizedPnlCents)}`,
+                  text: `Realized P&L ${signedUsdText(realizedPnlCents)}`,
                   tone: toneOf(realizedPnlCents),
                 }
           }

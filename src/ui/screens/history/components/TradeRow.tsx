@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
 import { rowPriceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
+import { cashChangeOf } from '@/lib/review/costs';
 import { timeOfDayText } from '@/lib/text/time';
 import type { TradeEntry } from '@/types/book';
 import { RowFrame, type RowLine } from '@/ui/shared/components/RowFrame';
@@ -33,7 +34,7 @@ export const TradeRow = memo(function TradeRow({ entry, when }: Props): ReactNod
             <TriggerTag trigger={trade.trigger} />
           </>
         }
-        figure={usdText(side === 'buy' ? trade.grossCents : trade.netCents)}
+        figure={usdText(Math.abs(cashChangeOf(trade)))}
         lines={[
           {
             left: when ?? timeOfDayText(trade.createdAt),
