@@ -3,6 +3,17 @@ const moduleNameMapper = {
   '^@testing/(.*)$': '<rootDir>/testing/$1',
 };
 
+const onPhone = {
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setupScreens.ts'],
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // The source, as on a phone. Babel cannot find the worklets in the compiled copy.
+    '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+      'react-native-gesture-handler/src/components/$1',
+  },
+};
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -13,18 +24,18 @@ module.exports = {
       setupFiles: ['<rootDir>/testing/setupProperties.ts'],
       moduleNameMapper,
     },
+    // jest-expo's own preset is iOS.
     {
       displayName: 'screens',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/testing/setupScreens.ts'],
-      moduleNameMapper: {
-        ...moduleNameMapper,
-        // The source, as on a phone. Babel cannot find the worklets in the compiled copy.
-        '^react-native-gesture-handler/(ReanimatedSwipeable)$':
-          'react-native-gesture-handler/src/components/$1',
-      },
+      ...onPhone,
+    },
+    {
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/src/**/*.phone.test.tsx'],
+      ...onPhone,
     },
   ],
 };

@@ -7,8 +7,17 @@ import type { Signals } from '@/lib/device/ports';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const signals: Signals = {
-  onOnline: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  onOnline(listener) {
+    const stop = NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    // iOS sends no event for a change made while the app was in the background.
+    const returns = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      stop();
+      returns.remove();
+    };
+  },
   onForeground(listener) {
     // iOS is "inactive" but still on screen under the app switcher or a share sheet.
     const report = (state: string): void => listener(state !== 'background');

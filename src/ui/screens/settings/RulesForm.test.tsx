@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { RULE_FIELDS } from '@/lib/discipline/ruleFields';
-import { buy, byId, pass, purchasePack, sees, start, tap, type } from '@testing/screenDriver';
+import { buy, byId, pass, purchasePack, sees, sell, start, tap, type } from '@testing/screenDriver';
 
 async function inSettings() {
   const app = await start();
@@ -21,6 +21,15 @@ test('a cap is in force as soon as it is typed', async () => {
   await tap('tab-discover', 'pool-row');
   await buy('500');
   expect(sees('Cap reached: $200 left')).toBe(true);
+});
+
+test('a running pause shows, also after its rule is switched off', async () => {
+  await inSettings();
+  await tap('rules-lossPauseOn', 'tab-discover', 'pool-row');
+  await buy('100');
+  await sell(50);
+  await tap('nav-back', 'tab-settings', 'rules-lossPauseOn');
+  expect(sees(/paused/i)).toBe(true);
 });
 
 test('a cap that is half typed is plain to see', async () => {

@@ -27,11 +27,13 @@ export function DataSection(): ReactNode {
       <ImportControl root={root} />
       <OptionRow
         testID="settings-reset"
+        isDestructive
         label="Reset portfolio"
         onPress={() => setDialog('reset')}
       />
       <OptionRow
         testID="settings-erase"
+        isDestructive
         label="Erase all data"
         onPress={() => setDialog('erase')}
       />
