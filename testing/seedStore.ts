@@ -70,7 +70,7 @@ export function seedStore(seed: Seed): Map<string, string> {
   const { root, values: lazy } = laidOut(book, { entries, rounds: [], damagedPages: 0 });
   for (const [key, text] of lazy) values.set(key, text());
   const rootText = encoded(root);
-  const blocks = seed.trades > 0 ? needsOf(rootText, book).warning : 0;
+  const blocks = seed.trades > 0 ? needsOf(rootText, root).warning : 0;
   for (let index = 0; index < blocks; index += 1) values.set(blockKey(index), BLOCK);
   return values.set(ROOT_KEY, rootText);
 }

@@ -39,9 +39,6 @@ async function readCache<Item>(
 export const savedQuotes = (disk: Disk): Promise<LastKnownQuotes | null> =>
   readCache(disk, QUOTES_KEY, usableQuoteSchema).catch(() => null);
 
-export const readQuotes = async (disk: Disk): Promise<LastKnownQuotes> =>
-  (await savedQuotes(disk)) ?? {};
-
 export const readLists = (disk: Disk): Promise<CachedLists> =>
   readCache(disk, LISTS_KEY, cachedListSchema).catch(() => ({}));
 

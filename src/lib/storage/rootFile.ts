@@ -72,7 +72,7 @@ export function createRootFile(disk: SafeDisk): RootFile {
   }
 
   const blocksFor = (purpose: Leaving | 'warning'): number =>
-    latest?.stored.root ? needsOf(latest.text, latest.stored.root.book)[purpose] : 0;
+    latest?.stored.root ? needsOf(latest.text, latest.stored.root)[purpose] : 0;
 
   return {
     read: async () => (await read().catch(ignoreDiskError)) ?? inRecovery('unreadable'),
@@ -81,7 +81,7 @@ export function createRootFile(disk: SafeDisk): RootFile {
 
     async write(root, leaving, first) {
       const text = encoded(root);
-      const needs = needsOf(text, root.book);
+      const needs = needsOf(text, root);
       const isGrowth = leaving === 'partialSells';
       if (isGrowth && needs.isRootFull) throw new DiskError('The root is full');
       await reserve.withRoom(needs[leaving], async () => {

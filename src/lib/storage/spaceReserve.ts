@@ -1,7 +1,7 @@
 import { DiskError, ignoreDiskError } from '@/lib/storage/diskError';
+import { PAGE_SIZE, type Root } from '@/lib/storage/format';
 import { isDispensable, RESERVE_KEY } from '@/lib/storage/keys';
 import type { SafeDisk } from '@/lib/storage/safeDisk';
-import type { Book } from '@/types/book';
 
 /**
  * `growth` is a buy, a cap hit, a watch item or a new exit, and is the first to be refused when
@@ -12,6 +12,7 @@ export type WritePriority = 'growth' | 'routine' | 'exit';
 export const BLOCK = ' '.repeat(64 * 1024);
 /** Android saves a row of over 2 MB, and then cannot read it. */
 const MAX_ROOT_BYTES = 1_750_000;
+const TYPICAL_ENTRY_BYTES = 512;
 const SELL_BYTES = 1024;
 /** A sell's entry, less the position that it removes. */
 const CLOSE_BYTES = 512;
@@ -32,16 +33,18 @@ export interface Needs {
   isRootFull: boolean;
 }
 
-export function needsOf(rootText: string, book: Book): Needs {
+export function needsOf(rootText: string, { book, recent }: Root): Needs {
   const positions = Object.values(book.positions);
   const blocks = (bytes: number): number => Math.ceil(bytes / BLOCK.length);
   // At most, in UTF-8.
   const rootBytes = rootText.length + 2 * rootText.replace(/[ -~]+/g, '').length;
+  // Sized for a root with a full page in it, so that the need does not rise and fall with each page.
+  const peakBytes = rootBytes + TYPICAL_ENTRY_BYTES * (PAGE_SIZE - Object.keys(recent).length);
   // The root is briefly there twice: while iOS replaces it, and while its entries become a page.
   const closing = blocks(
     positions.reduce(
       (bytes, { exits }) => bytes + CLOSE_BYTES + (exits ? EXITS_BYTES : 0),
-      rootBytes + SPARE_BYTES
+      peakBytes + SPARE_BYTES
     )
   );
   const { each, min, max } = PARTIAL_SELLS;
