@@ -20,7 +20,7 @@ const CLOSE_BYTES = 512;
 const EXITS_BYTES = 1536;
 /** Settings, and the list of fills that the user has not seen. */
 const SPARE_BYTES = 32 * 1024;
-const PARTIAL_SELLS = { each: 4, min: 128, max: 800 };
+const PARTIAL_SELLS = { each: 4, min: 192, max: 800 };
 /** About 400 trades between the warning and the first refused buy. */
 const WARNING_BLOCKS = 4;
 

@@ -2,7 +2,7 @@ import { memoryDisk } from '@testing/fakeDevice';
 import { enterApp, launchApp, settled, type App } from '@testing/model/runningApp';
 import { listing, valueOf } from '@testing/orders';
 import { seedRecord, seedStore } from '@testing/seedStore';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { poolRefOf, tokenKey } from '@/lib/market/identity';
 import { sequenceOf } from '@/lib/storage/format';
