@@ -1,8 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useSimulator } from '@/hooks/useSimulator';
 import type { Refusal } from '@/lib/trading/refusals';
 import type { PoolRef } from '@/types/market';
+
+/** An answer that comes sooner is drawn at once, with no flash of a spinner before it. */
+const BUSY_AFTER_MS = 150;
 
 /** A refusal is shown as a notice, or beside a field, which then takes the focus. */
 export interface Setback {
@@ -12,6 +15,8 @@ export interface Setback {
 
 export interface Confirmation extends Setback {
   isBusy: boolean;
+  /** True from the very moment of Confirm, and for good once it has succeeded. */
+  isPending(): boolean;
   begin(): void;
   end(setback?: Setback): void;
 }
@@ -20,6 +25,8 @@ export interface Confirmation extends Setback {
 export function useConfirmation(pool: PoolRef): Confirmation {
   const { quotes, connection, clock } = useSimulator();
   const [state, setState] = useState<Setback & { isBusy: boolean }>({ isBusy: false });
+  const busyTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(busyTimer.current), []);
 
   // A phone ignores focus on a read-only field, so this waits until the fields are drawn unlocked.
   useEffect(() => state.focus?.(), [state]);
@@ -36,7 +43,14 @@ export function useConfirmation(pool: PoolRef): Confirmation {
 
   return {
     ...state,
-    begin: () => setState({ isBusy: true }),
-    end: (setback) => setState({ ...setback, isBusy: false }),
+    isPending: () => busyTimer.current !== undefined,
+    begin() {
+      busyTimer.current ??= setTimeout(() => setState({ isBusy: true }), BUSY_AFTER_MS);
+    },
+    end(setback) {
+      clearTimeout(busyTimer.current);
+      busyTimer.current = undefined;
+      setState({ ...setback, isBusy: false });
+    },
   };
 }

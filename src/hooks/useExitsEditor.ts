@@ -27,9 +27,13 @@ export function useExitsEditor(pool: PoolRef): ExitsEditor {
   const form = useExitsForm();
   const confirmation = useConfirmation(pool);
 
-  async function send(change: Promise<Outcome<unknown, Refusal>>, title: string): Promise<void> {
+  async function send(
+    change: () => Promise<Outcome<unknown, Refusal>>,
+    title: string
+  ): Promise<void> {
+    if (confirmation.isPending()) return;
     confirmation.begin();
-    const result = await change;
+    const result = await change();
     if (!result.ok) return confirmation.end({ refusal: result.refusal });
     const now = rootOf(simulator).book.positions[tokenKey(pool)]?.exits ?? null;
     toasts.show({ title, detail: exitsText(now) ?? 'This position has no stop or target.' });
@@ -40,17 +44,15 @@ export function useExitsEditor(pool: PoolRef): ExitsEditor {
     form,
     confirmation,
     save(held, quoteUsd) {
-      const planAt = (usd: string): ExitPlan => exitPlan(form.getValues(), held, usd);
+      const fields = form.getValues();
+      const planAt = (usd: string): ExitPlan => exitPlan(fields, held, usd);
       const setback = levelSetback(form, planAt(quoteUsd).problems);
       if (setback) return confirmation.end(setback);
-      void send(
-        exits.set(pool, (usd) => planAt(usd).levels),
-        'Exits saved'
-      );
+      void send(() => exits.set(pool, (usd) => planAt(usd).levels), 'Exits saved');
     },
     remove(kinds) {
       const only = kinds.length === 1 ? kinds[0] : undefined;
-      void send(exits.remove(pool, only), `Removed your ${kinds.join(' and ')}`);
+      void send(() => exits.remove(pool, only), `Removed your ${kinds.join(' and ')}`);
     },
   };
 }

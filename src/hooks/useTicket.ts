@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 
 import { useConfirmation, type Confirmation, type Setback } from '@/hooks/useConfirmation';
-import { levelSetback, useExitsForm, type ExitsForm } from '@/hooks/useExitsForm';
+import { levelSetback, type ExitsForm } from '@/hooks/useExitsForm';
 import { rootOf } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
-import { fieldSetback, useTicketForm, type TicketForm } from '@/hooks/useTicketForm';
+import { fieldSetback, type TicketForm } from '@/hooks/useTicketForm';
 import { exitPlan, isEdited, type ExitPlan } from '@/lib/forms/exitsForm';
 import { parseSellSize } from '@/lib/forms/sellSize';
 import type { TicketValues } from '@/lib/forms/ticketForms';
@@ -26,13 +26,11 @@ export interface TicketState {
   confirm(side: Side, previewPriceUsd: string): void;
 }
 
-/** The ticket's forms, and the way from Confirm to a toast or a refusal. */
-export function useTicket(pool: Listing): TicketState {
+/** The way from Confirm to a toast or a refusal. */
+export function useTicket(pool: Listing, form: TicketForm, exitsForm: ExitsForm): TicketState {
   const simulator = useSimulator();
   const { openTicket, drafts, toasts } = simulator;
   const navigation = useNavigation();
-  const form = useTicketForm(pool);
-  const exitsForm = useExitsForm();
   const [areExitsOpen, setExitsOpen] = useState(false);
   const confirmation = useConfirmation(pool);
   const holding = (): Holding | undefined => rootOf(simulator).book.positions[tokenKey(pool)];
@@ -64,7 +62,7 @@ export function useTicket(pool: Listing): TicketState {
   }
 
   async function send(side: Side, order: (open: Ticket) => Promise<Confirmed>): Promise<void> {
-    if (!ticket.current) return;
+    if (!ticket.current || confirmation.isPending()) return;
     confirmation.begin();
     const result = await order(ticket.current);
     if (!result.ok) return confirmation.end(setbackOf(side, result.refusal));
@@ -93,8 +91,11 @@ export function useTicket(pool: Listing): TicketState {
     else confirmation.end(fieldSetback(form, { quantity: qty.refusal }));
   }
 
-  const confirm = (side: Side, previewPriceUsd: string): void =>
-    side === 'sell' ? sell() : void form.handleSubmit((values) => buy(values, previewPriceUsd))();
+  function confirm(side: Side, previewPriceUsd: string): void {
+    if (confirmation.isPending()) return;
+    if (side === 'sell') sell();
+    else void form.handleSubmit((values) => buy(values, previewPriceUsd))();
+  }
 
   return { form, exitsForm, areExitsOpen, setExitsOpen, confirmation, confirm };
 }

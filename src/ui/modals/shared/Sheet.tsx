@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, type ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { memo, useEffect, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSimulator } from '@/hooks/useSimulator';
@@ -23,6 +23,7 @@ interface HeaderProps {
 interface Props extends HeaderProps {
   /** Only as tall as its content, over the screen that opened it. */
   isSmall?: boolean;
+  scrollRef?: Ref<ScrollView>;
   pinned: ReactNode;
   children: ReactNode;
 }
@@ -47,7 +48,8 @@ const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
 });
 
 /** A form about one pool. It shrinks above the keyboard, so that what is pinned stays in view. */
-export function Sheet({ verb, pool, isSmall = false, pinned, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  const { verb, pool, isSmall = false, scrollRef, pinned, children } = props;
   const { goBack } = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { toasts } = useSimulator();
@@ -64,7 +66,7 @@ export function Sheet({ verb, pool, isSmall = false, pinned, children }: Props):
         style={[styles.sheet, isSmall ? layout.shrink : layout.fill, { paddingBottom: bottom }]}
       >
         <Header verb={verb} pool={pool} />
-        <Scroller contentContainerStyle={styles.content}>
+        <Scroller ref={scrollRef} contentContainerStyle={styles.content}>
           <ContractLines pool={pool} />
           {children}
         </Scroller>

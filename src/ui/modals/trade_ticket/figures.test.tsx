@@ -107,9 +107,11 @@ test('Max at a full cap names the cap, and focuses the field once it has unlocke
   jest.spyOn(TextInput.prototype, 'focus').mockImplementation(function focus() {
     lockedAtFocus.push([this.props.testID, this.props.readOnly]);
   });
-  app.market.setDelay(100);
+  app.market.setDelay(1000);
   await tap('ticket-confirm');
-  await pass(200);
+  await pass(500);
+  expect(byId('ticket-amount').props.readOnly).toBe(true);
+  await pass(500);
   expect(alerts()).toEqual(['Cap reached: $0 left']);
   expect(lockedAtFocus).toEqual([['ticket-amount', false]]);
 });

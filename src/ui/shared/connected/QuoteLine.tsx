@@ -54,11 +54,11 @@ export const QuoteStatusButton = memo(function QuoteStatusButton(props: Props): 
 });
 
 /** The badge, opposite the data's source. */
-export function QuoteLine(props: Props): ReactNode {
+export const QuoteLine = memo(function QuoteLine(props: Props): ReactNode {
   return (
     <View style={layout.spread}>
       <QuoteStatusButton {...props} />
       <SourceTag />
     </View>
   );
-}
+});

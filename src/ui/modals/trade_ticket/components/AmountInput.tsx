@@ -1,11 +1,9 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 
 import { MIN_BUY_CENTS } from '@/constants/limits';
-import { useBook } from '@/hooks/useLive';
+import type { TicketFacts } from '@/hooks/useTicketFacts';
 import type { TicketForm } from '@/hooks/useTicketForm';
-import { capRoomCents } from '@/lib/discipline/cap';
 import { briefUsdText, plainUsd, usdText } from '@/lib/money/display';
-import type { PoolRef } from '@/types/market';
 import { Presets } from '@/ui/modals/shared/Presets';
 import { FormField } from '@/ui/shared/components/FormField';
 
@@ -15,18 +13,13 @@ const DOLLAR_PRESETS = ['50', '100', '500'].map((value) => ({
   value,
 }));
 
-interface Props {
-  pool: PoolRef;
+interface Props extends Pick<TicketFacts, 'cash' | 'roomCents'> {
   form: TicketForm;
   typed: string;
   isLocked: boolean;
 }
 
-export function AmountInput({ pool, form, typed, isLocked }: Props): ReactNode {
-  const { cash, roomCents } = useBook((book) => ({
-    cash: book.portfolio.cash,
-    roomCents: capRoomCents(book, pool),
-  }));
+export function AmountInput({ form, typed, cash, roomCents, isLocked }: Props): ReactNode {
   // With no room left, the smallest buy gets the refusal that names the limit.
   const most = plainUsd(Math.max(MIN_BUY_CENTS, Math.min(cash, roomCents ?? cash)));
   const presets = useMemo(

@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 
-import { useBook } from '@/hooks/useLive';
 import { NO_FIGURE, usdText } from '@/lib/money/display';
 import type { Fill, PositionSize } from '@/lib/trading/pricing';
 import { FillFacts } from '@/ui/modals/trade_ticket/components/FillFacts';
@@ -12,12 +11,12 @@ interface Props {
   priceUsd: string | null;
   fill: Fill | null;
   sizeAfter: PositionSize | null;
+  cash: number;
   isHeld: boolean;
 }
 
 export const BuyDetails = memo(function BuyDetails(props: Props): ReactNode {
-  const { priceUsd, fill, sizeAfter, isHeld } = props;
-  const cash = useBook(({ portfolio }) => portfolio.cash);
+  const { priceUsd, fill, sizeAfter, cash, isHeld } = props;
   const remaining = fill && cash - fill.grossCents;
   const exitFacts = <ExitFacts size={sizeAfter} priceUsd={priceUsd} />;
   return (

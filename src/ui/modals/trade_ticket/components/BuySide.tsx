@@ -1,18 +1,18 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useTotals } from '@/hooks/useHolding';
-import { useKnownPrice } from '@/hooks/useQuote';
 import type { TicketState } from '@/hooks/useTicket';
+import type { TicketFacts } from '@/hooks/useTicketFacts';
 import { isPositive } from '@/lib/money/decimal';
 import { NO_FIGURE, quantityText } from '@/lib/money/display';
 import { parseUsd } from '@/lib/money/typedAmount';
-import { equityShareText, type Totals } from '@/lib/trading/marks';
+import { equityShareText } from '@/lib/trading/marks';
 import { buyFill, sizeAfterBuy } from '@/lib/trading/pricing';
-import type { Holding } from '@/types/book';
 import type { PoolRef } from '@/types/market';
 import { AmountInput } from '@/ui/modals/trade_ticket/components/AmountInput';
 import { BuyDetails } from '@/ui/modals/trade_ticket/components/BuyDetails';
+import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
 import { ExitsFold } from '@/ui/modals/trade_ticket/components/ExitsFold';
 import { LeadFact } from '@/ui/modals/trade_ticket/components/LeadFact';
 import { NoteInputs } from '@/ui/modals/trade_ticket/components/NoteInputs';
@@ -22,28 +22,39 @@ import { FactRow } from '@/ui/shared/components/FactRow';
 
 interface Props {
   pool: PoolRef;
-  holding: Holding | undefined;
+  facts: TicketFacts;
   ticket: TicketState;
+  /** Scrolls the sheet to this offset. */
+  onReveal(y: number): void;
 }
 
-function TypedBuy({ pool, holding, ticket, totals }: Props & { totals: Totals }): ReactNode {
-  const { form } = ticket;
+function EquityShare({ grossCents }: { grossCents: number | undefined }): ReactNode {
+  const totals = useTotals();
+  const share = grossCents === undefined ? NO_FIGURE : equityShareText(grossCents, totals);
+  return <FactRow label="Share of equity" testID="ticket-share" value={share} />;
+}
+
+export function BuySide({ pool, facts, ticket, onReveal }: Props): ReactNode {
+  const { priceUsd, holding, cash, roomCents } = facts;
+  const { form, areExitsOpen } = ticket;
   const isLocked = ticket.confirmation.isBusy;
   const typed = useWatch({ control: form.control, name: 'amount' });
-  const priceUsd = useKnownPrice(pool);
-  const order = useMemo(() => {
+  const { fill, sizeAfter } = useMemo(() => {
     const spend = parseUsd(typed);
-    const fill = spend.ok && spend.value > 0 && priceUsd ? buyFill(spend.value, priceUsd) : null;
-    const sizeAfter = fill && isPositive(fill.qty) ? sizeAfterBuy(holding, fill) : null;
-    return { priceUsd, fill, sizeAfter };
+    const order = spend.ok && spend.value > 0 && priceUsd ? buyFill(spend.value, priceUsd) : null;
+    const size = order && isPositive(order.qty) ? sizeAfterBuy(holding, order) : null;
+    return { fill: order, sizeAfter: size };
   }, [typed, priceUsd, holding]);
-  // The field and the estimate are drawn first, and the rest follows.
-  const later = useDeferredValue<typeof order | null>(order, null);
-  const { fill } = order;
 
   return (
     <>
-      <AmountInput pool={pool} form={form} typed={typed} isLocked={isLocked} />
+      <AmountInput
+        form={form}
+        typed={typed}
+        cash={cash}
+        roomCents={roomCents}
+        isLocked={isLocked}
+      />
       <FactCard>
         <LeadFact
           label="Estimated quantity"
@@ -51,28 +62,28 @@ function TypedBuy({ pool, holding, ticket, totals }: Props & { totals: Totals })
           value={fill ? quantityText(fill.qty) : NO_FIGURE}
         />
         {fill && <ThinPoolLine pool={pool} side="buy" grossCents={fill.grossCents} />}
-        <FactRow
-          label="Share of equity"
-          testID="ticket-share"
-          value={fill ? equityShareText(fill.grossCents, totals) : NO_FIGURE}
-        />
+        <EquityShare grossCents={fill?.grossCents} />
       </FactCard>
       <NoteInputs form={form} isLocked={isLocked} />
       <ExitsFold
         form={ticket.exitsForm}
         held={holding?.exits ?? null}
-        size={later?.sizeAfter ?? null}
+        size={areExitsOpen ? sizeAfter : null}
         priceUsd={priceUsd}
-        isOpen={ticket.areExitsOpen}
+        isOpen={areExitsOpen}
         isLocked={isLocked}
         onToggle={ticket.setExitsOpen}
+        onReveal={onReveal}
       />
-      {later && <BuyDetails {...later} isHeld={holding !== undefined} />}
+      <Deferred>
+        <BuyDetails
+          priceUsd={priceUsd}
+          fill={fill}
+          sizeAfter={sizeAfter}
+          cash={cash}
+          isHeld={holding !== undefined}
+        />
+      </Deferred>
     </>
   );
-}
-
-/** Equity is read out here, so that a keystroke does not add up every position. */
-export function BuySide(props: Props): ReactNode {
-  return <TypedBuy {...props} totals={useTotals()} />;
 }

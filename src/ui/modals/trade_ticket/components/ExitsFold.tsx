@@ -1,5 +1,5 @@
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, useRef, type ReactNode } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
 import { useExitFields } from '@/hooks/useExitsForm';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -15,20 +15,35 @@ import { layout } from '@/ui/shared/styles/layout';
 interface Props extends ExitInputsProps {
   isOpen: boolean;
   onToggle(isOpen: boolean): void;
+  onReveal(y: number): void;
 }
 
 /** Folding it away keeps what was typed, so its row then names the levels. */
-export const ExitsFold = memo(function ExitsFold({ isOpen, onToggle, ...rest }: Props): ReactNode {
+export const ExitsFold = memo(function ExitsFold(props: Props): ReactNode {
+  const { isOpen, onToggle, onReveal, ...rest } = props;
+  const isUnfolding = useRef(false);
   const fields = useExitFields(rest.form);
   if (!useSimulator().exits.isOffered) return null;
   const levels = isOpen ? null : exitsText(exitPlan(fields, rest.held, rest.priceUsd).levels);
+
+  function toggle(): void {
+    isUnfolding.current = !isOpen;
+    onToggle(!isOpen);
+  }
+
+  // On a small phone the fields unfold below the fold.
+  function reveal({ nativeEvent }: LayoutChangeEvent): void {
+    if (isUnfolding.current) onReveal(nativeEvent.layout.y);
+    isUnfolding.current = false;
+  }
+
   return (
-    <View style={styles.card}>
+    <View onLayout={reveal} style={styles.card}>
       <Tap
         testID="ticket-exits"
         label={null}
         aria-expanded={isOpen}
-        onPress={() => onToggle(!isOpen)}
+        onPress={toggle}
         style={layout.row}
       >
         <AppText variant="chip" style={layout.fill}>

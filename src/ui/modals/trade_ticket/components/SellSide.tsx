@@ -1,13 +1,13 @@
-import { useCallback, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useKnownPrice } from '@/hooks/useQuote';
 import type { TicketForm } from '@/hooks/useTicketForm';
 import { sellPreview } from '@/lib/forms/sellSize';
 import { NO_FIGURE, quantityText, signedUsdText, usdText } from '@/lib/money/display';
 import { leavesDust } from '@/lib/trading/pricing';
 import type { Holding } from '@/types/book';
 import { Presets } from '@/ui/modals/shared/Presets';
+import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
 import { LeadFact } from '@/ui/modals/trade_ticket/components/LeadFact';
 import { SellDetails } from '@/ui/modals/trade_ticket/components/SellDetails';
 import { ThinPoolLine } from '@/ui/modals/trade_ticket/components/ThinPoolLine';
@@ -26,23 +26,23 @@ const SHARES = [25, 50, 100].map((percent) => ({
 
 interface Props {
   holding: Holding;
+  priceUsd: string | null;
   form: TicketForm;
   isLocked: boolean;
 }
 
 /** A preset types its percentage into the field, so the field alone says what is sold. */
-export function SellSide({ holding, form, isLocked }: Props): ReactNode {
+export function SellSide({ holding, priceUsd, form, isLocked }: Props): ReactNode {
   const { field, fieldState } = useController({ control: form.control, name: 'quantity' });
   const { ref, value: typed, onChange } = field;
-  const priceUsd = useKnownPrice(holding);
-  const preview = useMemo(() => sellPreview(typed, holding, priceUsd), [typed, holding, priceUsd]);
-  // The field and the proceeds are drawn first, and the rest follows.
-  const later = useDeferredValue<typeof preview | null>(preview, null);
+  const { fill, problem } = useMemo(
+    () => sellPreview(typed, holding, priceUsd),
+    [typed, holding, priceUsd]
+  );
   const choose = useCallback(
     (text: string) => form.setValue('quantity', text, { shouldValidate: true }),
     [form]
   );
-  const { fill, problem } = preview;
   const isDusty = fill !== null && leavesDust(holding, fill);
 
   return (
@@ -89,7 +89,9 @@ export function SellSide({ holding, form, isLocked }: Props): ReactNode {
       {!isDusty && fill?.netCents === 0 && (
         <Notice detail="These tokens are worth less than a cent, so this sell brings in $0.00. It still goes through." />
       )}
-      {later && <SellDetails holding={holding} priceUsd={priceUsd} fill={later.fill} />}
+      <Deferred>
+        <SellDetails holding={holding} priceUsd={priceUsd} fill={fill} />
+      </Deferred>
     </>
   );
 }

@@ -1,12 +1,12 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { useCanBuy } from '@/hooks/useHolding';
 import type { Refresh } from '@/hooks/usePolling';
-import { useKnownPrice } from '@/hooks/useQuote';
 import type { TicketState } from '@/hooks/useTicket';
 import type { PoolRef } from '@/types/market';
 import type { Side } from '@/types/records';
 import { ConfirmBar } from '@/ui/modals/shared/ConfirmBar';
+import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
 import { NamesakeNotice } from '@/ui/modals/trade_ticket/components/NamesakeNotice';
 import { SellNotice } from '@/ui/modals/trade_ticket/components/SellNotice';
 import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
@@ -18,15 +18,15 @@ const FULL_STORAGE_ADVICE = 'Storage may be full. Room is kept for selling 100% 
 interface Props {
   pool: PoolRef;
   side: Side;
+  priceUsd: string | null;
   ticket: TicketState;
   hasExitFilled: boolean;
   onRetry: Refresh;
 }
 
-export function TicketBar({ pool, side, ticket, hasExitFilled, onRetry }: Props): ReactNode {
+export function TicketBar(props: Props): ReactNode {
+  const { pool, side, priceUsd, ticket, hasExitFilled, onRetry } = props;
   const canBuy = useCanBuy(pool);
-  const priceUsd = useKnownPrice(pool);
-  const isDrawn = useDeferredValue(true, false);
   const { isBusy, refusal } = ticket.confirmation;
 
   function notice(): ReactNode {
@@ -38,7 +38,9 @@ export function TicketBar({ pool, side, ticket, hasExitFilled, onRetry }: Props)
     if (side === 'sell') return <SellNotice pool={pool} onRetry={onRetry} />;
     return (
       <BuyNotice pool={pool} refusal={refusal} onRetry={onRetry}>
-        {isDrawn && <NamesakeNotice pool={pool} />}
+        <Deferred>
+          <NamesakeNotice pool={pool} />
+        </Deferred>
       </BuyNotice>
     );
   }
