@@ -1,4 +1,4 @@
-import { levelProblems, type LevelProblems } from '@/lib/exits/levels';
+import { levelProblems, type ExitKind, type LevelProblems } from '@/lib/exits/levels';
 import {
   compare,
   distance,
@@ -20,7 +20,6 @@ import {
 import { done, refused } from '@/types/outcome';
 import type { ExitLevels } from '@/types/records';
 
-export type ExitKind = 'stop' | 'target';
 export type LevelUnit = 'percent' | 'price';
 
 /** Null is a field that was never edited, which stays exactly as the position has it. */

@@ -3,14 +3,8 @@ import { View } from 'react-native';
 
 import { useExitFields, type ExitsForm } from '@/hooks/useExitsForm';
 import { useTotals } from '@/hooks/useHolding';
-import {
-  EXIT_KINDS,
-  exitPlan,
-  levelInput,
-  levelOf,
-  type ExitKind,
-  type LevelUnit,
-} from '@/lib/forms/exitsForm';
+import type { ExitKind } from '@/lib/exits/levels';
+import { EXIT_KINDS, exitPlan, levelInput, levelOf, type LevelUnit } from '@/lib/forms/exitsForm';
 import { priceText, signedUsdText } from '@/lib/money/display';
 import { equityShareText } from '@/lib/trading/marks';
 import { portionOf, sellFill, type PositionSize } from '@/lib/trading/pricing';

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { ExitsForm } from '@/hooks/useExitsForm';
-import type { ExitKind, LevelUnit } from '@/lib/forms/exitsForm';
+import type { ExitKind } from '@/lib/exits/levels';
+import type { LevelUnit } from '@/lib/forms/exitsForm';
 import { Presets, type Preset } from '@/ui/modals/shared/Presets';
 import { Field } from '@/ui/shared/components/Field';
 

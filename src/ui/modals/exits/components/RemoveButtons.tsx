@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { EXIT_KINDS, levelOf, type ExitKind } from '@/lib/forms/exitsForm';
+import type { ExitKind } from '@/lib/exits/levels';
+import { EXIT_KINDS, levelOf } from '@/lib/forms/exitsForm';
 import type { ExitLevels } from '@/types/records';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Tap } from '@/ui/shared/components/Tap';

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, type ReactNode } from 'react';
 
 import { MIN_BUY_CENTS } from '@/constants/limits';
 import type { TicketFacts } from '@/hooks/useTicketFacts';
@@ -19,7 +19,8 @@ interface Props extends Pick<TicketFacts, 'cash' | 'roomCents'> {
   isLocked: boolean;
 }
 
-export function AmountInput({ form, typed, cash, roomCents, isLocked }: Props): ReactNode {
+export const AmountInput = memo(function AmountInput(props: Props): ReactNode {
+  const { form, typed, cash, roomCents, isLocked } = props;
   // With no room left, the smallest buy gets the refusal that names the limit.
   const most = plainUsd(Math.max(MIN_BUY_CENTS, Math.min(cash, roomCents ?? cash)));
   const presets = useMemo(
@@ -52,4 +53,4 @@ export function AmountInput({ form, typed, cash, roomCents, isLocked }: Props): 
       />
     </>
   );
-}
+});
