@@ -7,8 +7,6 @@ import type { PoolRef } from '@/types/market';
 import { done, refused } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
 
-export type { Confirmed };
-
 /** One visit to the trade ticket. It makes at most one trade. */
 export interface Ticket {
   buy(order: BuyOrder): Promise<Confirmed>;
