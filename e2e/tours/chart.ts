@@ -17,7 +17,7 @@ export async function chartTour(
   await expect(app.id('chart-readout')).toBeVisible();
   await check('chart-crosshair');
   await app.quote({ priceUsd: null });
-  await app.sees('last known,');
+  await app.sees('last known price');
   await check('chart-no-quote');
   await page.context().setOffline(true);
   await expect(app.id('chart-saved')).toBeVisible();

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
@@ -42,9 +43,10 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   const queryKey = ['candles', poolKey(pool), interval, earliestMs, untilMs];
   const { data, isError, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
     queryKey,
-    async queryFn() {
+    async queryFn({ signal }) {
       // The price, or a trade's toast, is drawn first.
       await afterFrame();
+      if (signal.aborted) throw new Error('The chart was covered');
       const held = client.getQueryData<LoadedCandles>(queryKey)?.series;
       const endMs = toMs ?? 0;
       const pageEndMs = held && neededMs < held.fromMs ? neededMs : candleStartMs(endMs, stepMs);
@@ -55,7 +57,9 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     enabled: toMs !== undefined,
     // Another interval's candles stay until these come, so that the chart never blinks.
     placeholderData: keepPreviousData,
-    refetchOnWindowFocus: false,
+    // Nothing is fetched or drawn under a ticket.
+    subscribed: useIsFocused(),
+    staleTime: Infinity,
     structuralSharing: false,
     gcTime: millisecondsInMinute,
   });

@@ -46,14 +46,19 @@ export default function CandleCanvas(props: Props): ReactNode {
   const onView = useThrottledCallback(props.onView, VIEW_EVERY_MS, { leading: false });
 
   useEffect(() => {
-    if (!host.current) return;
-    chart.current = createCandleChart(host.current, originMs, { onView, onPick });
-    return chart.current.remove;
-  }, [originMs, onView]);
+    if (!host.current || !drawing) return;
+    // Made with the first candles, since even an empty chart is costly to paint.
+    chart.current ??= createCandleChart(host.current, originMs, { onView, onPick });
+    chart.current.draw(drawing, { isLog, showsAll });
+  }, [drawing, originMs, isLog, showsAll, onView]);
 
-  useEffect(() => {
-    if (drawing) chart.current?.draw(drawing, { isLog, showsAll });
-  }, [drawing, originMs, isLog, showsAll]);
+  useEffect(
+    () => () => {
+      chart.current?.remove();
+      chart.current = null;
+    },
+    []
+  );
 
   return (
     <div

@@ -110,7 +110,11 @@ test('a price that is no longer given is called last known, with its age', async
   app.market.setQuote({ priceUsd: null });
   await pass(20_000);
   expect(byId('token-price')).toHaveTextContent('$0.50');
-  expect([/last known, 20s ago/, '+12.50%', '+0.40%'].map(sees)).toEqual([true, false, false]);
+  expect([/last known price, age 20s/, '+12.50%', '+0.40%'].map(sees)).toEqual([
+    true,
+    false,
+    false,
+  ]);
 });
 
 test('a drained pool says that it collapsed, and when', async () => {

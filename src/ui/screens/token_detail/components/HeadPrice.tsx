@@ -3,8 +3,7 @@ import { View } from 'react-native';
 
 import { useKnownPrice, useLastKnownQuote, useQuoteState } from '@/hooks/useQuote';
 import { percentText, priceText } from '@/lib/money/display';
-import { ageSecOf } from '@/lib/quotes/quoteState';
-import { ageSecText } from '@/lib/quotes/wording';
+import { lastKnownText } from '@/lib/quotes/wording';
 import type { PoolRef } from '@/types/market';
 import { styles } from '@/ui/screens/token_detail/styles/HeadPrice.styles';
 import { AppText } from '@/ui/shared/components/AppText';
@@ -13,16 +12,14 @@ import { changeTone } from '@/ui/shared/styles/palette';
 import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
 /** Leaves the rest of the header to the symbol. */
-const WIDTH_SHARE = 0.5;
+const WIDTH_SHARE = 0.56;
 
 /** The day's change, or the age of a price that the provider no longer gives. */
 function Footnote({ pool }: { pool: PoolRef }): ReactNode {
   const change = useLastKnownQuote(pool, (held) => held?.change24h ?? null);
-  const lastKnown = useQuoteState(pool, (state) => {
-    if (state.status !== 'NO_QUOTE' || state.priceUsd === null) return null;
-    const ageSec = ageSecOf(state);
-    return `last known, ${ageSec === null ? 'age unknown' : `${ageSecText(ageSec)} ago`}`;
-  });
+  const lastKnown = useQuoteState(pool, (state) =>
+    state.status === 'NO_QUOTE' && state.priceUsd !== null ? lastKnownText(state) : null
+  );
   return (
     <AppText variant="detail" tone={lastKnown ? 'amber' : changeTone(change)} style={styles.figure}>
       {lastKnown ?? `${percentText(change)} 24h`}

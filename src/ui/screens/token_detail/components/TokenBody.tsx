@@ -22,7 +22,8 @@ export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): R
   const hasCandles = useHasCandles();
   // A trade's toast is drawn before the position that the trade changed.
   const holding = useAfterFrame(useHolding(pool));
-  const hasDetails = useAfterFrame(true, false);
+  const hasTripLink = useAfterFrame(true, false);
+  const hasDetails = useAfterFrame(hasTripLink);
   return (
     <Scroller>
       <StatStrip pool={pool} />
@@ -33,7 +34,7 @@ export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): R
         <View>
           {holding && <PositionResult holding={holding} />}
           {holding && <PositionExits holding={holding} />}
-          {hasDetails && <TripLink token={pool} />}
+          {hasTripLink && <TripLink token={pool} />}
         </View>
         {hasDetails && (
           <>
