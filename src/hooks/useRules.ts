@@ -31,7 +31,9 @@ export interface RuleInput {
   text: string;
   /** The stored rule, in words. */
   summary: string;
+  /** Outlasts the text that caused it, until the next keystroke. */
   error?: string;
+  isInvalid: boolean;
   onChangeText(text: string): void;
   onBlur(): void;
 }
@@ -48,11 +50,13 @@ export function useRuleInput<Name extends TypedRule>(name: Name): RuleInput {
   const [problem, setProblem] = useState<string | null>(null);
   // A failed save, or a change from elsewhere, ends the draft.
   const draft = typed && (savesLeft > 0 || typed.value === stored) ? typed : null;
+  const shown = draft ? draft.text : field.text(stored);
   const summary = field.summary(draft ? draft.value : stored);
 
   return {
-    text: draft ? draft.text : field.text(stored),
+    text: shown,
     summary,
+    isInvalid: !field.parse(shown).ok,
     error: problem === null ? undefined : `${problem} It stays at ${summary}.`,
     onChangeText(text) {
       const parsed = field.parse(text);

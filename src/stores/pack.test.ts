@@ -69,6 +69,7 @@ describe('a pause', () => {
   }
 
   async function expectEndIn(app: App, ms: number) {
+    valueOf(await app.acceptClock());
     await pass(ms - 1);
     expect(await app.buy()).toEqual(PAUSED);
     await pass(1);

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { EXPORT_FILES } from '@/constants/files';
@@ -15,9 +15,9 @@ export const exportFile: ExportFile = {
     };
   },
   async remove() {
-    for (const { name } of Object.values(EXPORT_FILES)) {
-      const file = new File(Paths.cache, name);
-      if (file.exists) file.delete();
-    }
+    const files = Object.values(EXPORT_FILES).map(({ name }) => new File(Paths.cache, name));
+    // Android's copy of a chosen file stays here if the app is killed while it is being checked.
+    const chosen = new Directory(Paths.cache, 'DocumentPicker');
+    for (const left of [...files, chosen]) if (left.exists) left.delete();
   },
 };

@@ -10,6 +10,9 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'cache' },
+  get Directory() {
+    return this.File;
+  },
   File: function (...parts) {
     const uri = parts.join('/');
     return {
@@ -40,6 +43,7 @@ test('each kind of export has one file of its own, and all can be removed', asyn
     'cache/meme-coin-simulator-trades.csv',
     expect.objectContaining({ mimeType: 'text/csv' })
   );
+  mockFiles.set('cache/DocumentPicker', 'a chosen file');
   await exportFile.remove();
   expect(mockFiles.size).toBe(0);
 });

@@ -11,13 +11,7 @@ export function ImportControl({ root }: { root: Root | null }): ReactNode {
   const { percent, checked, choose, dismiss } = useFileChoice();
   return (
     <>
-      <OptionRow
-        testID="settings-import"
-        icon="upload"
-        label={percent === null ? 'Import data' : `Checking the file… ${percent}%`}
-        aria-busy={percent !== null}
-        onPress={choose}
-      />
+      {/* Above the row, as the space under it may be off screen. */}
       {checked?.ok === false && (
         <Notice
           kind="problem"
@@ -25,6 +19,13 @@ export function ImportControl({ root }: { root: Root | null }): ReactNode {
           detail={checked.refusal}
         />
       )}
+      <OptionRow
+        testID="settings-import"
+        icon="upload"
+        label={percent === null ? 'Import data' : `Checking the file… ${percent}%`}
+        aria-busy={percent !== null}
+        onPress={choose}
+      />
       {checked?.ok && <ImportDialog file={checked.value} root={root} onClose={dismiss} />}
     </>
   );

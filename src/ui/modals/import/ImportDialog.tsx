@@ -9,7 +9,6 @@ import { momentText } from '@/lib/text/time';
 import type { CheckedFile } from '@/lib/transfer/checkFile';
 import { RecordCounts } from '@/ui/modals/import/components/RecordCounts';
 import { AppText } from '@/ui/shared/components/AppText';
-import { DamageNotice } from '@/ui/shared/components/DamageNotice';
 import { Dialog } from '@/ui/shared/components/Dialog';
 import { ExportControl } from '@/ui/shared/components/ExportControl';
 import { Notice } from '@/ui/shared/components/Notice';
@@ -45,24 +44,31 @@ export function ImportDialog({ file, root, onClose }: Props): ReactNode {
         onPress: run,
       }}
       pinned={
-        result === false ? (
-          <Notice
-            kind="problem"
-            title="Could not import, so nothing changed"
-            detail="Storage may be too full to hold both records. Free some space, or export and reset first."
-          />
-        ) : (
-          !isRunning && (
+        <>
+          {result === false && (
+            <Notice
+              kind="problem"
+              title="Could not import, so nothing changed"
+              detail="Storage may be too full to hold both records. Free some space, or export and reset first."
+            />
+          )}
+          {!isRunning && (
             <ExportControl
               testID="import-export"
               label={root ? 'Export first' : 'Save the raw data first'}
               task={exportFirst}
             />
-          )
-        )
+          )}
+        </>
       }
     >
-      <DamageNotice pages={file.damagedPages} />
+      {file.damagedPages > 0 && (
+        <Notice
+          kind="caution"
+          title={`The file lacks ${countText(file.damagedPages, 'page')} of history`}
+          detail="Its cash and positions balance. Its history stays marked as incomplete."
+        />
+      )}
       <RecordCounts here={root} file={{ book: file.book, roundCount: file.rounds.length }} />
       <AppText>
         {`The file, exported ${momentText(file.exportedAt, clock.now())}, takes the place of all this and of your pack rules. Nothing is merged, and this cannot be undone. `}

@@ -11,7 +11,7 @@ import { layout } from '@/ui/shared/styles/layout';
 import { typeScale } from '@/ui/shared/styles/typeScale';
 
 export function RuleRow({ name, label }: { name: TypedRule; label: string }): ReactNode {
-  const { text, summary, error, onChangeText, onBlur } = useRuleInput(name);
+  const { text, summary, error, isInvalid, onChangeText, onBlur } = useRuleInput(name);
   const isCap = name === 'capCents';
   useAnnouncement(error);
   return (
@@ -31,14 +31,14 @@ export function RuleRow({ name, label }: { name: TypedRule; label: string }): Re
           {...INPUT_DEFAULTS}
           testID={`rules-${name}`}
           aria-label={isCap ? `${label}, in USD. Empty for none.` : label}
-          aria-invalid={error !== undefined}
+          aria-invalid={isInvalid}
           inputMode={isCap ? 'decimal' : 'numeric'}
           returnKeyType="done"
           placeholder={isCap ? 'USD' : undefined}
           value={text}
           onChangeText={onChangeText}
           onBlur={onBlur}
-          style={[typeScale.option, field.input, styles.input, error !== undefined && field.wrong]}
+          style={[typeScale.option, field.input, styles.input, isInvalid && field.wrong]}
         />
       </View>
       {error !== undefined && (
