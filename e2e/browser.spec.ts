@@ -29,6 +29,9 @@ test('with storage full, a buy is refused and the position can still be sold', a
   await app.startHolding();
   await page.evaluate(() => {
     localStorage.removeItem('memesim:cache:lists');
+    // The reserve's last blocks only give the early warning, and a buy may take their room.
+    const blocks = Object.keys(localStorage).filter((key) => key.startsWith('memesim:reserve:'));
+    for (const key of blocks.sort().slice(-5)) localStorage.removeItem(key);
     let filler = '';
     for (let size = 2 ** 22; size >= 1; size /= 2) {
       try {

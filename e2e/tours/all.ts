@@ -2,6 +2,9 @@ import { awkwardTour } from './awkward';
 import { chartTour } from './chart';
 import { listsTour } from './lists';
 import { replayTour } from './replay';
+import { reviewTour } from './review';
+import { ticketTour } from './ticket';
+import { transferTour } from './transfer';
 
 /** Each starts the app, and calls `check` on every screen and state of its topic. */
 export const TOURS = {
@@ -9,4 +12,7 @@ export const TOURS = {
   chart: chartTour,
   lists: listsTour,
   replay: replayTour,
+  review: reviewTour,
+  ticket: ticketTour,
+  transfer: transferTour,
 };

@@ -44,7 +44,7 @@ export interface RefusalWords {
 export const NOT_SAVED: Required<Pick<RefusalWords, 'title' | 'detail'>> = {
   title: 'Not saved, so nothing changed',
   detail:
-    'Storage may be full. Free some space, or export your data and reset the portfolio in Settings.',
+    'Storage may be full. Selling a whole position still works. Free some space, or export your data and reset the portfolio in Settings.',
 };
 
 const amount = (title: string): RefusalWords => ({ title, aboutAmount: true });

@@ -5,9 +5,9 @@ import { signedUsdText } from '@/lib/money/display';
 import type { RoundFigures } from '@/lib/replay/results';
 import { styles } from '@/ui/screens/replay/styles/ResultCard.styles';
 import { AppText } from '@/ui/shared/components/AppText';
+import { Headline } from '@/ui/shared/components/Headline';
 import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
-import { fitted, useContentWidth } from '@/ui/shared/styles/sizing';
 
 interface Props extends RoundFigures {
   title: string;
@@ -16,25 +16,18 @@ interface Props extends RoundFigures {
 
 /** A result beside the two things that take no skill. */
 export function ResultCard({ title, testID, resultCents, holdingCents }: Props): ReactNode {
-  const result = signedUsdText(resultCents);
-  const width = useContentWidth();
   const others = [
     ['Holding the first buy', holdingCents],
     ['Not trading', 0],
   ] as const;
   return (
     <View style={layout.close}>
-      <View style={styles.lead}>
-        <AppText tone="muted">{title}</AppText>
-        <AppText
-          testID={testID}
-          variant="balance"
-          tone={toneOf(resultCents)}
-          style={fitted(result, width, 36)}
-        >
-          {result}
-        </AppText>
-      </View>
+      <Headline
+        testID={testID}
+        label={title}
+        figure={signedUsdText(resultCents)}
+        tone={toneOf(resultCents)}
+      />
       <View style={layout.row}>
         {others.map(([label, amountCents]) => (
           <View key={label} style={styles.other}>

@@ -4,7 +4,6 @@ import { gaps, radii } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
-  lead: { alignItems: 'center' },
   other: {
     flex: 1,
     alignSelf: 'stretch',
