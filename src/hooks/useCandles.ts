@@ -20,7 +20,7 @@ export interface Candles {
   series: Series | null;
   /** `failed` can come with a series, which is then an earlier one. */
   status: 'no-quote' | 'live' | 'failed';
-  retry(): void;
+  retry(): unknown;
 }
 
 export const useHasCandles = (): boolean => useSimulator().connection.market.candles !== undefined;
@@ -83,6 +83,6 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     series,
     status:
       toMs === undefined ? 'no-quote' : hasFailed && (series || !isFetching) ? 'failed' : 'live',
-    retry: () => void refetch(),
+    retry: refetch,
   };
 }

@@ -51,5 +51,5 @@ export function ChartStatus({
   if (!isOnline)
     return <ChartMessage text="This chart is not saved. It loads when you reconnect." />;
   if (status === 'no-quote') return <ChartMessage text="The chart appears with the first price." />;
-  return <ChartMessage text="The chart did not load." onRetry={retry} />;
+  return <ChartMessage text="The chart did not load." onRetry={() => retry()} />;
 }

@@ -1,21 +1,16 @@
-import { memo, useMemo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 
 import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useCandles, useHasCandles } from '@/hooks/useCandles';
 import { useChartFills, useChartLevels } from '@/hooks/useChartOverlays';
-import { useMomentText } from '@/hooks/useMomentText';
-import { useSimulator } from '@/hooks/useSimulator';
-import { barsOf, marksOf, type ChartView } from '@/lib/chart/drawing';
-import { chartSummary } from '@/lib/chart/summary';
+import type { ChartView } from '@/lib/chart/drawing';
 import { poolKey } from '@/lib/market/identity';
 import type { ChartRequest } from '@/stores/candles';
 import type { Trade } from '@/types/records';
-import CandleCanvas from '@/ui/chart/CandleCanvas.dom';
+import { ChartPicture } from '@/ui/chart/ChartPicture';
 import { ChartMessage, ChartStatus } from '@/ui/chart/ChartStatus';
-import { ScaleSwitch } from '@/ui/chart/ScaleSwitch';
-import { styles } from '@/ui/chart/styles/PoolChart.styles';
 import { layout } from '@/ui/shared/styles/layout';
 
 interface Props extends ChartRequest {
@@ -23,54 +18,23 @@ interface Props extends ChartRequest {
   fills?: readonly Trade[];
 }
 
-/** The WebView never scrolls, and on Android leaves an upright drag to the page. */
-const WEB_VIEW = {
-  scrollEnabled: false,
-  bounces: false,
-  nestedScrollEnabled: false,
-  contentInsetAdjustmentBehavior: 'never',
-} as const;
-
-/** Memoised, because on a phone each render sends every prop to the WebView. */
-const Canvas = memo(CandleCanvas);
-
-function Candlesticks({ fills: given, ...request }: Props): ReactNode {
-  const { originMs } = useSimulator().clock;
-  const momentText = useMomentText();
+function Candlesticks({ fills, ...request }: Props): ReactNode {
   const [view, setView] = useState<ChartView | null>(null);
-  const [isLog, setLog] = useState(true);
   const candles = useCandles(request, view);
-  const { series } = candles;
   const isFixed = request.untilMs !== undefined;
-  const own = useChartFills(request.pool, given ? undefined : series?.fromMs);
+  const ownFills = useChartFills(request.pool, fills ? undefined : candles.series?.fromMs);
   const levels = useChartLevels(request.pool, !isFixed);
-  const fills = given ?? own;
-  const drawing = useMemo(() => {
-    if (!series) return null;
-    const { fromMs, stepMs } = series;
-    return { fromMs, stepMs, bars: barsOf(series), marks: marksOf(series, fills), levels };
-  }, [series, fills, levels]);
-
   return (
     <>
       <ChartStatus {...candles} isFixed={isFixed} />
-      <View
-        testID={series ? 'price-chart' : undefined}
-        accessible={series !== null}
-        role={series ? 'img' : undefined}
-        aria-label={series ? chartSummary(series, view, momentText) : undefined}
-        style={[layout.fill, !series && styles.untouchable]}
-      >
-        <Canvas
-          dom={WEB_VIEW}
-          drawing={drawing}
-          originMs={originMs}
-          isLog={isLog}
-          showsAll={isFixed}
-          onView={setView}
-        />
-      </View>
-      {series && <ScaleSwitch isLog={isLog} onChange={setLog} />}
+      <ChartPicture
+        series={candles.series}
+        fills={fills ?? ownFills}
+        levels={levels}
+        showsAll={isFixed}
+        view={view}
+        onView={setView}
+      />
     </>
   );
 }

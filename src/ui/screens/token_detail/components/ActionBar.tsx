@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAfterFrame } from '@/hooks/useAfterFrame';
@@ -17,7 +17,7 @@ interface Props {
   onRetry: Refresh;
 }
 
-export function ActionBar({ pool, canSell, onRetry }: Props): ReactNode {
+export const ActionBar = memo(function ActionBar({ pool, canSell, onRetry }: Props): ReactNode {
   const navigation = useNavigation();
   const canBuy = useCanBuy(pool);
   // The first quote often comes within a frame, and a notice built for that wait is never seen.
@@ -45,4 +45,4 @@ export function ActionBar({ pool, canSell, onRetry }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});

@@ -5,6 +5,7 @@ import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useHasCandles } from '@/hooks/useCandles';
 import { useHolding } from '@/hooks/useHolding';
 import { poolKey } from '@/lib/market/identity';
+import type { Holding } from '@/types/book';
 import type { Listing } from '@/types/market';
 import { ChartPanel } from '@/ui/screens/token_detail/components/ChartPanel';
 import { HoldingCard } from '@/ui/screens/token_detail/components/HoldingCard';
@@ -17,11 +18,14 @@ import { PositionExits } from '@/ui/shared/connected/PositionExits';
 import { TripLink } from '@/ui/shared/connected/TripLink';
 import { layout } from '@/ui/shared/styles/layout';
 
-/** All that scrolls. Each slice comes under the one before it, so nothing jumps. */
-export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): ReactNode {
+interface Props {
+  pool: Listing;
+  holding: Holding | undefined;
+}
+
+/** Each slice comes under the one before it, so nothing jumps. */
+const Slices = memo(function Slices({ pool, holding }: Props): ReactNode {
   const hasCandles = useHasCandles();
-  // A trade's toast is drawn before the position that the trade changed.
-  const holding = useAfterFrame(useHolding(pool));
   const hasTripLink = useAfterFrame(true, false);
   const hasDetails = useAfterFrame(hasTripLink);
   return (
@@ -46,3 +50,8 @@ export const TokenBody = memo(function TokenBody({ pool }: { pool: Listing }): R
     </Scroller>
   );
 });
+
+/** All that scrolls. A trade's toast is drawn before the position that the trade changed. */
+export function TokenBody({ pool }: { pool: Listing }): ReactNode {
+  return <Slices pool={pool} holding={useAfterFrame(useHolding(pool))} />;
+}
