@@ -7,13 +7,11 @@ import { INTERVAL_MS } from '@/constants/intervals';
 import { useLastKnownQuote } from '@/hooks/useQuote';
 import { useSimulator } from '@/hooks/useSimulator';
 import type { ChartView } from '@/lib/chart/drawing';
-import { candleStartMs, PAGE_CANDLES, upTo, type Series } from '@/lib/chart/series';
+import { wantedSpan } from '@/lib/chart/paging';
+import { candleStartMs, upTo, type Series, type Span } from '@/lib/chart/series';
 import { afterFrame } from '@/lib/delay';
 import { poolKey } from '@/lib/market/identity';
 import { loadCandles, type ChartRequest, type LoadedCandles } from '@/stores/candles';
-
-/** A pan that comes this close to the first candle loads the page before it. */
-const MARGIN_CANDLES = 20;
 
 export interface Candles {
   /** Never later than the quote on screen. Null while there is nothing to draw. */
@@ -34,11 +32,10 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   const stepMs = INTERVAL_MS[interval];
   const toMs = untilMs ?? (quote && Date.parse(quote.fetchedAt));
   const launchMs = quote?.createdAt ? Date.parse(quote.createdAt) : 0;
-  const firstMs = candleStartMs(Math.min(Math.max(launchMs, earliestMs ?? 0), toMs ?? 0), stepMs);
-  const neededMs = Math.max(
-    firstMs,
-    view?.stepMs === stepMs ? view.fromMs - MARGIN_CANDLES * stepMs : Infinity
-  );
+  const firstMs = Math.min(Math.max(launchMs, earliestMs ?? 0), toMs ?? 0);
+  const whole = { stepMs, fromMs: candleStartMs(firstMs, stepMs), toMs: toMs ?? 0 };
+  const spanAfter = (held: Series | undefined): Span =>
+    untilMs === undefined ? wantedSpan(whole, held, view) : whole;
 
   const queryKey = ['candles', poolKey(pool), interval, earliestMs, untilMs];
   const { data, isError, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
@@ -48,11 +45,8 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
       await afterFrame();
       if (signal.aborted) throw new Error('The chart was covered');
       const held = client.getQueryData<LoadedCandles>(queryKey)?.series;
-      const endMs = toMs ?? 0;
-      const pageEndMs = held && neededMs < held.fromMs ? neededMs : candleStartMs(endMs, stepMs);
-      const pageMs = untilMs === undefined ? pageEndMs - (PAGE_CANDLES - 1) * stepMs : firstMs;
-      const wanted = { stepMs, fromMs: Math.max(firstMs, pageMs), toMs: endMs };
-      return loadCandles(simulator, request, { held, wanted, closeUsd: quote?.priceUsd });
+      const step = { held, wanted: spanAfter(held), closeUsd: quote?.priceUsd };
+      return loadCandles(simulator, request, step);
     },
     enabled: toMs !== undefined,
     // Another interval's candles stay until these come, so that the chart never blinks.
@@ -67,6 +61,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   const loaded = isPlaceholderData ? undefined : data;
   // A first load that is tried again is no longer an error to the library.
   const hasFailed = loaded ? isError || loaded.fault !== null : errorUpdateCount > 0;
+  const neededMs = spanAfter(loaded?.series).fromMs;
   const lacksCandles = loaded && (loaded.series.toMs !== toMs || loaded.series.fromMs > neededMs);
   const isRepriced = loaded && quote && loaded.series.candles.at(-1)?.close !== quote.priceUsd;
   const isBehind = toMs !== undefined && Boolean(hasFailed || lacksCandles || isRepriced);

@@ -100,6 +100,18 @@ test('a pan loads earlier candles and their fills, as far as the launch', async 
   expect(panned.drawing.marks).toHaveLength(70);
 });
 
+test('after days away it starts afresh, instead of fetching every candle since', async () => {
+  const app = await openChart();
+  await tapLabel('1m');
+  const { drawing: first, onView } = await given();
+  act(() => onView({ stepMs: MINUTE, fromMs: endMs(first) - HOUR, toMs: endMs(first) }));
+  jest.setSystemTime(Date.now() + 3 * DAY);
+  await pass(20_000);
+  const later = await drawing();
+  expect([later.bars.length, Date.now() - endMs(later) < MINUTE]).toEqual([120, true]);
+  expect(app.market.calls.candles).toBe(3);
+});
+
 test('draws each fill, and the position’s lines until it is sold', async () => {
   const app = await startHolding();
   const exits = { stopPriceUsd: '0.4', targetPriceUsd: '1', targetPercent: 100 };
