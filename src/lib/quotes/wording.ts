@@ -59,7 +59,7 @@ export const CAUSE_WORDS: Record<QuoteCause, CauseWords> = {
   },
   'clock-back': {
     name: 'The clock was set back',
-    remedy: 'Correct it, or accept the time.',
+    remedy: 'Correct the clock, or accept it.',
   },
 };
 

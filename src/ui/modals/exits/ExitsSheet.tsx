@@ -50,7 +50,7 @@ export function ExitsSheet({ route }: StackProps<'Exits'>): ReactNode {
   );
 
   return (
-    <Sheet isSmall verb="Exits for" pool={pool} pinned={bar}>
+    <Sheet isSmall prefix="Exits:" pool={pool} pinned={bar}>
       <AppText variant="detail" tone="muted">
         {`Quote ${priceText(priceUsd)} · Slippage 1% · Fee 0.25%`}
       </AppText>

@@ -16,7 +16,7 @@ import { layout } from '@/ui/shared/styles/layout';
 
 interface HeaderProps {
   /** Stands before the symbol in the title. */
-  verb: string;
+  prefix: string;
   pool: PoolRef;
 }
 
@@ -28,7 +28,7 @@ interface Props extends HeaderProps {
   children: ReactNode;
 }
 
-const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
+const Header = memo(function Header({ prefix, pool }: HeaderProps): ReactNode {
   const { goBack } = useNavigation();
   return (
     <View style={styles.header}>
@@ -39,7 +39,7 @@ const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
         maxFontSizeMultiplier={1.5}
         style={layout.fill}
       >
-        {`${verb} ${shortSymbolText(pool)}`}
+        {`${prefix} ${shortSymbolText(pool)}`}
       </AppText>
       <QuoteStatusButton testID="ticket-badge" pool={pool} />
       <IconButton testID="ticket-close" icon="x" size={24} label="Close" onPress={goBack} />
@@ -49,7 +49,7 @@ const Header = memo(function Header({ verb, pool }: HeaderProps): ReactNode {
 
 /** A form about one pool. It shrinks above the keyboard, so that what is pinned stays in view. */
 export function Sheet(props: Props): ReactNode {
-  const { verb, pool, isSmall = false, scrollRef, pinned, children } = props;
+  const { prefix, pool, isSmall = false, scrollRef, pinned, children } = props;
   const { goBack } = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { toasts } = useSimulator();
@@ -65,7 +65,7 @@ export function Sheet(props: Props): ReactNode {
         onAccessibilityEscape={goBack}
         style={[styles.sheet, isSmall ? layout.shrink : layout.fill, { paddingBottom: bottom }]}
       >
-        <Header verb={verb} pool={pool} />
+        <Header prefix={prefix} pool={pool} />
         <Scroller ref={scrollRef} contentContainerStyle={styles.content}>
           <ContractLines pool={pool} />
           {children}

@@ -64,7 +64,7 @@ export function BuySide({ pool, facts, ticket, onReveal }: Props): ReactNode {
         {fill && <ThinPoolLine pool={pool} side="buy" grossCents={fill.grossCents} />}
         <EquityShare grossCents={fill?.grossCents} />
       </FactCard>
-      <NoteInputs form={form} isLocked={isLocked} />
+      <NoteInputs form={form} isLocked={isLocked} onReveal={onReveal} />
       <ExitsFold
         form={ticket.exitsForm}
         held={holding?.exits ?? null}

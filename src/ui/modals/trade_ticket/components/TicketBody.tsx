@@ -57,7 +57,7 @@ export const TicketBody = memo(function TicketBody(props: Props): ReactNode {
   );
 
   return (
-    <Sheet verb={side === 'buy' ? 'Buy' : 'Sell'} pool={pool} scrollRef={scroller} pinned={bar}>
+    <Sheet prefix={side === 'buy' ? 'Buy' : 'Sell'} pool={pool} scrollRef={scroller} pinned={bar}>
       {atOpening && <SideSwitch side={side} isLocked={isBusy} onChoose={choose} />}
       {side === 'buy' && <BuySide pool={pool} facts={facts} ticket={ticket} onReveal={scrollTo} />}
       {side === 'sell' && holding && (
