@@ -19,7 +19,7 @@ interface Props {
 }
 
 export const NoteInputs = memo(function NoteInputs({ form, isLocked, onReveal }: Props): ReactNode {
-  const heights = useRef({ thesis: Infinity, invalidation: Infinity });
+  const heights = useRef({ thesis: 0, invalidation: 0 });
 
   // A field grows when its message appears. Focus alone would leave that message below the fold.
   function revealMessage(name: keyof NoteText, { nativeEvent }: LayoutChangeEvent): void {
