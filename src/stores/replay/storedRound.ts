@@ -1,5 +1,6 @@
 import { playedMs } from '@/lib/replay/kinds';
 import type { Root } from '@/lib/storage/format';
+import { sideKey } from '@/lib/storage/keys';
 import { createQueue } from '@/lib/storage/queue';
 import { SUPERSEDED, type Saved } from '@/stores/recordQueue';
 import type { Simulator } from '@/stores/simulator';
@@ -9,6 +10,9 @@ import { roundInProgressSchema, type RoundInProgress } from '@/types/replay';
 
 const NAME = 'round';
 export const DISK_FAILED = refused({ reason: 'not-saved' });
+
+const isStored = async (record: Simulator['record'], root: Root): Promise<boolean> =>
+  (await record.disk.getItem(sideKey(root.book.generation, NAME))) !== null;
 
 /** The round in progress, which lives beside the host's record and ends with it. */
 export interface StoredRound {
@@ -26,7 +30,7 @@ export async function readRound(
   const read = (): Promise<RoundInProgress | null> =>
     record.side.read(root, NAME, roundInProgressSchema);
   const parsed = await read();
-  if (!parsed) return (await record.side.has(root, NAME)) ? 'unreadable' : null;
+  if (!parsed) return (await isStored(record, root)) ? 'unreadable' : null;
 
   let round = parsed;
   const queue = createQueue();
@@ -49,7 +53,7 @@ export const dropRound = ({ record }: Pick<Simulator, 'record'>, root: Root): Pr
 /** A failed read counts as a round, so that nothing is written over one. */
 export async function hasRound(host: Simulator): Promise<boolean> {
   const root = host.record.root();
-  return root !== null && host.record.side.has(root, NAME).catch(() => true);
+  return root !== null && isStored(host.record, root).catch(() => true);
 }
 
 /** Draws a round. One that is in progress stays, since no round can be thrown away. */
