@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useBook, useTicking } from '@/hooks/useLive';
 import { useReviewWork, type Work } from '@/hooks/useReviewWork';
 import { useSimulator } from '@/hooks/useSimulator';
-import { percentOfCents } from '@/lib/review/costs';
+import { equityChange, type EquityChange } from '@/lib/review/equityChange';
 import { curveMoments, equityCurve, type Curve } from '@/lib/review/equityCurve';
 import { rangeStartMs, type Range } from '@/lib/review/ranges';
 import type { Totals } from '@/lib/trading/marks';
@@ -16,12 +16,6 @@ const POSITIONS_A_MINUTE = 25;
 export interface LiveCurve extends Curve {
   /** Undefined where the first moment had no price, or trades are missing. */
   startCents: bigint | undefined;
-}
-
-export interface EquityChange {
-  /** Null where either end lacks a price. */
-  changeCents: bigint | null;
-  percent: number | null;
 }
 
 /** The past is worked out about once a minute. The last point is always the equity on Portfolio. */
@@ -71,12 +65,9 @@ export function useEquityCurve(
 export function useEquityChange(
   curve: Work<LiveCurve>,
   range: Range,
-  { equityCents, unpricedCount }: Totals
+  totals: Totals
 ): EquityChange | undefined {
   const startingCash = useBook(({ portfolio }) => portfolio.startingCash);
-  if (range !== 'All' && !curve.result && !curve.fault) return undefined;
-  const startCents = range === 'All' ? BigInt(startingCash) : curve.result?.startCents;
-  if (startCents === undefined || unpricedCount > 0) return { changeCents: null, percent: null };
-  const changeCents = equityCents - startCents;
-  return { changeCents, percent: percentOfCents(changeCents, startCents) };
+  if (range === 'All') return equityChange(totals, BigInt(startingCash));
+  return curve.result || curve.fault ? equityChange(totals, curve.result?.startCents) : undefined;
 }

@@ -1,6 +1,7 @@
 import { createPace } from '@/lib/review/pace';
 import { pageKey, PAGES_PREFIX } from '@/lib/storage/keys';
 import { memoryDisk } from '@testing/fakeDevice';
+import storeV1 from '@testing/fixtures/store-v1.json';
 import { enterApp, launchApp } from '@testing/model/runningApp';
 import { listing, valueOf } from '@testing/orders';
 import { auditReview, unpaced } from '@testing/review/auditReview';
@@ -39,6 +40,12 @@ test('agrees with the auditor after an import, more trades and a Reset', async (
   valueOf(await app.buy(200, listing(2)));
   await auditReview(app);
   expect((await tripsOn(app)).trips).toHaveLength(1);
+});
+
+test('agrees with the auditor on a store of format version 1', async () => {
+  const app = await relaunched(memoryDisk(new Map(Object.entries(storeV1))));
+  await auditReview(app);
+  expect((await tripsOn(app)).trips.length).toBeGreaterThan(1);
 });
 
 test('writes no cache until it is asked, then reads little history', async () => {

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { useTradeList } from '@/hooks/useHistory';
 import { withDays } from '@/lib/review/days';
@@ -11,10 +11,14 @@ import { TradeRow } from '@/ui/screens/history/components/TradeRow';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { Page } from '@/ui/shared/components/Page';
-import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { RowList } from '@/ui/shared/components/RowList';
 import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
+import { palette } from '@/ui/shared/styles/palette';
+
+const READING = (
+  <ActivityIndicator aria-label="Loading" color={palette.muted} style={layout.content} />
+);
 
 export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
   const [token, setToken] = useState(route.params?.token);
@@ -46,7 +50,7 @@ export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
             item.kind === 'day' ? <DayHeading day={item} /> : <TradeRow entry={item} />
           }
           onEndReached={hasMore ? loadMore : undefined}
-          ListFooterComponent={hasMore ? <Placeholder rows={1} /> : null}
+          ListFooterComponent={hasMore ? READING : null}
           ListEmptyComponent={
             <DiscoverPrompt
               title={token ? `No trades in ${shortSymbolText(token)}` : 'No trades yet'}
@@ -55,7 +59,8 @@ export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
           }
         />
       ) : (
-        <Placeholder />
+        // The newest pages come at once, but a token's may be far back.
+        token && READING
       )}
     </Page>
   );

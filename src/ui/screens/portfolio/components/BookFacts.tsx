@@ -6,7 +6,6 @@ import { signedUsdText, usdText } from '@/lib/money/display';
 import type { Totals } from '@/lib/trading/marks';
 import { styles } from '@/ui/screens/portfolio/styles/BookFacts.styles';
 import { FactRow } from '@/ui/shared/components/FactRow';
-import { layout } from '@/ui/shared/styles/layout';
 import { toneOf } from '@/ui/shared/styles/palette';
 
 export function BookFacts({ totals }: { totals: Totals }): ReactNode {
@@ -16,7 +15,7 @@ export function BookFacts({ totals }: { totals: Totals }): ReactNode {
   const partial = (label: string): string => (unpricedCount > 0 ? `${label} (incomplete)` : label);
   return (
     <View style={styles.facts}>
-      <View style={layout.fill}>
+      <View style={styles.column}>
         <FactRow isStacked label="Cash" testID="portfolio-cash" value={usdText(cash)} />
         <FactRow
           isStacked
@@ -27,7 +26,7 @@ export function BookFacts({ totals }: { totals: Totals }): ReactNode {
           tone={toneOf(realizedPnl)}
         />
       </View>
-      <View style={layout.fill}>
+      <View style={styles.column}>
         <FactRow
           isStacked
           label={partial('Positions value')}

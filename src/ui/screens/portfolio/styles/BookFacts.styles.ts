@@ -6,10 +6,13 @@ import { palette } from '@/ui/shared/styles/palette';
 export const styles = StyleSheet.create({
   facts: {
     flexDirection: 'row',
-    gap: gaps.sm,
+    flexWrap: 'wrap',
+    columnGap: gaps.sm,
     paddingHorizontal: gaps.md,
     paddingVertical: gaps.xs,
     borderRadius: radii.control,
     backgroundColor: palette.card,
   },
+  // Long figures or large text put the columns one above the other.
+  column: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 });

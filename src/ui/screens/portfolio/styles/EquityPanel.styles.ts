@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps } from '@/ui/shared/styles/gaps';
+import { MIN_TOUCH, gaps } from '@/ui/shared/styles/gaps';
 
 export const CURVE_HEIGHT = 72;
 
 export const styles = StyleSheet.create({
-  balance: { alignItems: 'center', paddingBottom: gaps.sm },
-  amount: { maxWidth: '100%', textAlign: 'center' },
-  curve: { minHeight: CURVE_HEIGHT, justifyContent: 'center' },
+  balance: { alignItems: 'center', paddingHorizontal: gaps.gutter },
+  change: { paddingHorizontal: gaps.gutter, paddingBottom: gaps.sm, textAlign: 'center' },
+  curve: { minHeight: CURVE_HEIGHT, justifyContent: 'center', paddingHorizontal: gaps.gutter },
+  // The curve, and the range bar with its hairline.
+  kept: { height: CURVE_HEIGHT + MIN_TOUCH + 1 },
 });

@@ -21,8 +21,7 @@ const [THIS_WEEK, LAST_WEEK] = ['Last 7 days', '7 before'];
 export function WeekTable<Figures>({ title, figures, weeks, testID }: Props<Figures>): ReactNode {
   return (
     <FactCard title={title}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.label} />
+      <View aria-hidden style={styles.pair}>
         {[THIS_WEEK, LAST_WEEK].map((week) => (
           <AppText key={week} variant="caption" tone="muted" style={styles.value}>
             {week}
@@ -44,22 +43,24 @@ export function WeekTable<Figures>({ title, figures, weeks, testID }: Props<Figu
             <AppText tone="muted" style={styles.label}>
               {label}
             </AppText>
-            <AppText
-              testID={`${testID}-${index}`}
-              variant="value"
-              tone={weeks ? 'text' : 'muted'}
-              style={styles.value}
-            >
-              {now}
-            </AppText>
-            <AppText
-              testID={`${testID}-${index}-before`}
-              variant="value"
-              tone="muted"
-              style={styles.value}
-            >
-              {before}
-            </AppText>
+            <View style={styles.pair}>
+              <AppText
+                testID={`${testID}-${index}`}
+                variant="value"
+                tone={weeks ? 'text' : 'muted'}
+                style={styles.value}
+              >
+                {now}
+              </AppText>
+              <AppText
+                testID={`${testID}-${index}-before`}
+                variant="value"
+                tone="muted"
+                style={styles.value}
+              >
+                {before}
+              </AppText>
+            </View>
           </View>
         );
       })}
