@@ -1,6 +1,7 @@
 import { costsOf } from '@/lib/review/costs';
 import { drawdownOf } from '@/lib/review/drawdown';
-import { curveMoments, equityCurve } from '@/lib/review/equityCurve';
+import { curveMoments } from '@/lib/review/curveMoments';
+import { equityCurve } from '@/lib/review/equityCurve';
 import { totalsSince } from '@/lib/review/ranges';
 import { readTrip } from '@/lib/review/tripEntries';
 import { heldMs } from '@/lib/review/trips';

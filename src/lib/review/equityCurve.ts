@@ -13,31 +13,6 @@ export interface Curve {
   isComplete: boolean;
 }
 
-const MAX_STEPS = 128;
-const MAX_TRADE_MOMENTS = 200;
-const MIN_STEP_MS = 3000;
-
-/**
- * The moments of a curve before `untilMs`: its start, a grid, and each trade's while they are few.
- * It starts just before the first trade at the earliest. The grid is absolute, so it stays put.
- */
-export function curveMoments(trips: readonly Trip[], sinceMs: number, untilMs: number): number[] {
-  const firstMs = trips.reduce((least, { first }) => Math.min(least, first.atMs), untilMs);
-  const fromMs = Math.max(sinceMs, firstMs - 1);
-  let stepMs = MIN_STEP_MS;
-  while (stepMs * MAX_STEPS < untilMs - fromMs) stepMs *= 2;
-  const moments = new Set([fromMs]);
-  for (let atMs = Math.ceil(fromMs / stepMs) * stepMs; atMs < untilMs; atMs += stepMs) {
-    moments.add(atMs);
-  }
-  const traded: number[] = [];
-  for (const { trades } of trips) {
-    for (const { atMs } of trades) if (atMs > fromMs && atMs < untilMs) traded.push(atMs);
-  }
-  if (traded.length <= MAX_TRADE_MOMENTS) traded.forEach((atMs) => moments.add(atMs));
-  return [...moments].sort((a, b) => a - b);
-}
-
 /** The index of the first moment at or after `atMs`. */
 function firstFrom(momentsMs: readonly number[], atMs: number): number {
   let [low, high] = [0, momentsMs.length];

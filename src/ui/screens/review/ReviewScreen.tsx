@@ -12,12 +12,13 @@ import { Page } from '@/ui/shared/components/Page';
 import { RangeBar } from '@/ui/shared/components/RangeBar';
 import { RowList } from '@/ui/shared/components/RowList';
 import { Scroller } from '@/ui/shared/components/Scroller';
+import { PricesNotice } from '@/ui/shared/connected/PricesNotice';
 import { SourceTag } from '@/ui/shared/connected/SourceTag';
 
 function RangeReview(): ReactNode {
   const [range, setRange] = useState<Range>('All');
-  const positions = useBook((book) => book.positions);
-  usePolling('positions', Object.values(positions));
+  const holdings = Object.values(useBook((book) => book.positions));
+  const poll = usePolling('positions', holdings);
   const all = useAllTrips();
   const totals = useRangeTotals(all.result, range);
   const newestFirst = useMemo(() => [...(totals?.closed ?? [])].reverse(), [totals]);
@@ -28,7 +29,12 @@ function RangeReview(): ReactNode {
         data={newestFirst}
         keyExtractor={({ last }) => last.id}
         renderItem={({ item }) => <TripRow trip={item} />}
-        ListHeaderComponent={<Statements range={range} all={all} totals={totals} />}
+        ListHeaderComponent={
+          <>
+            {holdings.length > 0 && <PricesNotice onRetry={poll} />}
+            <Statements range={range} all={all} totals={totals} />
+          </>
+        }
         ListEmptyComponent={
           totals && (
             <BlankPanel
