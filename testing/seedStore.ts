@@ -14,6 +14,8 @@ import type { ReplayRound } from '@/types/replay';
 
 import { buyOrder, listing, moment, NOW_MS, valueOf } from './orders';
 
+const LIQUIDITY_USD = 250_000;
+
 interface Seed {
   trades: number;
   /** Traded in turn, and all still held at the end. */
@@ -38,7 +40,8 @@ export function seedRecord(seed: Seed) {
   for (let index = 0; index < trades; index += 1) {
     const pool = pools[index % pools.length];
     const priceUsd = pool.priceUsd ?? '0.5';
-    const at = moment(priceUsd, untilMs - (trades - 1 - index) * gapMs);
+    const atMs = untilMs - (trades - 1 - index) * gapMs;
+    const at = { ...moment(priceUsd, atMs), liquidityUsd: LIQUIDITY_USD };
     const sells = Math.floor(index / pools.length) % 2 === 1;
     const held =
       sells && Object.values(book.positions).find((p) => p.tokenAddress === pool.tokenAddress);
@@ -52,7 +55,7 @@ export function seedRecord(seed: Seed) {
     const { createdAt: fetchedAt } = change.entries[0].trade;
     quotes[poolKey(pool)] = {
       priceUsd,
-      liquidityUsd: 250_000,
+      liquidityUsd: LIQUIDITY_USD,
       fdv: null,
       change24h: 0,
       fetchedAt,

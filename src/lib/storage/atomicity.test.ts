@@ -3,7 +3,7 @@ import { PLATFORMS, tracesOn } from '@testing/disks/platforms';
 import { holdsText, inMemory, restart, wholeRecord } from '@testing/disks/restart';
 import storeV1 from '@testing/fixtures/store-v1.json';
 import { freezeTime, shiftClock } from '@testing/model/fakeTime';
-import { settled, type App } from '@testing/model/runningApp';
+import { launchApp, settled, type App } from '@testing/model/runningApp';
 import { listing, NOTES, valueOf } from '@testing/orders';
 import { seedReplacement, seedRound, seedStore } from '@testing/seedStore';
 
@@ -193,6 +193,21 @@ describe.each(PLATFORMS)('on %s', (_platform, makeMedium) => {
       }
     }
   );
+
+  test.each(FAULTS)('the first launch after the upgrade loses nothing to %s', async (fault) => {
+    const record = await wholeRecord(await restart(makeMedium(FROM_1_0_1())));
+    for (let step = 0, isReached = true; isReached; step += 1) {
+      const medium = makeMedium(new Map([...FOREIGN, ...FROM_1_0_1()]));
+      medium.steps.plan(fault, step);
+      await (await launchApp({ disk: medium.boot() })).record.keepUp();
+      await settled();
+      isReached = step < medium.steps.count;
+
+      const restarted = await restart(medium);
+      expect([step, await wholeRecord(restarted)]).toEqual([step, record]);
+      await expectErasable(medium, restarted);
+    }
+  });
 
   test('what a killed import wrote is cleared, and never joins a later record', async () => {
     const change = CHANGES['an import'];
