@@ -33,6 +33,7 @@ test.each([
   ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
   ['big-endian UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le').swap16()],
   ['times in another zone', TEXT.replace(/\d{4}-[\d-]+T[\d:.]+Z/g, inZone)],
+  ['times as Python prints them', TEXT.replace(/(\d)T([\d:.]+)Z/g, '$1 $2+0000')],
   ['unknown fields', TEXT.replace(/\{"id"/g, '{"colour":1,"__proto__":{"noteAt":3},"id"')],
 ])('an export saved again with %s is the same record', async (_, content) => {
   const plain = await check(TEXT);
@@ -80,6 +81,7 @@ test.each([
   [(file) => (file.trades[1] = null), /^Trade 2 is not a record/],
   [(file) => file.trades.shift(), /^Trade 1 .*more than was held/],
   [(file) => file.trades.push(file.trades[0]), /trade-0.* twice/],
+  [(file) => (file.formatVersion = '1'), /formatVersion is missing or not valid/],
   [(file) => delete file.trades, /trades is missing/],
   [
     (file) => (file.trades[0].symbol = 'X'.repeat(9999)),

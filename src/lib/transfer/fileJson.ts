@@ -25,7 +25,7 @@ function whyNotJson(text: string): string {
   if (text.trim() === '') return `It is empty. ${WANTED}`;
   if (text.startsWith(CSV_HEADER))
     return `The CSV is for spreadsheets, and holds only trades. ${WANTED}`;
-  return text.trimStart().startsWith('{')
+  return text.trimStart().startsWith('{') || text.includes('"formatVersion"')
     ? 'It is cut short or damaged, and is no longer valid JSON. Try another copy of it.'
     : NOT_AN_EXPORT;
 }
@@ -38,9 +38,8 @@ export function exportJsonIn(bytes: Uint8Array): Record<string, unknown> {
   const json = Object(parsed) as Record<string, unknown>;
   demand(!(ROOT_KEY in json), () => `It holds raw data from the recovery screen. ${WANTED}`);
   const version = json.formatVersion;
-  demand(
-    typeof version === 'number' && Number.isInteger(version) && version > 0,
-    () => NOT_AN_EXPORT
+  demand(typeof version === 'number' && Number.isInteger(version) && version > 0, () =>
+    'portfolio' in json ? 'Its formatVersion is missing or not valid.' : NOT_AN_EXPORT
   );
   demand(
     version <= EXPORT_VERSION,

@@ -24,7 +24,12 @@ const MAX_DAMAGED_PAGES = 10_000;
 
 const TIME_FIELD = /(?:At|Until)$/;
 /** A time without its zone would mean another moment on each device. */
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d{1,9})?(?:Z|[+-]\d\d:\d\d)$/;
+const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d{1,9})?)(?:Z|([+-]\d\d):?(\d\d))$/;
+
+function timeIn(text: string): number {
+  const [, day, time, hours = '+00', minutes = '00'] = ISO_TIME.exec(text) ?? [];
+  return day ? Date.parse(`${day}T${time}${hours}:${minutes}`) : NaN;
+}
 
 const list = z.array(z.unknown());
 const headSchema = z.object({
@@ -67,8 +72,9 @@ function tidy(record: Record<string, unknown>, name: () => string): void {
     } else if (typeof value === 'number') {
       demand(field !== 'liquidityUsd' || value >= 0, () => `${name()}: ${field} is negative.`);
     } else if (typeof value === 'string' && TIME_FIELD.test(field)) {
-      demand(ISO_TIME.test(value), () => `${name()}: ${field} is not an ISO time with its zone.`);
-      record[field] = isoOf(Date.parse(value));
+      const atMs = timeIn(value);
+      demand(atMs >= 0, () => `${name()}: ${field} is not an ISO time with its zone.`);
+      record[field] = isoOf(atMs);
     } else if (typeof value === 'string') {
       const isNote = field === 'thesis' || field === 'invalidation';
       const fits = value.length <= (isNote ? MAX_NOTE_LENGTH : MAX_TEXT_LENGTH);
