@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { pauseLeftMs } from '@/lib/discipline/pauses';
 import { tokenKey } from '@/lib/market/identity';

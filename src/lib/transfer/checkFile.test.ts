@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { laidOut } from '@/lib/storage/replacement';
 import { checkFile } from '@/lib/transfer/checkFile';

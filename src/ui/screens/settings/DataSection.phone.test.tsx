@@ -36,7 +36,8 @@ test('a record that was traded, exported and erased comes back by import', async
 
   app.device.importFile.content = app.text;
   await tap('tab-settings', 'settings-import');
-  expect(screen.getByLabelText('Trades: 0 here now, 2 in the file')).toBeOnTheScreen();
+  expect(byId('import-here')).toHaveTextContent(/0 trades/);
+  expect(byId('import-file')).toHaveTextContent(/2 trades/);
   expect(app.trades()).toEqual([]);
   await tap('dialog-confirm');
   expect(byId('toast')).toHaveTextContent(/Record imported/);

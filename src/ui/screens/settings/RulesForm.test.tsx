@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { RULE_FIELDS } from '@/lib/discipline/ruleFields';
 import { buy, byId, pass, purchasePack, sees, sell, start, tap, type } from '@testing/screenDriver';

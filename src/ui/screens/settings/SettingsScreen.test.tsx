@@ -57,10 +57,12 @@ test.each([
   expect(app.book()).toBe(before);
 });
 
-test('the summary is a locked preview until bought, then shows its seven figures', async () => {
+test('the summary is a locked preview until bought, then shows its figures', async () => {
   await startHolding();
   await tap('nav-back', 'tab-portfolio', 'portfolio-summary');
-  expect(screen.getAllByText('Locked')).toHaveLength(7);
+  const figures = () =>
+    screen.getAllByTestId(/^summary-figure-\d+$/).map(({ props }) => props.children);
+  expect(figures()).toEqual(Array(9).fill('Locked'));
   await tap('summary-purchase');
   await pass(500);
   await tap('nav-back', 'tab-settings');
@@ -72,8 +74,7 @@ test('the summary is a locked preview until bought, then shows its seven figures
   await tap('ticket-confirm');
   await sell(50);
   await tap('nav-back', 'tab-portfolio', 'portfolio-summary');
-  const figures = screen.getAllByTestId(/^summary-figure/).map(({ props }) => props.children);
-  expect(figures).toEqual(['3', '0%', '-$1.85', '50%', '1', '1', '-$1.85']);
+  expect(figures()).toEqual(['3', '0%', '-$1.85', '50%', '1', '1', '-$1.85', '—', '-$1.85']);
 });
 
 test('a Reset that cannot be saved says so and changes nothing', async () => {

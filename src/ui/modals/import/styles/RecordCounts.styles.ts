@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-export const styles = StyleSheet.create({
-  label: { flex: 3, minWidth: 0 },
-  figure: { flex: 4, minWidth: 0, textAlign: 'right' },
-});
+import { gaps } from '@/ui/shared/styles/gaps';
+
+export const styles = StyleSheet.create({ columns: { flexDirection: 'row', gap: gaps.sm } });
