@@ -1,5 +1,5 @@
 import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import { TICKET_POLL_MS } from '@/constants/limits';
 import type { ExitsForm } from '@/hooks/useExitsForm';
@@ -34,10 +34,11 @@ export const TicketBody = memo(function TicketBody(props: Props): ReactNode {
   const [atOpening] = useState(holding);
   const scroller = useRef<ScrollView>(null);
 
-  const scrollTo = useCallback(async (y: number) => {
-    const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-    scroller.current?.scrollTo({ y, animated });
-  }, []);
+  // A browser cancels an animated scroll when a field takes the focus.
+  const scrollTo = useCallback(
+    (y: number) => scroller.current?.scrollTo({ y, animated: false }),
+    []
+  );
 
   function choose(chosen: Side): void {
     if (isPending()) return;
