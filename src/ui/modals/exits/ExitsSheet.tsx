@@ -8,13 +8,12 @@ import { usePoolPolling } from '@/hooks/usePolling';
 import { useQuoteState } from '@/hooks/useQuote';
 import { wasChangedByExit } from '@/lib/exits/levels';
 import { clearedOnly } from '@/lib/forms/exitsForm';
-import { priceText } from '@/lib/money/display';
 import { ExitInputs } from '@/ui/modals/exits/components/ExitInputs';
 import { RemoveButtons } from '@/ui/modals/exits/components/RemoveButtons';
 import { ConfirmBar } from '@/ui/modals/shared/ConfirmBar';
 import { Sheet } from '@/ui/modals/shared/Sheet';
+import { TermsLine } from '@/ui/modals/shared/TermsLine';
 import type { StackProps } from '@/ui/navigation/routes';
-import { AppText } from '@/ui/shared/components/AppText';
 import { RefusalNotice } from '@/ui/shared/components/RefusalNotice';
 import { QuoteNotice } from '@/ui/shared/connected/QuoteNotice';
 
@@ -51,9 +50,7 @@ export function ExitsSheet({ route }: StackProps<'Exits'>): ReactNode {
 
   return (
     <Sheet isSmall prefix="Exits:" pool={pool} pinned={bar}>
-      <AppText variant="detail" tone="muted">
-        {`Quote ${priceText(priceUsd)} · Slippage 1% · Fee 0.25%`}
-      </AppText>
+      <TermsLine priceUsd={priceUsd} />
       {held && <RemoveButtons held={held} isLocked={isBusy} onRemove={(kind) => remove([kind])} />}
       {holding && (
         <ExitInputs form={form} held={held} size={holding} priceUsd={priceUsd} isLocked={isBusy} />

@@ -10,6 +10,7 @@ import { parseUsd } from '@/lib/money/typedAmount';
 import { equityShareText } from '@/lib/trading/marks';
 import { buyFill, sizeAfterBuy } from '@/lib/trading/pricing';
 import type { PoolRef } from '@/types/market';
+import { TermsLine } from '@/ui/modals/shared/TermsLine';
 import { AmountInput } from '@/ui/modals/trade_ticket/components/AmountInput';
 import { BuyDetails } from '@/ui/modals/trade_ticket/components/BuyDetails';
 import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
@@ -76,13 +77,17 @@ export function BuySide({ pool, facts, ticket, onReveal }: Props): ReactNode {
         onReveal={onReveal}
       />
       <Deferred>
-        <BuyDetails
-          priceUsd={priceUsd}
-          fill={fill}
-          sizeAfter={sizeAfter}
-          cash={cash}
-          isHeld={holding !== undefined}
-        />
+        {typed === '' ? (
+          <TermsLine priceUsd={priceUsd} />
+        ) : (
+          <BuyDetails
+            priceUsd={priceUsd}
+            fill={fill}
+            sizeAfter={sizeAfter}
+            cash={cash}
+            isHeld={holding !== undefined}
+          />
+        )}
       </Deferred>
     </>
   );

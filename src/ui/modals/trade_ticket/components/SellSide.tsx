@@ -90,7 +90,7 @@ export function SellSide({ holding, priceUsd, form, isLocked }: Props): ReactNod
         <Notice detail="These tokens are worth less than a cent, so this sell brings in $0.00. It still goes through." />
       )}
       <Deferred>
-        <SellDetails holding={holding} priceUsd={priceUsd} fill={fill} />
+        <SellDetails holding={holding} priceUsd={priceUsd} fill={fill} isTyped={typed !== ''} />
       </Deferred>
     </>
   );
