@@ -31,14 +31,6 @@
         visibility: hidden;
         content-visibility: hidden;
       }
-      @media (prefers-reduced-motion: reduce) {
-        * {
-          transition: none !important;
-        }
-        :not([role='progressbar'] *) {
-          animation: none !important;
-        }
-      }
       :focus-visible {
         outline: 2px solid #e4e7e7;
         outline-offset: -2px;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Button } from '@/ui/shared/components/Button';
+import { useReducedMotion } from '@/ui/shared/components/Moving';
 import { Scroller } from '@/ui/shared/components/Scroller';
 import { TapShield } from '@/ui/shared/components/TapShield';
 import { styles } from '@/ui/shared/components/styles/Dialog.styles';

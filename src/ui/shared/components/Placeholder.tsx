@@ -1,25 +1,27 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSStyle } from 'react-native-reanimated';
+import { View } from 'react-native';
 
+import { keyframes, MovingView } from '@/ui/shared/components/Moving';
 import { styles } from '@/ui/shared/components/styles/Placeholder.styles';
 
-const PULSE: CSSStyle<ViewStyle> = {
-  animationName: { to: { opacity: 0.4 } },
-  animationDuration: 700,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-};
+const PULSE = [
+  keyframes({ to: { opacity: 0.4 } }),
+  {
+    animationDuration: '700ms',
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+];
 
 /** Pulsing rows, in the shape of those that are loading. */
 export function Placeholder({ rows = 6 }: { rows?: number }): ReactNode {
   return (
-    <Animated.View
+    <MovingView
       accessible
       role="progressbar"
       aria-label="Loading"
       testID="placeholder"
-      style={useReducedMotion() ? undefined : PULSE}
+      motion={PULSE}
     >
       {Array.from({ length: rows }, (_, index) => (
         <View key={index} style={styles.row}>
@@ -27,6 +29,6 @@ export function Placeholder({ rows = 6 }: { rows?: number }): ReactNode {
           <View style={styles.bar} />
         </View>
       ))}
-    </Animated.View>
+    </MovingView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { Glide } from '@/ui/shared/components/Glide';
+import { MovingView } from '@/ui/shared/components/Moving';
 import { styles } from '@/ui/shared/components/styles/SlidingLine.styles';
 
 interface Props {
@@ -15,12 +15,15 @@ interface Props {
 /** The mint line that slides to the chosen one of several equal slots. */
 export function SlidingLine({ index, count, durationMs, edge, lineStyle }: Props): ReactNode {
   return (
-    <Glide
-      left={`${(index / count) * 100}%`}
-      durationMs={durationMs}
-      style={[styles.slot, styles[edge], { width: `${100 / count}%` }]}
+    <MovingView
+      motion={[{ transitionProperty: 'left', transitionDuration: `${durationMs}ms` }]}
+      style={[
+        styles.slot,
+        styles[edge],
+        { left: `${(index / count) * 100}%`, width: `${100 / count}%` },
+      ]}
     >
       <View style={[styles.line, lineStyle]} />
-    </Glide>
+    </MovingView>
   );
 }

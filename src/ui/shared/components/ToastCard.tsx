@@ -4,15 +4,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Toast } from '@/stores/toasts';
 import { AppText } from '@/ui/shared/components/AppText';
-import { FadeIn } from '@/ui/shared/components/FadeIn';
+import { keyframes, MovingView } from '@/ui/shared/components/Moving';
 import { styles } from '@/ui/shared/components/styles/ToastCard.styles';
 import { Tap } from '@/ui/shared/components/Tap';
+
+const FADE_IN = [keyframes({ from: { opacity: 0 } }), { animationDuration: '150ms' }];
 
 export function ToastCard({ title, detail, isProblem, action }: Toast): ReactNode {
   const { top } = useSafeAreaInsets();
   const tone = isProblem ? 'warning' : 'text';
   return (
-    <FadeIn
+    <MovingView
+      motion={FADE_IN}
       testID="toast"
       role="alert"
       style={[styles.toast, isProblem && styles.problem, { marginTop: top }]}
@@ -34,6 +37,6 @@ export function ToastCard({ title, detail, isProblem, action }: Toast): ReactNod
           </AppText>
         </Tap>
       )}
-    </FadeIn>
+    </MovingView>
   );
 }
