@@ -1,13 +1,16 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useTradeList } from '@/hooks/useHistory';
+import { useBook } from '@/hooks/useLive';
 import { withDays } from '@/lib/review/days';
 import { shortSymbolText } from '@/lib/text/symbol';
 import type { StackProps } from '@/ui/navigation/routes';
 import { DayHeading } from '@/ui/screens/history/components/DayHeading';
 import { TokenFilter } from '@/ui/screens/history/components/TokenFilter';
 import { TradeRow } from '@/ui/screens/history/components/TradeRow';
+import { styles } from '@/ui/screens/history/styles/TradeListScreen.styles';
 import { DamageNotice } from '@/ui/shared/components/DamageNotice';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { Page } from '@/ui/shared/components/Page';
@@ -25,16 +28,23 @@ export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
   const all = useTradeList(undefined);
   const { entries, damagedPages, hasMore, loadMore } = useTradeList(token);
   const rows = useMemo(() => entries && withDays(entries, hasMore), [entries, hasMore]);
+  const hasTraded = useBook(({ counts }) => counts.trades > 0);
+  // The rows are drawn first.
+  const isFilterDue = useAfterFrame(all.entries !== null, false);
 
   return (
     <Page title="History" isPushed accessory={<SourceTag />}>
-      {all.entries && all.entries.length > 0 && (
-        <TokenFilter
-          first={route.params?.token}
-          entries={all.entries}
-          chosen={token}
-          onChoose={setToken}
-        />
+      {hasTraded && (
+        <View style={styles.filter}>
+          {isFilterDue && all.entries && (
+            <TokenFilter
+              first={route.params?.token}
+              entries={all.entries}
+              chosen={token}
+              onChoose={setToken}
+            />
+          )}
+        </View>
       )}
       {damagedPages > 0 && (
         <View style={layout.banner}>
@@ -45,6 +55,7 @@ export function TradeListScreen({ route }: StackProps<'History'>): ReactNode {
         <RowList
           key={token?.tokenAddress}
           data={rows}
+          initialNumToRender={8}
           keyExtractor={(row) => (row.kind === 'day' ? row.id : row.trade.id)}
           renderItem={({ item }) =>
             item.kind === 'day' ? <DayHeading day={item} /> : <TradeRow entry={item} />

@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH } from '@/ui/shared/styles/gaps';
+
+export const styles = StyleSheet.create({
+  filter: { minHeight: MIN_TOUCH },
+});
