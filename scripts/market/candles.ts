@@ -53,7 +53,7 @@ export function* candlesCsv({ pool, intervalMs, fromMs, toMs }: CandleRequest): 
   const [endMs, stepMs] = [boundaryFrom(toMs), CANDLES_PER_WRITE * intervalMs];
   yield 'time,open,high,low,close\n';
   for (let startMs = boundaryFrom(fromMs); startMs < endMs; startMs += stepMs) {
-    yield candlesIn(pool, intervalMs, startMs, Math.min(startMs + stepMs, endMs))
+    yield [...candlesIn(pool, intervalMs, startMs, Math.min(startMs + stepMs, endMs))]
       .map(
         ({ atMs, open, high, low, close }) =>
           `${new Date(atMs).toISOString()},${open},${high},${low},${close}\n`

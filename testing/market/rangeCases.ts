@@ -90,7 +90,7 @@ export function rangeCase(index: number, longestMs: number): RangeCase {
     ticksRead: ticks.length,
     found: {
       range: rangeIn(pool, fromMs, toMs),
-      candles: candlesIn(pool, intervalMs, fromMs, toMs + 1),
+      candles: [...candlesIn(pool, intervalMs, fromMs, toMs + 1)],
       touches: levels.map((level) => touchIn(pool, level, fromMs - 1, toMs)),
     },
     expected: {

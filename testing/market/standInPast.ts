@@ -66,7 +66,7 @@ export function standInPast(
         const [open, close, range] = [prices[0], prices.at(-1), rangeOf(prices)];
         return open && close && range ? { open, ...range, close } : null;
       });
-      return answer('candles', candles);
+      return answer('candles', [...candles]);
     },
 
     firstTouch(pool, levels, afterMs, untilMs) {

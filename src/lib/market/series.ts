@@ -14,18 +14,16 @@ export function isBeyond({ atOrBelowUsd, atOrAboveUsd }: Levels, priceUsd: strin
  * Cuts [fromMs, toMs) on UTC boundaries, from the interval that holds the pool's launch.
  * `pricesIn` gets the first and last millisecond of each, and answers null for a gap.
  */
-export function candlesFrom(
+export function* candlesFrom(
   intervalMs: number,
   createdAtMs: number,
   fromMs: number,
   toMs: number,
   pricesIn: (firstMs: number, lastMs: number) => Omit<Candle, 'atMs'> | null
-): Candle[] {
-  const candles: Candle[] = [];
+): Generator<Candle> {
   const first = max(ceil(fromMs / intervalMs), floor(createdAtMs / intervalMs));
   for (let atMs = first * intervalMs; atMs < toMs; atMs += intervalMs) {
     const prices = pricesIn(max(atMs, createdAtMs), min(atMs + intervalMs, toMs) - 1);
-    if (prices) candles.push({ atMs, ...prices });
+    if (prices) yield { atMs, ...prices };
   }
-  return candles;
 }

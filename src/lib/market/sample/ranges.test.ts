@@ -23,12 +23,24 @@ it('equals a reading of every tick, for each kind of pool at each kind of moment
   }
 });
 
+it('lets the screen draw between slow candles', async () => {
+  let elapsedMs = 0;
+  const stopwatch = jest.spyOn(performance, 'now').mockImplementation(() => (elapsedMs += 100));
+  const [pool, toMs] = [addressFor(pools[0]), DAY_ONE_MS + 5 * HOUR_MS];
+  const onTimer = jest.fn();
+  setTimeout(onTimer);
+  const candles = await createSampleMarket(() => toMs).candles(pool, '1h', DAY_ONE_MS, toMs);
+  stopwatch.mockRestore();
+  expect(onTimer).toHaveBeenCalled();
+  expect(candles).toEqual([...candlesIn(pools[0], HOUR_MS, DAY_ONE_MS, toMs)]);
+});
+
 it('makes a longer candle of its shorter ones', () => {
   fc.assert(
     fc.property(fc.constantFrom(...pools), fc.nat(40), (pool, day) => {
       const fromMs = DAY_ONE_MS + 12 * HOUR_MS + day * DAY_MS;
-      const hours = candlesIn(pool, HOUR_MS, fromMs, fromMs + DAY_MS);
-      expect(candlesIn(pool, DAY_MS, fromMs, fromMs + DAY_MS)).toEqual([
+      const hours = [...candlesIn(pool, HOUR_MS, fromMs, fromMs + DAY_MS)];
+      expect([...candlesIn(pool, DAY_MS, fromMs, fromMs + DAY_MS)]).toEqual([
         {
           atMs: fromMs,
           open: hours[0].open,
@@ -44,13 +56,13 @@ it('makes a longer candle of its shorter ones', () => {
 
 it('leaves a gap while a feed is down, and remembers the last price shown', async () => {
   const minutes = Array.from({ length: 88 }, (_, minute) => DAY_ONE_MS + minute * MINUTE_MS);
-  const candles = candlesIn(faulty, MINUTE_MS, DAY_ONE_MS, DAY_ONE_MS + 88 * MINUTE_MS);
+  const candles = [...candlesIn(faulty, MINUTE_MS, DAY_ONE_MS, DAY_ONE_MS + 88 * MINUTE_MS)];
   // A stall's first tick is quoted, so its 14 minutes lose 13 candles. A silence loses all 14.
   expect(candles).toHaveLength(88 - 13 - 14);
 
   const silentMs = minutes.findLast((atMs) => feedMomentMs(faulty, atMs) === null);
   const market = createSampleMarket(() => DAY_ONE_MS + DAY_MS);
-  const before = candlesIn(faulty, MINUTE_MS, silentMs - HOUR_MS, silentMs).at(-1);
+  const before = [...candlesIn(faulty, MINUTE_MS, silentMs - HOUR_MS, silentMs)].at(-1);
   expect(await market.pricesAt(addressFor(faulty), [silentMs])).toEqual([before.close]);
   expect((await market.pastQuote(addressFor(faulty), silentMs)).priceUsd).toBe(
     priceAt(faulty, silentMs)
@@ -112,7 +124,7 @@ describe('market:candles', () => {
 
   it('writes the whole of each candle that starts in the span', () => {
     const [header, ...rows] = [...candlesCsv(request({}))].join('').trim().split('\n');
-    const candles = candlesIn(pools[0], MINUTE_MS, DAY_ONE_MS, DAY_ONE_MS + 601 * MINUTE_MS);
+    const candles = [...candlesIn(pools[0], MINUTE_MS, DAY_ONE_MS, DAY_ONE_MS + 601 * MINUTE_MS)];
     expect(header).toBe('time,open,high,low,close');
     expect(rows).toEqual(
       candles.map((c) => [new Date(c.atMs).toISOString(), c.open, c.high, c.low, c.close].join())

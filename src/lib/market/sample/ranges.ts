@@ -45,7 +45,7 @@ export function candlesIn(
   intervalMs: number,
   fromMs: number,
   toMs: number
-): Candle[] {
+): Generator<Candle> {
   return candlesFrom(intervalMs, pool.createdAtMs, fromMs, toMs, (firstMs, lastMs) =>
     pricesIn(pool, firstMs, lastMs)
   );

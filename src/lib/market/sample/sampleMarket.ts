@@ -1,4 +1,5 @@
 import { INTERVAL_MS } from '@/constants/intervals';
+import { createYielder } from '@/lib/delay';
 import type { MarketData, PoolAddress } from '@/lib/market/marketData';
 import { readAddress } from '@/lib/market/sample/addresses';
 import { freshPools } from '@/lib/market/sample/freshPools';
@@ -11,6 +12,7 @@ import { drawRound } from '@/lib/market/sample/replayDraw';
 import { lastingPools, poolById } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
 import type { SamplePool } from '@/lib/market/sample/types';
+import type { Candle } from '@/types/market';
 import type { Now } from '@/types/primitives';
 
 const { max, min } = Math;
@@ -55,7 +57,15 @@ export const createSampleMarket = (now: Now): MarketData => ({
 
   async candles(address, interval, fromMs, toMs) {
     const pool = poolAt(address);
-    return pool ? candlesIn(pool, INTERVAL_MS[interval], fromMs, min(toMs, now() + 1)) : [];
+    if (!pool) return [];
+    // A screenful of long candles takes a phone about a second.
+    const yieldToScreen = createYielder();
+    const candles: Candle[] = [];
+    for (const candle of candlesIn(pool, INTERVAL_MS[interval], fromMs, min(toMs, now() + 1))) {
+      candles.push(candle);
+      await yieldToScreen();
+    }
+    return candles;
   },
 
   async firstTouch(address, levels, afterMs, untilMs) {
