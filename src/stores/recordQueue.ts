@@ -21,6 +21,7 @@ export type RecordState = Contents & {
 export type WriteRefusal = { reason: 'not-saved' } | { reason: 'superseded' };
 export type Saved = Outcome<unknown, WriteRefusal>;
 
+export const DISK_FAILED = refused({ reason: 'not-saved' });
 export const SUPERSEDED = refused({ reason: 'superseded' });
 
 /** Runs every write in turn, also across tabs, and never rejects. */
@@ -61,7 +62,7 @@ export function createRecordQueue(rootFile: RootFile, otherTabs: OtherTabs | nul
   function failure(error: unknown): Outcome<never, WriteRefusal> {
     if (error instanceof DiskError) {
       hasFailedWrite = true;
-      return refused({ reason: 'not-saved' });
+      return DISK_FAILED;
     }
     store.setState({ bug: error instanceof Error ? error : new Error(String(error)) });
     return SUPERSEDED;

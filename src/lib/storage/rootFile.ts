@@ -26,6 +26,8 @@ export interface RootFile {
   amend(root: Root): Stored;
   /** Makes another write, and makes room for it if it fails. */
   beside(leaving: Leaving, write: () => Promise<void>): Promise<void>;
+  /** Makes another write that, like a buy, must leave all the room for selling in place. */
+  growBeside(write: () => Promise<void>): Promise<void>;
   /** Holds all the room that the root should have, or as much as fits. */
   refill(): Promise<void>;
   /** Brings the second copy's root up to date. */
@@ -111,6 +113,8 @@ export function createRootFile(disk: SafeDisk): RootFile {
       const hasFailed = (await write().catch(ignoreDiskError)) === null;
       if (hasFailed) await reserve.withRoom(blocksFor(leaving), write);
     },
+
+    growBeside: (write) => reserve.withRoom(blocksFor('partialSells'), write),
 
     copy: async () => (latest?.stored.root ? disk.copyRoot(latest.text) : undefined),
   };

@@ -137,6 +137,21 @@ describe.each(PLATFORMS)('full storage on %s', (_platform, makeMedium) => {
     await expectAllSold(medium, app);
   });
 
+  test('refuses rounds before they take the room to sell', async () => {
+    const { medium, app } = await fullWith(makeMedium, 20);
+    const { side, rounds } = app.record;
+    let length = 0;
+    const playOn = async () =>
+      (await side.write(app.root(), 'round', ' '.repeat(length + 8000))).ok && (length += 8000);
+
+    while ((await rounds.add(app.root(), seedRound(`round-${app.root().roundCount}`))).ok);
+    let sells = 0;
+    do while (await playOn());
+    while ((await app.sell('0.001')).ok && (sells += 1));
+    expect(sells).toBeGreaterThan(125);
+    await expectAllSold(medium, app);
+  });
+
   test('fills the target and then the stop of every position', async () => {
     const medium = makeMedium();
     const app = await appOn(medium);

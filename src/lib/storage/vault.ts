@@ -78,7 +78,7 @@ export function createVault(disk: SafeDisk, rootFile: RootFile): Vault {
     async addRound(root, round) {
       assert(replayRoundSchema.safeParse(round).success, 'a round fits the stored format');
       const after = { ...root, roundCount: root.roundCount + 1, lastRoundId: round.id };
-      return rootFile.write(after, 'closing', () =>
+      return rootFile.write(after, 'partialSells', () =>
         disk.setItem(roundKey(root.book.generation, root.roundCount), valueText(round))
       );
     },

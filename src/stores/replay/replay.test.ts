@@ -5,6 +5,7 @@ import { sideKey } from '@/lib/storage/keys';
 import { createPlayer } from '@/stores/replay/player';
 import { openRound } from '@/stores/replay/round';
 import { hasRound, startRound } from '@/stores/replay/storedRound';
+import { createOrigin } from '@testing/disks/tabs';
 import { memoryDisk } from '@testing/fakeDevice';
 import { freezeTime, pass } from '@testing/model/fakeTime';
 import { enterApp, launchApp, settled } from '@testing/model/runningApp';
@@ -153,6 +154,23 @@ test('starting again does not throw the round away', async () => {
   valueOf(await round.advance());
   valueOf(await startRound(app, 'young'));
   expect(valueOf(await openRound(app))).toMatchObject({ pool: round.pool, opened: { step: 1 } });
+});
+
+test('of two rounds started at once, the first stands', async () => {
+  const { round: first } = await begin('young', 3);
+  const app = await enterApp();
+  const starts = [startRound(app, 'young', seededRandom(3)), startRound(app, 'fresh')];
+  (await Promise.all(starts)).forEach(valueOf);
+  expect(valueOf(await openRound(app)).pool).toEqual(first.pool);
+});
+
+test('of two tabs that play at once, the later is refused and undoes nothing', async () => {
+  const origin = createOrigin();
+  const [left, right] = [await enterApp(origin.openTab()), await enterApp(origin.openTab())];
+  valueOf(await startRound(left, 'established', seededRandom(1)));
+  const rounds = [valueOf(await openRound(left)), valueOf(await openRound(right))];
+  const buys = await Promise.all(rounds.map((round) => placeOrder(round, { spendCents: 1000 })));
+  expect(buys.map(({ ok }) => ok)).toEqual([true, false]);
 });
 
 test('a second tab cannot turn time back', async () => {
