@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
-import type { Disk } from '@/lib/device/ports';
+import { isArmed } from '@/lib/exits/triggers';
+import { withoutFigures } from '@/lib/market/guardMarket';
 import { tokenKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
 import type { SearchTerms } from '@/lib/search/query';
@@ -10,13 +11,15 @@ import { jsonOf } from '@/lib/storage/format';
 import type { Connection } from '@/stores/connection';
 import type { Quotes } from '@/stores/quotes';
 import { samePortfolio, type RecordStore } from '@/stores/record';
+import type { Settlement } from '@/stores/settlement';
+import type { Holding } from '@/types/book';
 import {
   listingSchema,
   poolPageSchema,
   type ChainId,
   type Listing,
+  type Pool,
   type PoolPage,
-  type PoolRef,
   type Segment,
 } from '@/types/market';
 import type { Now } from '@/types/primitives';
@@ -45,12 +48,13 @@ export interface Catalog {
 const listingsSchema = z.array(listingSchema);
 
 export function createCatalog(
-  disk: Disk,
-  { market, store: connection }: Connection,
   record: RecordStore,
-  now: Now,
-  quotes: Quotes
+  { market, store: connection }: Connection,
+  quotes: Quotes,
+  settlement: Settlement,
+  now: Now
 ): Catalog {
+  const { disk } = record;
   // Read on first use, so that launch does not wait for it.
   let cache: Promise<CachedLists> | null = null;
   const cached = (): Promise<CachedLists> => (cache ??= readLists(disk));
@@ -89,11 +93,16 @@ export function createCatalog(
     }
   }
 
-  /** Otherwise a collapse seen in a list could be sold offline at the price from before it. */
-  function quoteHeld(listed: readonly PoolRef[]): void {
-    const positions = record.root()?.book.positions ?? {};
-    const held = listed.flatMap((pool) => positions[tokenKey(pool)] ?? []);
-    if (held.length > 0) void quotes.refresh(held);
+  const heldIn = (pool: Pool): Holding | undefined => record.root()?.book.positions[tokenKey(pool)];
+
+  /** A position whose exits could not be settled is given no later price, in a list as anywhere. */
+  async function withHeldSettled(listed: Pool[]): Promise<Pool[]> {
+    const held = listed.flatMap((pool) => heldIn(pool) ?? []);
+    if (held.length === 0) return listed;
+    // Otherwise a collapse seen in a list could be sold offline at the price from before it.
+    void quotes.refresh(held);
+    const fault = await settlement.settlePools(held);
+    return listed.map((pool) => (fault && isArmed(heldIn(pool)) ? withoutFigures(pool) : pool));
   }
 
   return {
@@ -104,8 +113,7 @@ export function createCatalog(
           segment === 'trending'
             ? { pools: await market.trending(chain), hasMore: false }
             : await market.listPools(chain, segment, page);
-        quoteHeld(reply.pools);
-        return reply;
+        return { ...reply, pools: await withHeldSettled(reply.pools) };
       }),
     search: (...terms) =>
       fetched(`search:${terms.join(' ')}`, listingsSchema, async () =>

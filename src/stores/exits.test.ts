@@ -269,6 +269,25 @@ describe('settling', () => {
     expect(await app.exits.settle()).toMatchObject([{ quotePriceUsd: '0.3', createdAt }]);
   });
 
+  test('comes before a list that shows the position', async () => {
+    const { app, market, quote } = await armed();
+    quote('0.3', '0.9');
+    market.setDelay(100);
+    const heldWhenListed = app.catalog.poolPage('solana', 'trending', 1).then(() => heldIn(app));
+    for (let reply = 0; reply < 4; reply += 1) await pass(100);
+    expect(await heldWhenListed).toBeUndefined();
+  });
+
+  test('that fails leaves the position’s row in a list without a price', async () => {
+    const { app, market, quote } = await armed();
+    valueOf(await app.buy(10_000, listing(2)));
+    quote('0.3');
+    jest.spyOn(market, 'firstTouch').mockRejectedValue(new MarketError('failed'));
+    const next = await launchApp({ disk: app.device.disk, provider: market });
+    const { data } = await next.catalog.poolPage('solana', 'all', 1);
+    expect(data.pools.map(({ priceUsd }) => priceUsd)).toEqual([null, '0.3', '0.3']);
+  });
+
   test('asks only about the time since it last asked', async () => {
     const { app, disk, market } = await armed();
     app.stop();
@@ -334,4 +353,22 @@ test('removing a stop that has triggered unseen does not undo it', async () => {
   quote('0.3', '0.5');
   valueOf(await app.exits.remove(frog));
   expect((await tradesIn(app)).map(({ trigger }) => trigger)).toEqual(['manual', 'stop']);
+});
+
+test.each([
+  ['a sell', (app: App) => app.sell('1')],
+  ['removing it', (app: App) => app.exits.remove(frog)],
+])('a stop whose fill could not be saved is not undone by %s', async (_, command) => {
+  const { app, disk, quote } = await armed();
+  const createdAt = quote('0.3', '0.5');
+  const { setItem } = disk;
+  const write = jest
+    .spyOn(disk, 'setItem')
+    .mockImplementation((key, value) =>
+      value.includes('"levelUsd"') ? Promise.reject(new Error('Disk error')) : setItem(key, value)
+    );
+  expect(await command(app)).toMatchObject({ refusal: { reason: 'not-saved' } });
+  await settled();
+  write.mockRestore();
+  expect(await app.exits.settle()).toMatchObject([{ trigger: 'stop', createdAt }]);
 });

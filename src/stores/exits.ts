@@ -3,11 +3,13 @@ import type { ExitKind, LevelsOrder } from '@/lib/exits/levels';
 import { objectionSince } from '@/lib/trading/objection';
 import type { Refusal } from '@/lib/trading/refusals';
 import type { Connection } from '@/stores/connection';
-import type { RecordStore, Saved } from '@/stores/record';
+import type { RecordStore } from '@/stores/record';
+import { DISK_FAILED, SUPERSEDED, type Saved } from '@/stores/recordQueue';
 import type { Settlement } from '@/stores/settlement';
 import type { Trades } from '@/stores/trades';
+import type { Change } from '@/types/book';
 import type { PoolRef } from '@/types/market';
-import { done, refused, type Outcome } from '@/types/outcome';
+import { done, type Outcome } from '@/types/outcome';
 import type { Trade } from '@/types/records';
 
 /** The commands for stops and targets. */
@@ -39,12 +41,10 @@ export function createExits(
 
     async remove(pool, kind) {
       const before = record.root()?.book;
-      await settlement.settleWithoutWaiting(pool);
-      return record.commit('routine', (book) => {
-        const refusal = objectionSince(before, book, pool);
-        return refusal?.reason === 'superseded'
-          ? refused(refusal)
-          : done({ book: withoutExits(book, pool, kind) });
+      const isSettled = await settlement.settleWithoutWaiting(pool);
+      return record.commit<Change, Refusal>('routine', (book) => {
+        if (objectionSince(before, book, pool)?.reason === 'superseded') return SUPERSEDED;
+        return isSettled ? done({ book: withoutExits(book, pool, kind) }) : DISK_FAILED;
       });
     },
 

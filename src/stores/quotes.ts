@@ -3,7 +3,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { REQUESTS_AT_ONCE } from '@/constants/limits';
 import { chunksOf } from '@/lib/collections';
 import { createYielder } from '@/lib/delay';
-import type { Disk } from '@/lib/device/ports';
 import { isArmed } from '@/lib/exits/triggers';
 import { poolKey, tokenKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
@@ -53,9 +52,8 @@ interface Answer {
 }
 
 export function createQuotes(
-  disk: Disk,
-  connection: Connection,
   record: RecordStore,
+  connection: Connection,
   clock: Clock,
   settlement: Settlement
 ): Quotes {
@@ -81,7 +79,7 @@ export function createQuotes(
 
   async function load(): Promise<void> {
     const isCurrent = samePortfolio(record);
-    const stored = await savedQuotes(disk);
+    const stored = await savedQuotes(record.disk);
     if (!stored || !isCurrent()) return;
     isLoaded = true;
     store.setState(({ held }) => ({ held: bounded(merged(held, stored, clockEpoch())) }));
@@ -90,7 +88,7 @@ export function createQuotes(
   // A cache that could not be read may hold the only price of a position.
   const save = record.cacheWriter(async () => {
     if (!isLoaded) await load();
-    if (isLoaded) await writeQuotes(disk, store.getState().held);
+    if (isLoaded) await writeQuotes(record.disk, store.getState().held);
   });
 
   function ask(pool: PoolRef): Promise<Answer> {

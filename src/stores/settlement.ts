@@ -27,8 +27,11 @@ export interface Settlement {
   settle(): Promise<SettleFault | null>;
   /** The same, but it looks at the other positions only if one of these has triggered. */
   settlePools(pools: readonly PoolRef[]): Promise<SettleFault | null>;
-  /** Fills what the provider can tell at once. For a command that must not wait for it. */
-  settleWithoutWaiting(pool: PoolRef): Promise<void>;
+  /**
+   * Fills what the provider can tell at once, for a command that must not wait for it. False where
+   * the pool's exit has triggered and could not be saved, so that the command would undo it.
+   */
+  settleWithoutWaiting(pool: PoolRef): Promise<boolean>;
   /** True where no exit can still fill at or before this moment. */
   isSettledUntil(atMs: number): boolean;
   onFill(listener: (fills: readonly Trade[]) => void): () => void;
@@ -127,12 +130,11 @@ export function createSettlement(
     },
 
     async settleWithoutWaiting(pool) {
-      if (armed().length === 0) return;
+      if (armed().length === 0) return true;
       const untilMs = clock.now();
       await Promise.race([Promise.all([checks.run(armed([pool]), untilMs), settle()]), delay(0)]);
-      if (checks.found(armed([pool]), untilMs).length > 0) {
-        await commit((book) => withFound(book, untilMs));
-      }
+      if (checks.found(armed([pool]), untilMs).length === 0) return true;
+      return commit((book) => withFound(book, untilMs));
     },
 
     isSettledUntil: (atMs) =>

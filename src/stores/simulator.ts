@@ -78,9 +78,9 @@ export function createSimulator({ market, billing, device, now, originMs }: Serv
   const record = createRecordStore(device, now);
   const toasts = createToasts();
   const settlement = createSettlement(record, connection, clock, toasts);
-  const quotes = createQuotes(record.disk, connection, record, clock, settlement);
+  const quotes = createQuotes(record, connection, clock, settlement);
   const trades = createTrades(record, quotes, settlement, market.source.id, now);
-  const catalog = createCatalog(record.disk, connection, record, now, quotes);
+  const catalog = createCatalog(record, connection, quotes, settlement, now);
   const pack = createPack(billing, record, now);
   const drafts = new Map<string, NoteText>();
 

@@ -13,6 +13,7 @@ import {
 import type { Refusal } from '@/lib/trading/refusals';
 import type { Quotes } from '@/stores/quotes';
 import type { RecordStore } from '@/stores/record';
+import { DISK_FAILED } from '@/stores/recordQueue';
 import type { Settlement } from '@/stores/settlement';
 import type { Book, Change } from '@/types/book';
 import type { PoolRef } from '@/types/market';
@@ -70,7 +71,7 @@ export function createTrades(
   ): Promise<Outcome<Made, Refusal>> {
     const fault = await quotes.refresh([pool]);
     return commit('growth', objection, (book, nowMs) => {
-      if (fault === 'not-saved') return refused({ reason: fault });
+      if (fault === 'not-saved') return DISK_FAILED;
       const { liquidityUsd, stateAt } = quotes.shown(pool);
       // A failed re-fetch refuses the order, however young the held price is.
       const quote = { ...stateAt(nowMs), ...(fault && { status: 'STALE' as const, cause: fault }) };
@@ -88,9 +89,11 @@ export function createTrades(
       // The price on screen now, not one that arrives while the queue is busy.
       const { liquidityUsd, stateAt } = quotes.shown(order.pool);
       // A sell starts the position's exits afresh, so one that has triggered goes first.
-      await settlement.settleWithoutWaiting(order.pool);
+      const isSettled = await settlement.settleWithoutWaiting(order.pool);
       return commit('exit', objection, (book, nowMs) =>
-        applySell(book, order, { nowMs, source, quote: stateAt(nowMs), liquidityUsd })
+        isSettled
+          ? applySell(book, order, { nowMs, source, quote: stateAt(nowMs), liquidityUsd })
+          : DISK_FAILED
       ).then(tradeOf);
     },
 

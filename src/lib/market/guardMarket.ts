@@ -26,7 +26,7 @@ function withinTimeout<Reply>(request: Promise<Reply>): Promise<Reply> {
   });
 }
 
-function withoutFigures(pool: Pool): Pool {
+export function withoutFigures(pool: Pool): Pool {
   return { ...pool, priceUsd: null, liquidityUsd: null, change24h: null };
 }
 
