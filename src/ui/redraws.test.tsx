@@ -30,7 +30,7 @@ async function open(...taps) {
 const age = expect.stringMatching(/^RECENT · \ds$/);
 
 test.each([
-  ['Discover', [], [expect.stringMatching(/^Updated \ds ago$/)]],
+  ['Discover', [], [expect.stringMatching(/^Updated\s\ds\sago$/)]],
   ['Portfolio', ['tab-portfolio'], []],
   ['the watchlist', ['tab-portfolio', 'tab-watchlist'], []],
   ['Token Detail', ['tab-portfolio', 'position-row'], [age]],
