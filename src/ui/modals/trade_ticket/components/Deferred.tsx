@@ -1,6 +1,8 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 
 /** Mounts and redraws its children only after the urgent part of the screen has been drawn. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(children, null);
+  return useAfterFrame(children, null);
 }
