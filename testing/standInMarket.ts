@@ -8,7 +8,7 @@ import type { ChainId, Pool, Quote, Segment } from '@/types/market';
 import { sampleMarket } from './market/sampleMarket';
 import { standInPast, type Stretch } from './market/standInPast';
 
-export type Condition = 'ok' | 'slow' | 'unreachable' | 'busy' | 'failing';
+type Condition = 'ok' | 'slow' | 'unreachable' | 'busy' | 'failing';
 
 export interface StandInMarket extends MarketData {
   /**

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 
 import { isArmed } from '@/lib/exits/triggers';
-import { withoutFigures } from '@/lib/market/guardMarket';
 import { tokenKey } from '@/lib/market/identity';
 import { faultOf, type MarketFault } from '@/lib/market/marketData';
+import { withoutFigures } from '@/lib/market/unpriced';
 import type { SearchTerms } from '@/lib/search/query';
 import { RESULTS_TO_ASK } from '@/lib/search/results';
 import { readLists, withList, writeLists, type CachedLists } from '@/lib/storage/caches';

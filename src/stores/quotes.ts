@@ -19,7 +19,7 @@ import { samePortfolio, type RecordStore } from '@/stores/record';
 import type { SettleFault, Settlement } from '@/stores/settlement';
 import type { PoolRef, PricePoint, Quote } from '@/types/market';
 
-export interface QuotesState {
+interface QuotesState {
   held: LastKnownQuotes;
   /** The prices seen since launch, by pool key. */
   samples: Record<string, PricePoint[]>;

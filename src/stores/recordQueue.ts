@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { OtherTabs } from '@/lib/device/ports';
+import { createQueue } from '@/lib/queue';
 import { DiskError } from '@/lib/storage/diskError';
 import type { Root } from '@/lib/storage/format';
-import { createQueue } from '@/lib/storage/queue';
 import type { RootFile, Stored } from '@/lib/storage/rootFile';
 import { resetKey } from '@/lib/trading/book';
 import { done, refused, type Outcome } from '@/types/outcome';

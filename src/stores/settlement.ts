@@ -6,7 +6,7 @@ import { fillsToast } from '@/lib/exits/news';
 import { armedIn, isArmed, type Armed } from '@/lib/exits/triggers';
 import { tokenKey } from '@/lib/market/identity';
 import type { MarketFault } from '@/lib/market/marketData';
-import { createQueue } from '@/lib/storage/queue';
+import { createQueue } from '@/lib/queue';
 import { NOT_SAVED } from '@/lib/trading/refusals';
 import type { Clock } from '@/stores/clock';
 import type { Connection } from '@/stores/connection';
@@ -78,7 +78,7 @@ export function createSettlement(
   /** `decide` sees the stored book, so a trigger that another tab has filled is no longer found. */
   async function commit(decide: (book: Book) => Filled): Promise<boolean> {
     clock.tick();
-    const result = await record.commit('exit', (book) => done(decide(book)));
+    const result = await record.commit('routine', (book) => done(decide(book)));
     const wasStuck = isStuck;
     isStuck = !result.ok && result.refusal.reason === 'not-saved';
     if (isStuck && !wasStuck) {

@@ -5,22 +5,16 @@ import { withClockAccepted } from '@/lib/quotes/clockBack';
 import type { History } from '@/lib/storage/history';
 import { QUOTES_KEY, ROOT_KEY } from '@/lib/storage/keys';
 import { resetKey, unwatched, watched } from '@/lib/trading/book';
+import { createCatalog, type Catalog } from '@/stores/catalog';
 import { createClock, type Clock } from '@/stores/clock';
+import { createConnection, type Connection } from '@/stores/connection';
 import { createExits, type ExitCommands } from '@/stores/exits';
 import { createExporter, type Exporter } from '@/stores/exporter';
-import { createConnection, type Connection } from '@/stores/connection';
-import { createCatalog, type Catalog } from '@/stores/catalog';
 import { createImporter, type Importer } from '@/stores/importer';
 import { createPack, type Pack } from '@/stores/pack';
 import { createQuotes, type Quotes } from '@/stores/quotes';
-import {
-  createRecordStore,
-  portfolioId,
-  type RecordState,
-  type RecordStore,
-  type Saved,
-  type WriteRefusal,
-} from '@/stores/record';
+import { createRecordStore, portfolioId, type RecordStore } from '@/stores/record';
+import type { RecordState, Saved, WriteRefusal } from '@/stores/recordQueue';
 import { createReview, type Review } from '@/stores/review';
 import { createSettlement } from '@/stores/settlement';
 import { openTicket, type Ticket } from '@/stores/tickets';
@@ -36,6 +30,7 @@ export interface Services {
   billing: Billing;
   device: Device;
   now: Now;
+  /** See `Clock`. */
   originMs?: number;
 }
 

@@ -90,7 +90,7 @@ export function createTrades(
       const { liquidityUsd, stateAt } = quotes.shown(order.pool);
       // A sell starts the position's exits afresh, so one that has triggered goes first.
       const isSettled = await settlement.settleWithoutWaiting(order.pool);
-      return commit('exit', objection, (book, nowMs) =>
+      return commit('routine', objection, (book, nowMs) =>
         isSettled
           ? applySell(book, order, { nowMs, source, quote: stateAt(nowMs), liquidityUsd })
           : DISK_FAILED

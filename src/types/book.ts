@@ -36,7 +36,6 @@ const awaySchema = z.object({
   realizedPnlCents: centsSchema,
   trades: z.array(tradeSchema),
 });
-export type Away = z.infer<typeof awaySchema>;
 
 const chartChoiceSchema = z.object({ interval: z.enum(INTERVALS), poolKey: z.string() });
 

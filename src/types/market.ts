@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import { decimalSchema, instantSchema } from '@/types/primitives';
 
-export const chainIdSchema = z.enum(['solana', 'base', 'ethereum', 'bsc']);
+const chainIdSchema = z.enum(['solana', 'base', 'ethereum', 'bsc']);
 export type ChainId = z.infer<typeof chainIdSchema>;
 
 const addressSchema = z.string().check(z.regex(/^[0-9A-Za-z]{1,80}$/));
@@ -68,7 +68,7 @@ export type LastKnownQuote = z.infer<typeof lastKnownQuoteSchema>;
 export const quoteStatusSchema = z.enum(['RECENT', 'STALE', 'NO_QUOTE']);
 export type QuoteStatus = z.infer<typeof quoteStatusSchema>;
 
-export const pricePointSchema = z.object({ atMs: z.number(), priceUsd: decimalSchema });
+const pricePointSchema = z.object({ atMs: z.number(), priceUsd: decimalSchema });
 export type PricePoint = z.infer<typeof pricePointSchema>;
 
 /** The first, highest, lowest and last quoted price of the interval that starts at `atMs`. */

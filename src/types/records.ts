@@ -19,10 +19,10 @@ export const portfolioSchema = z.object({
 });
 export type Portfolio = z.infer<typeof portfolioSchema>;
 
-export const targetPercentSchema = z.literal([25, 50, 100]);
+const targetPercentSchema = z.literal([25, 50, 100]);
 
 /** A position's stop and target. Null for a level that is not set. */
-export const exitsSchema = z.object({
+const exitsSchema = z.object({
   stopPriceUsd: z.nullable(decimalSchema),
   targetPriceUsd: z.nullable(decimalSchema),
   /** How much of the holding the target sells. */

@@ -1,6 +1,7 @@
 import { INTERVAL_MS } from '@/constants/intervals';
 import type { MarketData, PoolAddress } from '@/lib/market/marketData';
 import { candlesFrom, isBeyond } from '@/lib/market/series';
+import { emptyQuote } from '@/lib/market/unpriced';
 import { compare } from '@/lib/money/decimal';
 import type { PriceRange, Quote } from '@/types/market';
 
@@ -85,8 +86,7 @@ export function standInPast(
     pricesAt: (pool, momentsMs) => answer('pricesAt', pricesAt(pool, momentsMs)),
 
     pastQuote(pool, atMs) {
-      const none = { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null };
-      const quote = within(stretchesOf(pool), atMs, atMs)[0]?.quote ?? none;
+      const quote = within(stretchesOf(pool), atMs, atMs)[0]?.quote ?? emptyQuote(atMs);
       return answer('pastQuote', { ...quote, fetchedAt: new Date(atMs).toISOString() });
     },
 

@@ -6,7 +6,7 @@ import { priceOf, priceText } from './arithmetic';
 import { quoteBody } from './heldProvider';
 import { POOLS, priceAt } from './steps';
 
-export const TICK_MS = 3000;
+const TICK_MS = 3000;
 const LENGTH = 4001;
 
 /** A wild walk with gaps both ways, in ten-thousandths of the usual price. It plays in a loop. */

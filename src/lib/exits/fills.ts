@@ -1,14 +1,16 @@
 import { MAX_AWAY_TRADES } from '@/constants/limits';
 import { placedExits, withoutLevel, type ExitKind, type LevelsOrder } from '@/lib/exits/levels';
 import type { Trigger } from '@/lib/exits/triggers';
-import { poolKey, tokenKey } from '@/lib/market/identity';
+import { tokenKey } from '@/lib/market/identity';
 import { cents } from '@/lib/money/cents';
+import { recentPrice } from '@/lib/quotes/quoteState';
+import { heldThrough } from '@/lib/trading/book';
 import { applySell, type TradeContext } from '@/lib/trading/ledger';
 import { portionOf } from '@/lib/trading/pricing';
 import type { Refusal } from '@/lib/trading/refusals';
 import type { Book, Change, Holding, TradeEntry } from '@/types/book';
 import type { PoolRef } from '@/types/market';
-import { done, refused, type Outcome } from '@/types/outcome';
+import { done, type Outcome } from '@/types/outcome';
 import type { Exits, Trade } from '@/types/records';
 
 export interface Filled extends Change {
@@ -26,14 +28,12 @@ export function applyLevels(
   levels: LevelsOrder,
   { nowMs, quote }: TradeContext
 ): Outcome<Change, Refusal> {
-  const held = book.positions[tokenKey(pool)];
-  if (!held) return refused({ reason: 'no-position' });
-  if (poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
-  if (quote.status !== 'RECENT' || quote.priceUsd === null) {
-    return refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
-  }
-  const placed = placedExits(levels, quote.priceUsd, nowMs);
-  return placed.ok ? done({ book: withExits(book, held, placed.value) }) : placed;
+  const held = heldThrough(book, pool);
+  if (!held.ok) return held;
+  const price = recentPrice(quote);
+  if (!price.ok) return price;
+  const placed = placedExits(levels, price.value, nowMs);
+  return placed.ok ? done({ book: withExits(book, held.value, placed.value) }) : placed;
 }
 
 /** Removes one level, or both. */

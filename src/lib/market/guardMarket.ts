@@ -2,6 +2,7 @@ import { BUSY_WAIT_MS, PROVIDER_TIMEOUT_MS } from '@/constants/limits';
 import { readCandles, readPeerPrices, readPrices, readRange } from '@/lib/market/bulkReplies';
 import { faultOf, MarketError, type MarketData, type ProviderRole } from '@/lib/market/marketData';
 import { readListings, readPoolPage, readPools, readQuote, readTouch } from '@/lib/market/replies';
+import { withoutFigures } from '@/lib/market/unpriced';
 import { offlineOr } from '@/lib/offline';
 import type { Pool } from '@/types/market';
 
@@ -24,10 +25,6 @@ function withinTimeout<Reply>(request: Promise<Reply>): Promise<Reply> {
     const timer = setTimeout(() => reject(new MarketError('timeout')), PROVIDER_TIMEOUT_MS);
     request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
-}
-
-export function withoutFigures(pool: Pool): Pool {
-  return { ...pool, priceUsd: null, liquidityUsd: null, change24h: null };
 }
 
 /** The same provider, but one that answers with valid data or a `MarketError` within 10 s. */

@@ -59,7 +59,7 @@ export interface MarketData {
 
 export type PoolAddress = Pick<PoolRef, 'chainId' | 'pairAddress'>;
 
-export interface ReplaySource {
+interface ReplaySource {
   /** A random pool of a kind, at a random moment at least `lengthMs` ago. It never looks at what follows. */
   draw(kind: RoundKind, lengthMs: number, random: () => number): { pool: Listing; startMs: number };
   /** The same market on another clock. */

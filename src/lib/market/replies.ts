@@ -3,9 +3,9 @@ import * as z from 'zod/mini';
 import { listOf } from '@/lib/market/bulkReplies';
 import { MarketError } from '@/lib/market/marketData';
 import { isBeyond } from '@/lib/market/series';
+import { emptyQuote } from '@/lib/market/unpriced';
 import { usablePrice } from '@/lib/money/decimal';
 import { safeText } from '@/lib/text/symbol';
-import { isoOf } from '@/lib/text/time';
 import {
   listingSchema,
   poolSchema,
@@ -71,8 +71,7 @@ export function readPoolPage(reply: unknown): PoolPage {
 
 /** A price with no readable timestamp is no price. */
 export function readQuote(reply: unknown, nowMs: number): Quote {
-  const none = { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null };
-  return quoteReply.safeParse(reply).data ?? { ...none, fetchedAt: isoOf(nowMs) };
+  return quoteReply.safeParse(reply).data ?? emptyQuote(nowMs);
 }
 
 /** A trade is made from a touch, so one that is not what was asked for is an error. */

@@ -1,6 +1,7 @@
 import { CLOCK_SKEW_MS, PROVIDER_TIMEOUT_MS, QUOTE_POLL_MS, RECENT_MS } from '@/constants/limits';
 import type { MarketFault } from '@/lib/market/marketData';
 import type { LastKnownQuote, Pool, QuoteStatus } from '@/types/market';
+import { done, refused, type Outcome } from '@/types/outcome';
 
 /**
  * Why a quote is not RECENT. `lagging`: the provider has just sent this old price. `asking`: it is
@@ -42,6 +43,15 @@ export function quoteState(
   if (ageMs === null) return { ...known, status: 'STALE', cause: fault ?? 'clock' };
   if (ageMs > RECENT_MS) return { ...known, status: 'STALE', cause: fault ?? whyOld(held, nowMs) };
   return { ...known, status: 'RECENT', cause: null };
+}
+
+/** The quote gate, which every buy and every new stop or target must pass. */
+export function recentPrice(
+  quote: QuoteState
+): Outcome<string, { reason: 'quote-not-recent'; cause: QuoteCause }> {
+  return quote.status === 'RECENT' && quote.priceUsd !== null
+    ? done(quote.priceUsd)
+    : refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
 }
 
 /** A listed pool's status at the moment of listing. */

@@ -215,7 +215,7 @@ describe('what could not be read back is not written', () => {
     expect(record.store.getState().bug).toBeInstanceOf(Error);
 
     record.dismissBug();
-    valueOf(await record.commit('exit', (book) => done(withSell(book))));
+    valueOf(await record.commit('routine', (book) => done(withSell(book))));
     expect(record.store.getState().bug).toBeNull();
   });
 

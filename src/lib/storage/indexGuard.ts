@@ -1,8 +1,8 @@
 import type { Disk } from '@/lib/device/ports';
+import { createQueue } from '@/lib/queue';
 import { DiskError, ignoreDiskError } from '@/lib/storage/diskError';
 import { encoded } from '@/lib/storage/format';
 import { JOURNAL_KEY } from '@/lib/storage/keys';
-import { createQueue } from '@/lib/storage/queue';
 
 /** Few enough that iOS keeps the journal inside its index, and so saves both at once. */
 const JOURNAL_LENGTH = 16;

@@ -5,9 +5,9 @@ import type { SafeDisk } from '@/lib/storage/safeDisk';
 
 /**
  * `growth` is a buy, a cap hit, a watch item or a new exit, and is the first to be refused when
- * storage fills up. `exit` is a sell or an exit's fill, and `routine` is any other change.
+ * storage fills up. `routine` is any other change, such as a sell or an exit's fill.
  */
-export type WritePriority = 'growth' | 'routine' | 'exit';
+export type WritePriority = 'growth' | 'routine';
 
 export const BLOCK = ' '.repeat(64 * 1024);
 /** Android saves a row of over 2 MB, and then cannot read it. */

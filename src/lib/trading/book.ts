@@ -3,7 +3,7 @@ import { without } from '@/lib/collections';
 import { listingOf, poolKey, tokenKey } from '@/lib/market/identity';
 import { cents } from '@/lib/money/cents';
 import { isoOf } from '@/lib/text/time';
-import type { Book } from '@/types/book';
+import type { Book, Holding } from '@/types/book';
 import type { Listing, PoolRef } from '@/types/market';
 import { done, refused, type Outcome } from '@/types/outcome';
 
@@ -69,6 +69,16 @@ export const resetKey = ({ portfolio, generation }: Book): string =>
 export function isBalanced({ portfolio, positions }: Book): boolean {
   const basis = Object.values(positions).reduce((sum, held) => sum + held.costBasis, 0);
   return portfolio.cash + basis === portfolio.startingCash + portfolio.realizedPnl;
+}
+
+/** A token's position, which can be changed only through the pool that opened it. */
+export function heldThrough(
+  { positions }: Book,
+  pool: PoolRef
+): Outcome<Holding, { reason: 'no-position' } | { reason: 'other-pool' }> {
+  const held = positions[tokenKey(pool)];
+  if (!held) return refused({ reason: 'no-position' });
+  return poolKey(held) === poolKey(pool) ? done(held) : refused({ reason: 'other-pool' });
 }
 
 /** The pools whose last known price must never be evicted. */

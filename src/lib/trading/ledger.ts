@@ -4,11 +4,12 @@ import { capRoomCents } from '@/lib/discipline/cap';
 import { checkedNotes } from '@/lib/discipline/notes';
 import { pauseLeftMs, withPauseRules } from '@/lib/discipline/pauses';
 import { placedExits, withoutLevel, type LevelsOrder } from '@/lib/exits/levels';
-import { listingOf, poolKey, poolRefOf, tokenKey } from '@/lib/market/identity';
+import { listingOf, poolRefOf, tokenKey } from '@/lib/market/identity';
 import { cents, fitsCents } from '@/lib/money/cents';
 import { compare, isPositive } from '@/lib/money/decimal';
-import { ageSecOf, type QuoteState } from '@/lib/quotes/quoteState';
+import { ageSecOf, recentPrice, type QuoteState } from '@/lib/quotes/quoteState';
 import { isoOf } from '@/lib/text/time';
+import { heldThrough } from '@/lib/trading/book';
 import {
   buyFill,
   movedTooFar,
@@ -73,6 +74,10 @@ function tradeOf(book: Book, position: Holding, fill: Fill, context: TradeContex
   };
 }
 
+/** Negative for a buy. */
+export const cashChangeOf = ({ side, grossCents, netCents }: Trade): number =>
+  side === 'buy' ? -grossCents : netCents;
+
 /** Books a trade's cash, counts and pause, given the positions as they stand after it. */
 function posted(
   book: Book,
@@ -82,14 +87,13 @@ function posted(
 ): Traded {
   const { portfolio, counts } = book;
   const { trade, note } = entry;
-  const cashChange = trade.side === 'buy' ? -trade.grossCents : trade.netCents;
   const after = {
     ...book,
     positions,
     latestTradeMs: Math.max(book.latestTradeMs, nowMs),
     portfolio: {
       ...portfolio,
-      cash: cents(portfolio.cash + cashChange),
+      cash: cents(portfolio.cash + cashChangeOf(trade)),
       realizedPnl: cents(portfolio.realizedPnl + (trade.realizedPnlCents ?? 0)),
     },
     counts: {
@@ -128,19 +132,18 @@ export function applyBuy(book: Book, order: BuyOrder, context: TradeContext): Tr
   const held = book.positions[id];
 
   if (pauseLeftMs(book, nowMs) > 0) return refused({ reason: 'paused' });
-  if (quote.status !== 'RECENT' || quote.priceUsd === null) {
-    return refused({ reason: 'quote-not-recent', cause: quote.cause ?? 'no-price' });
-  }
-  if (held && poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
-  const fill = buyFill(order.spendCents, quote.priceUsd);
+  const price = recentPrice(quote);
+  if (!price.ok) return price;
+  if (held && !heldThrough(book, pool).ok) return refused({ reason: 'other-pool' });
+  const fill = buyFill(order.spendCents, price.value);
   const refusal = sizeRefusal(book, pool, fill);
   if (refusal) return refused(refusal);
   const notes = book.settings.packOwned ? checkedNotes(order.notes) : null;
   if (notes && !notes.ok) return refused({ reason: 'notes', problems: notes.refusal });
-  if (movedTooFar(previewPriceUsd, quote.priceUsd)) {
-    return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: quote.priceUsd });
+  if (movedTooFar(previewPriceUsd, price.value)) {
+    return refused({ reason: 'price-moved', fromUsd: previewPriceUsd, toUsd: price.value });
   }
-  const placed = order.exits && placedExits(order.exits, quote.priceUsd, nowMs);
+  const placed = order.exits && placedExits(order.exits, price.value, nowMs);
   if (placed && !placed.ok) return placed;
 
   const createdAt = isoOf(nowMs);
@@ -178,10 +181,9 @@ export function plannedSell(
 
 export function applySell(book: Book, order: SellOrder, context: TradeContext): Traded {
   const { pool, qty, exit } = order;
-  const id = tokenKey(pool);
-  const held = book.positions[id];
-  if (!held) return refused({ reason: 'no-position' });
-  if (poolKey(held) !== poolKey(pool)) return refused({ reason: 'other-pool' });
+  const found = heldThrough(book, pool);
+  if (!found.ok) return found;
+  const [id, held] = [tokenKey(pool), found.value];
   const plan = plannedSell(held, qty, context.quote.priceUsd);
   if (!plan.ok) return plan;
   const fill = plan.value;

@@ -4,9 +4,9 @@ import type { WriteRefusal } from '@/stores/recordQueue';
 import type { Played, Round, Stepped } from '@/stores/replay/round';
 
 /** Candles a second. */
-export const SPEEDS = [1, 2, 4] as const;
+const SPEEDS = [1, 2, 4] as const;
 
-export interface PlayerState extends Omit<Stepped, 'hasFilled'> {
+interface PlayerState extends Omit<Stepped, 'hasFilled'> {
   isPlaying: boolean;
   speed: number;
 }

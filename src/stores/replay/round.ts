@@ -1,9 +1,9 @@
 import { assert } from '@/lib/assert';
 import { tokenKey } from '@/lib/market/identity';
+import { createQueue } from '@/lib/queue';
 import { playheadMs, ROUND_KINDS } from '@/lib/replay/kinds';
 import { finishedRound } from '@/lib/replay/results';
 import type { Root } from '@/lib/storage/format';
-import { createQueue } from '@/lib/storage/queue';
 import { DISK_FAILED, SUPERSEDED, type WriteRefusal } from '@/stores/recordQueue';
 import { roundDisk, roundSimulator } from '@/stores/replay/roundSimulator';
 import { dropRound, readRound, type StoredRound } from '@/stores/replay/storedRound';

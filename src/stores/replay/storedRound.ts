@@ -1,6 +1,6 @@
+import { createQueue } from '@/lib/queue';
 import { playedMs } from '@/lib/replay/kinds';
 import type { Root } from '@/lib/storage/format';
-import { createQueue } from '@/lib/storage/queue';
 import { SUPERSEDED, type Saved } from '@/stores/recordQueue';
 import type { Simulator } from '@/stores/simulator';
 import type { RoundKind } from '@/types/market';

@@ -5,6 +5,7 @@ import { between, exponential } from '@/lib/market/sample/portableMath';
 import { isRugged, openingPriceUsd, priceAt, rugReturn } from '@/lib/market/sample/prices';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/market/sample/time';
 import type { SamplePool } from '@/lib/market/sample/types';
+import { emptyQuote } from '@/lib/market/unpriced';
 import { isoOf } from '@/lib/text/time';
 import type { Quote } from '@/types/market';
 
@@ -33,10 +34,6 @@ export function figuresAt(
     liquidityUsd: toHundredths(fdv === null ? pooledUsd : min(pooledUsd, 2 * fdv)),
     fdv,
   };
-}
-
-export function emptyQuote(atMs: number): Quote {
-  return { priceUsd: null, liquidityUsd: null, fdv: null, change24h: null, fetchedAt: isoOf(atMs) };
 }
 
 /** In percent. Over more than the pool's age, it is the change since launch. */

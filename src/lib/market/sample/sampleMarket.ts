@@ -6,12 +6,13 @@ import { freshPools } from '@/lib/market/sample/freshPools';
 import { listingFor } from '@/lib/market/sample/listings';
 import { allPoolsPage, newPoolsPage, trendingRows } from '@/lib/market/sample/lists';
 import { priceAt } from '@/lib/market/sample/prices';
-import { emptyQuote, lastQuotedPriceAt, quoteAt, trueQuoteAt } from '@/lib/market/sample/quotes';
+import { lastQuotedPriceAt, quoteAt, trueQuoteAt } from '@/lib/market/sample/quotes';
 import { candlesIn, rangeIn, touchIn } from '@/lib/market/sample/ranges';
 import { drawRound } from '@/lib/market/sample/replayDraw';
 import { lastingPools, poolById } from '@/lib/market/sample/schedule';
 import { searchAt } from '@/lib/market/sample/search';
 import type { SamplePool } from '@/lib/market/sample/types';
+import { emptyQuote } from '@/lib/market/unpriced';
 import type { Candle } from '@/types/market';
 import type { Now } from '@/types/primitives';
 

@@ -4,7 +4,7 @@ import type { ChainId } from '@/types/market';
 export type LastingTier = 'established' | 'small' | 'launch';
 export type Tier = LastingTier | 'fresh';
 
-export type OddSymbol = 'long' | 'emoji' | 'cjk' | 'rtl';
+type OddSymbol = 'long' | 'emoji' | 'cjk' | 'rtl';
 
 /** A place that hosts one pool after another. Each fresh pool draws these figures for itself. */
 export interface Slot {

@@ -1,0 +1,11 @@
+type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Runs tasks one at a time, in order. A task that fails does not stop the next. */
+export function createQueue(): Queue {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
