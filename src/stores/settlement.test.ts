@@ -2,6 +2,7 @@ import { armed, BOTH, buyWith, frog, heldIn, tradesIn } from '@testing/model/arm
 import { freezeTime, pass, shiftClock } from '@testing/model/fakeTime';
 import { launchApp, settled, type App } from '@testing/model/runningApp';
 import { buyOrder, listing, valueOf } from '@testing/orders';
+import { exportedText, importText } from '@testing/transfer';
 
 import { MarketError } from '@/lib/market/marketData';
 
@@ -96,6 +97,29 @@ describe('settling', () => {
     const next = await launchApp({ disk: app.device.disk, provider: market });
     const { data } = await next.catalog.poolPage('solana', 'all', 1);
     expect(data.pools.map(({ priceUsd }) => priceUsd)).toEqual([null, '0.3', '0.3']);
+  });
+
+  test.each([
+    ['a refresh', (app: App) => app.quotes.refresh([frog])],
+    ['a list', (app: App) => app.catalog.poolPage('solana', 'trending', 1)],
+  ])('for %s starts again on a record that is imported meanwhile', async (_, show) => {
+    const { app, market, quote } = await armed();
+    const file = await exportedText(app);
+    valueOf(await app.exits.set(frog, { ...BOTH, stopPriceUsd: '0.1' }));
+    app.stop();
+    const createdAt = quote('0.3', '0.5');
+    const { firstTouch } = market;
+    let imported: Promise<unknown> | undefined;
+    market.firstTouch = async (...asked) => {
+      await (imported ??= importText(next, file));
+      return firstTouch(...asked);
+    };
+    const next = await launchApp({ disk: app.device.disk, provider: market });
+
+    await show(next);
+    expect(await tradesIn(next)).toMatchObject([{ side: 'buy' }, { trigger: 'stop', createdAt }]);
+    await pass(20_000);
+    expect(await tradesIn(next)).toHaveLength(2);
   });
 
   test('asks only about the time since it last asked', async () => {

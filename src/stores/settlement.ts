@@ -62,6 +62,9 @@ export function createSettlement(
     return pools?.map((pool) => book.positions[tokenKey(pool)]).filter(isArmed) ?? armedIn(book);
   }
 
+  const isDue = (untilMs: number, pools?: readonly PoolRef[]): boolean =>
+    checks.found(armed(pools), untilMs).length > 0;
+
   const wasOpenAt = ({ createdAt }: Trade): boolean =>
     connection.store.getState().foreground && Date.parse(createdAt) >= openSinceMs;
 
@@ -92,14 +95,17 @@ export function createSettlement(
     return true;
   }
 
+  /** A position can change while the provider is asked, and is then asked about afresh. */
+  async function check(untilMs: number, pools?: readonly PoolRef[]): Promise<MarketFault | null> {
+    const fault = await checks.run(armed(pools), untilMs);
+    return fault ?? (checks.covers(armed(pools), untilMs) ? null : check(untilMs, pools));
+  }
+
   async function settleUntil(untilMs: number): Promise<SettleFault | null> {
     checks.keepOnly(armed(), clock.now());
-    // A position can change while the provider is asked, and is then asked about afresh.
     for (;;) {
-      const fault = await checks.run(armed(), untilMs);
-      if (fault) return fault;
-      if (!checks.covers(armed(), untilMs)) continue;
-      if (checks.found(armed(), untilMs).length === 0) return null;
+      const fault = await check(untilMs);
+      if (fault || !isDue(untilMs)) return fault;
       const isSaved = await commit((book) =>
         checks.covers(armedIn(book), untilMs) ? withFound(book, untilMs) : { book, entries: [] }
       );
@@ -125,20 +131,17 @@ export function createSettlement(
 
     async settlePools(pools) {
       const untilMs = clock.now();
-      const fault = await checks.run(armed(pools), untilMs);
-      return fault ?? (checks.found(armed(pools), untilMs).length > 0 ? settle() : null);
+      return (await check(untilMs, pools)) ?? (isDue(untilMs, pools) ? settle() : null);
     },
 
     async settleWithoutWaiting(pool) {
       if (armed().length === 0) return true;
       const untilMs = clock.now();
       await Promise.race([Promise.all([checks.run(armed([pool]), untilMs), settle()]), delay(0)]);
-      if (checks.found(armed([pool]), untilMs).length === 0) return true;
-      return commit((book) => withFound(book, untilMs));
+      return isDue(untilMs, [pool]) ? commit((book) => withFound(book, untilMs)) : true;
     },
 
-    isSettledUntil: (atMs) =>
-      checks.covers(armed(), atMs) && checks.found(armed(), atMs).length === 0,
+    isSettledUntil: (atMs) => checks.covers(armed(), atMs) && !isDue(atMs),
 
     onFill(listener) {
       listeners.add(listener);

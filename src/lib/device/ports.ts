@@ -1,6 +1,5 @@
+// What the stores need from the platform, so that tests can stand in for it.
 import type { ExportFile, ImportFile } from '@/lib/device/filePorts';
-
-/** What the stores need from the platform, so that tests can stand in for it. */
 
 export interface Disk {
   /** As on iOS, where a failed read or a kill can leave a value out of the list of keys. */
