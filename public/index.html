@@ -26,7 +26,7 @@
         scrollbar-width: thin;
       }
       /* A covered screen keeps its layout. Without a box, a list measures nothing and loses its place. */
-      #root [aria-hidden='true'][style*='display: none'] {
+      #root [aria-hidden='true']:is([style*='display: none'], [style*='contain: strict']) {
         display: flex !important;
         visibility: hidden;
         content-visibility: hidden;

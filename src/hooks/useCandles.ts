@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 
 import { INTERVAL_MS } from '@/constants/intervals';
+import { useIsShown } from '@/hooks/useIsShown';
 import { useLastKnownQuote } from '@/hooks/useQuote';
 import { useSimulator } from '@/hooks/useSimulator';
 import type { ChartView } from '@/lib/chart/drawing';
@@ -52,7 +52,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     // Another interval's candles stay until these come, so that the chart never blinks.
     placeholderData: keepPreviousData,
     // Nothing is fetched or drawn under a ticket.
-    subscribed: useIsFocused(),
+    subscribed: useIsShown(),
     staleTime: Infinity,
     structuralSharing: false,
     gcTime: millisecondsInMinute,

@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useMemo } from 'react';
 
 import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useHolding } from '@/hooks/useHolding';
+import { useIsShown } from '@/hooks/useIsShown';
 import { rootOf, useBook } from '@/hooks/useLive';
 import { useSimulator } from '@/hooks/useSimulator';
 import type { ChartLevels } from '@/lib/chart/drawing';
@@ -52,7 +52,7 @@ export function useChartFills(pool: PoolRef, sinceMs: number | undefined): Trade
     staleTime: Infinity,
     gcTime: millisecondsInMinute,
     // A long read is dropped while a ticket covers the chart.
-    subscribed: useIsFocused(),
+    subscribed: useIsShown(),
     structuralSharing: false,
   });
   const isBehind = data !== undefined && !isPlaceholderData && data.entryCount < entryCount;

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useIsFetching, useQuery } from '@tanstack/react-query';
 
 import { QUOTE_POLL_MS } from '@/constants/limits';
+import { useIsShown } from '@/hooks/useIsShown';
 import { useSimulator } from '@/hooks/useSimulator';
 import { afterFrame } from '@/lib/delay';
 import { busyWaitMs } from '@/lib/market/guardMarket';
@@ -28,7 +28,7 @@ export function usePolling(
       if (pools.length > LONG_LIST) await afterFrame();
       return quotes.refresh(pools, signal);
     },
-    subscribed: useIsFocused(),
+    subscribed: useIsShown(),
     refetchInterval: () =>
       busyWaitMs(connection.store.getState().busySinceMs.quotes, clock.now()) || everyMs,
     // A clock set back would otherwise make the last poll look fresh.

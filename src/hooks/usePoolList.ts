@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   useInfiniteQuery,
   type InfiniteData,
@@ -7,6 +6,7 @@ import {
 import { useMemo } from 'react';
 
 import { QUOTE_POLL_MS, RECENT_MS } from '@/constants/limits';
+import { useIsShown } from '@/hooks/useIsShown';
 import { useOnline } from '@/hooks/useLive';
 import type { Refresh } from '@/hooks/usePolling';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -81,7 +81,7 @@ export function usePoolList(chain: ChainId, segment: Segment): PoolList {
   const online = useOnline();
   const query = useInfiniteQuery({
     ...poolPages(simulator, chain, segment),
-    subscribed: useIsFocused(),
+    subscribed: useIsShown(),
     refetchInterval: segment === 'new' && QUOTE_POLL_MS,
     refetchOnReconnect: 'always',
   });

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useIsShown } from '@/hooks/useIsShown';
 import { useBook, useOnline } from '@/hooks/useLive';
 import type { Refresh } from '@/hooks/usePolling';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -30,7 +30,7 @@ function useProviderSearch(terms: SearchTerms): UseQueryResult<Fetched<Listing[]
     queryKey: ['search', ...terms],
     queryFn: () => catalog.search(...terms),
     enabled: terms.every(Boolean),
-    subscribed: useIsFocused(),
+    subscribed: useIsShown(),
   });
 }
 

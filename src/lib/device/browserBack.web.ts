@@ -1,8 +1,9 @@
+import { afterFrame } from '@/lib/delay';
+
 // The browser's history gets one entry for each open screen or dialog. An entry holds only its depth,
 // and the address never changes, so a reload needs no server and the history tells nothing.
 let layers: { close: () => void }[] = [];
 let isTravelling = false;
-let matching: ReturnType<typeof setTimeout> | undefined;
 
 const browserDepth = (): number => (history.state as { depth?: number } | null)?.depth ?? 0;
 
@@ -13,9 +14,9 @@ function matchHistory(): void {
   if (isTravelling) history.go(layers.length - browserDepth());
 }
 
+/** Once the screen is drawn, by when a layer that replaces another has done so. */
 function matchSoon(): void {
-  clearTimeout(matching);
-  matching = setTimeout(matchHistory);
+  void afterFrame().then(matchHistory);
 }
 
 addEventListener('popstate', () => {

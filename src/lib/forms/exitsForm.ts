@@ -69,7 +69,7 @@ function percentLevel(kind: ExitKind, typed: string, quoteUsd: string | null): T
 }
 
 /** The price that a field names. Null for an empty one. */
-export function parseLevel(
+function parseLevel(
   kind: ExitKind,
   typed: string,
   unit: LevelUnit,

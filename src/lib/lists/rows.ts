@@ -1,4 +1,5 @@
 import { poolKey } from '@/lib/market/identity';
+import { withoutFigures } from '@/lib/market/unpriced';
 import type { Pool, QuoteStatus } from '@/types/market';
 
 export interface ListedPool {
@@ -16,7 +17,7 @@ export interface SteadyRows {
 }
 
 function emptied({ pool }: ListedPool): ListedPool {
-  return { pool: { ...pool, priceUsd: null, liquidityUsd: null, change24h: null }, status: 'gone' };
+  return { pool: withoutFigures(pool), status: 'gone' };
 }
 
 /** The latest figures in the places already shown. Null once half of those pools have gone. */

@@ -14,7 +14,7 @@ const STACKED_MARKS = /(\p{M}{3})\p{M}+/gu;
 type Named = Pick<PoolRef, 'symbol' | 'tokenAddress'>;
 
 /** Cuts by code point, so that half an emoji is never left behind. */
-export function clipped(text: string, maxLength: number): string {
+function clipped(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const points = Array.from(text.slice(0, maxLength * 2 + 2));
   return points.length <= maxLength ? text : `${points.slice(0, maxLength - 1).join('')}…`;

@@ -12,6 +12,7 @@ import {
 import { useThrottledCallback } from 'use-debounce';
 
 import type { ChartView, Drawing } from '@/lib/chart/drawing';
+import { afterFrame } from '@/lib/delay';
 import { createCandleChart, type CandleChart, type Framing } from '@/ui/chart/canvas/candleChart';
 import { Readout } from '@/ui/chart/canvas/Readout';
 
@@ -54,7 +55,8 @@ export default function CandleCanvas(props: Props): ReactNode {
 
   useEffect(
     () => () => {
-      chart.current?.remove();
+      // Taking a chart apart is slow, so the screen under it is drawn first.
+      void afterFrame().then(chart.current?.remove);
       chart.current = null;
     },
     []

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
+import { Platform, type ViewStyle } from 'react-native';
 
 import type { TabRoutes } from '@/ui/navigation/routes';
 import { TabStrip } from '@/ui/navigation/TabStrip';
@@ -11,15 +10,15 @@ import { SearchScreen } from '@/ui/screens/search/SearchScreen';
 import { SettingsScreen } from '@/ui/screens/settings/SettingsScreen';
 import { WatchlistScreen } from '@/ui/screens/watchlist/WatchlistScreen';
 
-// A phone does this by default. A browser would keep drawing hidden tabs under the visible one.
-if (Platform.OS === 'web') enableScreens();
+// index.html hides a browser's covered tabs by this style, in a way that keeps their layout.
+const sceneStyle = Platform.select({ web: { contain: 'strict' } as ViewStyle });
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactNode {
   return (
     <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle }}
       tabBar={(props) => <TabStrip {...props} />}
     >
       <Tabs.Screen name="Discover" component={DiscoverScreen} />

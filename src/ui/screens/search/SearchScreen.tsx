@@ -2,15 +2,17 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { SEARCH_DEBOUNCE_MS, SEARCH_LENGTH } from '@/constants/limits';
-import { searchTermsOf } from '@/lib/search/query';
+import { searchTermsOf, type SearchTerms } from '@/lib/search/query';
 import { QueryField } from '@/ui/screens/search/components/QueryField';
 import { SearchHint } from '@/ui/screens/search/components/SearchHint';
 import { SearchResults } from '@/ui/screens/search/components/SearchResults';
 import { Suggestions } from '@/ui/screens/search/components/Suggestions';
 import { BlankPanel } from '@/ui/shared/components/BlankPanel';
 import { Page } from '@/ui/shared/components/Page';
-import { Placeholder } from '@/ui/shared/components/Placeholder';
 import { SourceTag } from '@/ui/shared/connected/SourceTag';
+
+/** Stands for the terms until the typing has paused. */
+const NOT_YET: SearchTerms = [''];
 
 export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
@@ -21,7 +23,7 @@ export function SearchScreen(): ReactNode {
   function body(): ReactNode {
     if (typed.trim() === '') return <Suggestions />;
     if (query.ok)
-      return settled.ok ? <SearchResults terms={settled.value} onClear={clear} /> : <Placeholder />;
+      return <SearchResults terms={settled.ok ? settled.value : NOT_YET} onClear={clear} />;
     if (query.refusal === 'short') return <SearchHint />;
     return (
       <BlankPanel

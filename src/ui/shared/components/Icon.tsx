@@ -1,5 +1,5 @@
 import Octicons from '@expo/vector-icons/Octicons';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { palette, type Tone } from '@/ui/shared/styles/palette';
 
@@ -11,6 +11,6 @@ interface Props {
   tone?: Tone;
 }
 
-export function Icon({ name, size = 20, tone = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: Props): ReactNode {
   return <Octicons aria-hidden name={name} size={size} color={palette[tone]} />;
-}
+});

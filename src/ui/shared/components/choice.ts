@@ -1,4 +1,4 @@
-export interface Choice<Key extends string> {
+interface Choice<Key extends string> {
   key: Key;
   text: string;
   testID?: string;

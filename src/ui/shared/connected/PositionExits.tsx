@@ -20,7 +20,7 @@ function WaitingLine(): ReactNode {
     fault && (
       <AppText variant="caption" tone="amber">
         {isOffline ? 'Offline, exits wait.' : 'With no answer from the provider, exits wait.'} A
-        level reached meanwhile still fills at its own price and time.
+        level reached meanwhile still fills at its own price and time, unless you sell some first.
       </AppText>
     )
   );

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
+import { useQuoteFault } from '@/hooks/useQuote';
 import type { TicketForm } from '@/hooks/useTicketForm';
 import { sellPreview } from '@/lib/forms/sellSize';
 import { NO_FIGURE, quantityText, signedUsdText, usdText } from '@/lib/money/display';
@@ -43,6 +44,7 @@ export function SellSide({ holding, priceUsd, form, isLocked }: Props): ReactNod
     (text: string) => form.setValue('quantity', text, { shouldValidate: true }),
     [form]
   );
+  const areExitsWaiting = useQuoteFault() !== null && holding.exits !== null;
   const isDusty = fill !== null && leavesDust(holding, fill);
 
   return (
@@ -88,6 +90,12 @@ export function SellSide({ holding, priceUsd, form, isLocked }: Props): ReactNod
       )}
       {!isDusty && fill?.netCents === 0 && (
         <Notice detail="These tokens are worth less than a cent, so this sell brings in $0.00. It still goes through." />
+      )}
+      {areExitsWaiting && fill && fill.qty !== holding.qty && (
+        <Notice
+          kind="caution"
+          detail="Your exits then count from this sell. A level reached before it will not fill."
+        />
       )}
       <Deferred>
         <SellDetails holding={holding} priceUsd={priceUsd} fill={fill} isTyped={typed !== ''} />

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
+import { useIsShown } from '@/hooks/useIsShown';
 import { useRowPrices } from '@/hooks/useRowPrices';
 import type { Pool } from '@/types/market';
 import { Sparkline } from '@/ui/shared/components/Sparkline';
@@ -19,7 +19,7 @@ export function SparklineDelay({
   children: ReactNode;
 }): ReactNode {
   const [isTime, setIsTime] = useState(false);
-  const isWaiting = useIsFocused() && hasRows && !isTime;
+  const isWaiting = useIsShown() && hasRows && !isTime;
   useEffect(() => {
     if (!isWaiting) return;
     const timer = setTimeout(() => setIsTime(true), FIRST_WAIT_MS);

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 
 import { rowPriceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
-import { cashChangeOf } from '@/lib/review/costs';
 import { timeOfDayText } from '@/lib/text/time';
+import { cashChangeOf } from '@/lib/trading/ledger';
 import type { TradeEntry } from '@/types/book';
 import { RowFrame, type RowLine } from '@/ui/shared/components/RowFrame';
 import { SideTag } from '@/ui/shared/components/SideTag';

@@ -20,6 +20,7 @@ interface Props {
 
 export const SearchResults = memo(function SearchResults({ terms, onClear }: Props): ReactNode {
   const { rows, hasMore, reply, fault, isLoading, retry } = useSearch(terms);
+  if (!terms[0] || (isLoading && rows.length === 0 && !fault)) return <Placeholder />;
   return (
     <>
       {fault && (
