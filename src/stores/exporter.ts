@@ -2,7 +2,7 @@ import type { FileKind } from '@/constants/files';
 import type { Device } from '@/lib/device/ports';
 import type { Root } from '@/lib/storage/format';
 import type { HistoryStep } from '@/lib/storage/history';
-import { createQueue } from '@/lib/storage/queue';
+import { createQueue } from '@/lib/queue';
 import { resetKey } from '@/lib/trading/book';
 import { writeTradesCsv } from '@/lib/transfer/exportCsv';
 import { writeRecord, type Gaps, type Write } from '@/lib/transfer/exportJson';
@@ -16,7 +16,7 @@ const PIECE_LENGTH = 128_000;
 
 export type Exported = Outcome<Gaps, 'failed' | 'superseded'>;
 type OnProgress = (share: number) => void;
-export type Export = (onProgress?: OnProgress) => Promise<Exported>;
+type Export = (onProgress?: OnProgress) => Promise<Exported>;
 
 export interface Exporter {
   record: Export;

@@ -1,11 +1,12 @@
 import type { Billing, BillingRefusal, Purchase } from '@/lib/billing/billing';
 import { withPauseSettled, withRules } from '@/lib/discipline/pauses';
-import { samePortfolio, type RecordStore, type Saved, type WriteRefusal } from '@/stores/record';
+import { samePortfolio, type RecordStore } from '@/stores/record';
+import type { Saved, WriteRefusal } from '@/stores/recordQueue';
 import { done, refused, type Outcome } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
 import type { PackRules } from '@/types/records';
 
-export type Unlocked = Outcome<unknown, { reason: BillingRefusal } | WriteRefusal>;
+type Unlocked = Outcome<unknown, { reason: BillingRefusal } | WriteRefusal>;
 
 /** The discipline pack's commands. */
 export interface Pack {

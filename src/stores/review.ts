@@ -3,7 +3,7 @@ import type { Pace } from '@/lib/review/pace';
 import { packed, packedTradesSchema, unpacked } from '@/lib/review/packedTrades';
 import { createTripSorter, type TripSorter } from '@/lib/review/trips';
 import { PAGE_SIZE, type Root } from '@/lib/storage/format';
-import { createQueue } from '@/lib/storage/queue';
+import { createQueue } from '@/lib/queue';
 import { resetKey } from '@/lib/trading/book';
 import type { RecordStore } from '@/stores/record';
 import { isTradeEntry } from '@/types/book';

@@ -1,6 +1,7 @@
 import { poolRefOf, tokenKey } from '@/lib/market/identity';
 import { isPositive, minus, plus } from '@/lib/money/decimal';
-import { cashChangeOf, slippageCentsOf } from '@/lib/review/costs';
+import { slippageCentsOf } from '@/lib/review/costs';
+import { cashChangeOf } from '@/lib/trading/ledger';
 import type { Trade } from '@/types/records';
 import type { BriefTrade } from '@/types/review';
 

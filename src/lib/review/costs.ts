@@ -13,10 +13,6 @@ export function slippageCentsOf({ qty, quotePriceUsd, effectivePriceUsd }: Price
   return Number(nearestCents(distance(quotePriceUsd, effectivePriceUsd), qty));
 }
 
-/** Negative for a buy. */
-export const cashChangeOf = ({ side, grossCents, netCents }: Trade): number =>
-  side === 'buy' ? -grossCents : netCents;
-
 /** A bigint, because amounts that are each exact can add up to one that is not. */
 export function sumCents<Item>(
   items: readonly Item[],

@@ -11,7 +11,7 @@ import {
   usdText,
 } from '@/lib/money/display';
 import { ageSecText, STATUS_WORDS } from '@/lib/quotes/wording';
-import { cashChangeOf } from '@/lib/review/costs';
+import { cashChangeOf } from '@/lib/trading/ledger';
 import { symbolText } from '@/lib/text/symbol';
 import { EXIT_NAMES } from '@/lib/trading/exitWords';
 import type { StackProps } from '@/ui/navigation/routes';
