@@ -26,8 +26,6 @@ import { done, type Outcome } from '@/types/outcome';
 import type { Now } from '@/types/primitives';
 import type { ReplayRound } from '@/types/replay';
 
-export type { Saved, WriteRefusal };
-
 /** Until it is `swept`, the old data is out of reach but still on the disk. */
 export type Wiped = Outcome<{ swept: boolean }, WriteRefusal>;
 
