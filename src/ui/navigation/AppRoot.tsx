@@ -5,7 +5,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -50,7 +49,7 @@ export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
 
   return (
     <SimulatorContext value={simulator}>
-      <GestureHandlerRootView style={styles.window}>
+      <View style={styles.window}>
         <StatusBar style="light" />
         <View role="main" style={styles.column}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -61,7 +60,7 @@ export function AppRoot({ simulator }: { simulator: Simulator }): ReactNode {
           </SafeAreaProvider>
         </View>
         <TapShield />
-      </GestureHandlerRootView>
+      </View>
     </SimulatorContext>
   );
 }

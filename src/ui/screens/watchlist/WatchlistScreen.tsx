@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import type { ViewToken } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { usePolling } from '@/hooks/usePolling';
 import { useTask } from '@/hooks/useTask';
@@ -28,19 +29,22 @@ export function WatchlistScreen(): ReactNode {
   return (
     <Page title="Watchlist" accessory={<ListTools refresh={refresh} />}>
       {items.length > 0 && <PricesNotice onRetry={poll} />}
-      <RowList
-        data={items}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <WatchRow item={item} hasLookAlike={alike.has(item)} />}
-        onViewableItemsChanged={follow}
-        refresh={refresh}
-        ListEmptyComponent={
-          <DiscoverPrompt
-            title="Nothing starred yet"
-            detail="Tap the star on a token to follow its price here."
-          />
-        }
-      />
+      {/* The app's only swipe, so launch does not start the gesture library. */}
+      <GestureHandlerRootView>
+        <RowList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <WatchRow item={item} hasLookAlike={alike.has(item)} />}
+          onViewableItemsChanged={follow}
+          refresh={refresh}
+          ListEmptyComponent={
+            <DiscoverPrompt
+              title="Nothing starred yet"
+              detail="Tap the star on a token to follow its price here."
+            />
+          }
+        />
+      </GestureHandlerRootView>
     </Page>
   );
 }
