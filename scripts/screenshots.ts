@@ -26,22 +26,39 @@ async function takeScreenshots(): Promise<void> {
     await page.screenshot({ path: `docs/images/${name}.png` });
   }
 
+  async function buy(amount: string, stop: string, target: string): Promise<void> {
+    await tap('token-buy', 'ticket-exits');
+    await byId('ticket-amount').fill(amount);
+    await byId('exit-stop').fill(stop);
+    await byId('exit-target').fill(target);
+    await tap('ticket-verified', 'ticket-confirm');
+  }
+
+  await page.addInitScript(
+    'let seed = 11; Math.random = () => (seed = (seed * 48271) % 2147483647) / 2147483647'
+  );
   await page.clock.install({ time: MOMENT });
   await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}/`);
   await tap('gate-adult', 'gate-simulation', 'gate-continue');
   await shoot('discover');
-  for (const row of [4, 2, 0]) {
-    await byId('pool-row').nth(row).click();
-    await tap('token-buy', 'ticket-preset-usd-100', 'ticket-verified');
-    if (row === 0) await shoot('ticket');
-    await tap('ticket-confirm', 'nav-back');
-    await page.clock.fastForward(6000);
+  for (let visit = 0; visit < 12; visit += 1) {
+    await byId('pool-row').first().click();
+    await buy('200', '20', '30');
+    await tap('nav-back');
+    await page.clock.fastForward('07:00:00');
+    await page.reload();
   }
-  await page.clock.fastForward('06:00:00');
-  await tap('tab-portfolio');
-  await shoot('portfolio');
-  await tap('position-row');
+  await tap('tab-portfolio', 'portfolio-review');
+  await shoot('review');
+  await tap('nav-back', 'tab-discover', 'pool-row');
+  await buy('200', '25', '25');
+  await page.clock.fastForward('20:00');
   await shoot('token');
+  await tap('nav-back', 'replay-open', 'replay-kind-young', 'replay-start');
+  await buy('300', '40', '80');
+  for (let step = 0; step < 14; step += 1) await tap('replay-step');
+  await shoot('replay');
+
   await browser.close();
   server.close();
 }

@@ -59,7 +59,9 @@ export async function auditRound(round: ReplayRound): Promise<void> {
     );
     return priceUsd === null ? quoted(atMs - 3000) : priceOf(priceUsd);
   }
-  const momentsMs = new Set(round.trades.map(({ createdAt }) => Date.parse(createdAt)));
+  const momentsMs = new Set(
+    round.trades.flatMap(({ createdAt }) => [Date.parse(createdAt) - 1, Date.parse(createdAt)])
+  );
   for (let atMs = startMs; atMs <= Date.parse(round.endedAt); atMs += candleMs) momentsMs.add(atMs);
 
   let [cash, held, costs, peak, drawdown, holding] = [1_000_000n, 0n, 0n, 1_000_000n, 0n, null];

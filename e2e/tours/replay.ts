@@ -31,7 +31,7 @@ export async function replayTour(
   await expect(app.id('replay-result')).toBeVisible();
   await expect(app.id('price-chart')).toBeVisible();
   await check('debrief');
-  await app.label('Round trip 1').click();
+  await app.tap('trip-row');
   await expect(app.id('trip-result')).toBeVisible();
   await check('trip');
   await app.tap('nav-back', 'replay-past');

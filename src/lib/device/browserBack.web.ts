@@ -3,15 +3,17 @@ import { afterFrame } from '@/lib/delay';
 // The browser's history gets one entry for each open screen or dialog. An entry holds only its depth,
 // and the address never changes, so a reload needs no server and the history tells nothing.
 let layers: { close: () => void }[] = [];
-let isTravelling = false;
+/** The depth that a `go` of the app's own is heading for. Any other move is the user's. */
+let headingFor: number | null = null;
 
 const browserDepth = (): number => (history.state as { depth?: number } | null)?.depth ?? 0;
 
 function matchHistory(): void {
-  if (isTravelling) return;
+  if (headingFor !== null) return;
   while (browserDepth() < layers.length) history.pushState({ depth: browserDepth() + 1 }, '');
-  isTravelling = browserDepth() > layers.length;
-  if (isTravelling) history.go(layers.length - browserDepth());
+  if (browserDepth() === layers.length) return;
+  headingFor = layers.length;
+  history.go(headingFor - browserDepth());
 }
 
 /** Once the screen is drawn, by when a layer that replaces another has done so. */
@@ -20,8 +22,9 @@ function matchSoon(): void {
 }
 
 addEventListener('popstate', () => {
-  if (!isTravelling) for (const { close } of layers.slice(browserDepth()).reverse()) close();
-  isTravelling = false;
+  if (browserDepth() !== headingFor)
+    for (const { close } of layers.slice(browserDepth()).reverse()) close();
+  headingFor = null;
   matchSoon();
 });
 // A reload starts on Discover, wherever the history stood.

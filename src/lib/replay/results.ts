@@ -32,9 +32,9 @@ export async function finishedRound(
   playedAtMs: number
 ): Promise<ReplayRound> {
   const briefs = briefsOf(trades);
-  // Equity is read before the first trade can be made, at each candle's close, and at each trade.
+  // Equity is read at each candle's close, and on either side of each trade.
   const closesMs = Array.from({ length: round.step + 1 }, (_, step) => playheadMs(round, step));
-  const momentsMs = [playheadMs(round, 0) - 1, ...closesMs, ...briefs.map(({ atMs }) => atMs)];
+  const momentsMs = [...closesMs, ...briefs.flatMap(({ atMs }) => [atMs - 1, atMs])];
   const { points } = await equityCurve(
     tripsOf(briefs),
     [...new Set(momentsMs)].sort((a, b) => a - b),

@@ -1,10 +1,10 @@
-import { priceText, quantityText, signedUsdText, usdText } from '@/lib/money/display';
+import { priceText, rowQuantityText, signedUsdText, usdText } from '@/lib/money/display';
 import { shortSymbolText } from '@/lib/text/symbol';
 import { exitFillText } from '@/lib/trading/exitWords';
 import type { Trade } from '@/types/records';
 
 export function fillWords(trade: Trade): { title: string; detail: string } {
-  const tokens = `${quantityText(trade.qty)} ${shortSymbolText(trade)}`;
+  const tokens = `${rowQuantityText(trade.qty)} ${shortSymbolText(trade)}`;
   const at = `at ${priceText(trade.effectivePriceUsd)}`;
   if (trade.realizedPnlCents === null) {
     return {

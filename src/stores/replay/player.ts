@@ -23,6 +23,7 @@ export interface Player {
 }
 
 export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) => void): Player {
+  const { toasts } = round.simulator;
   const { step, finished } = round.opened;
   const store = createStore<PlayerState>(() => ({
     step,
@@ -57,6 +58,8 @@ export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) =>
   }
 
   function play(): void {
+    // A toast lies over the price, which is about to move.
+    toasts.dismiss();
     clearInterval(timer);
     timer = setInterval(() => void beat(), 1000 / store.getState().speed);
     store.setState({ isPlaying: true });
@@ -64,6 +67,7 @@ export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) =>
 
   function pausedFor(command: () => Promise<Played>): Promise<void> {
     pause();
+    toasts.dismiss();
     return command().then(show);
   }
 

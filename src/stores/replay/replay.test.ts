@@ -126,6 +126,19 @@ test('the last candle ends the round, where holding throughout equals holding th
   ]);
 });
 
+test('a sell at the top falls from the equity that was on screen, by its costs', async () => {
+  for (let seed = 1; ; seed += 1) {
+    const { round } = await begin('fresh', seed);
+    const bought = valueOf(await placeOrder(round, { spendCents: 100_000 }));
+    valueOf(await round.advance());
+    const { trades, drawdownCents } = valueOf(await round.finish()).finished;
+    const sold = trades.at(-1);
+    if (sold.realizedPnlCents <= 0) continue;
+    const shownCents = Math.round(Number(bought.qty) * Number(sold.quotePriceUsd) * 100);
+    return expect(drawdownCents).toBe(shownCents - sold.netCents);
+  }
+});
+
 test('a finish that fails at any write counts once, at the next opening', async () => {
   for (let failAt = 0, hasFailed = true; hasFailed; failAt += 1) {
     const { app, disk, round } = await begin();

@@ -23,7 +23,7 @@ export function ReplayRow({ testID = 'replay-open' }: { testID?: string }): Reac
         Replay
       </AppText>
       <AppText variant="caption" numberOfLines={1} style={layout.fill}>
-        A day of trading in 3 minutes
+        Hours of trading in 3 minutes
       </AppText>
       <Icon name="chevron-right" size={16} tone="mint" />
     </Tap>

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,6 +21,7 @@ import { Scroller } from '@/ui/shared/components/Scroller';
 import { SourceTag } from '@/ui/shared/connected/SourceTag';
 import { layout } from '@/ui/shared/styles/layout';
 import type { ReplayRound } from '@/types/replay';
+import { TripRow } from '@/ui/screens/review/components/TripRow';
 
 /** Candles before the start, which hold a buy made before the first step. */
 const LEAD_IN = 6;
@@ -33,7 +33,6 @@ interface Props {
 }
 
 export function DebriefPage({ round, next, onPastRounds }: Props): ReactNode {
-  const navigation = useNavigation();
   const { kind, trades } = round;
   const { name, interval } = ROUND_KINDS[kind];
   const startMs = Date.parse(round.startedAt);
@@ -69,22 +68,16 @@ export function DebriefPage({ round, next, onPastRounds }: Props): ReactNode {
               value={`${durationText(lengthMs)} of ${durationText(playedMs(kind))}`}
             />
           </FactCard>
-          <View>
-            {tripsOf(briefsOf(trades)).map(({ first }, index) => (
-              <OptionRow
-                key={first.id}
-                label={`Round trip ${index + 1}`}
-                onPress={() =>
-                  navigation.navigate('Trip', { token: first.pool, tradeId: first.id })
-                }
-              />
-            ))}
-            <OptionRow
-              testID="replay-past"
-              label="Past rounds, and other kinds"
-              onPress={onPastRounds}
-            />
-          </View>
+        </View>
+        {tripsOf(briefsOf(trades)).map((trip) => (
+          <TripRow key={trip.first.id} trip={trip} />
+        ))}
+        <View style={layout.content}>
+          <OptionRow
+            testID="replay-past"
+            label="Past rounds, and other kinds"
+            onPress={onPastRounds}
+          />
           <AppText variant="caption" tone="muted">
             Holding keeps your first buy to the end of the chart, after the same costs. Sample
             prices have no pattern to find, so one round’s result is mostly luck.
