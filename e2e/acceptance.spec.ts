@@ -69,6 +69,12 @@ test('6. No cached price', async ({ app, page, context }) => {
   await app.startHolding();
   await app.tap('nav-back');
   await page.evaluate((key) => localStorage.removeItem(key), QUOTES_KEY);
+  // A list that shows a held pool has it quoted at once, so no reply may come after the reload.
+  await page.addInitScript(() =>
+    Object.defineProperty(globalThis, 'marketStandIn', {
+      set: (market) => market.setCondition('unreachable'),
+    })
+  );
   await page.reload();
   await expect(app.id('pool-row')).toBeVisible();
   await context.setOffline(true);

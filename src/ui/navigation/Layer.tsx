@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { TapShield } from '@/ui/shared/components/TapShield';
+import { openLayers } from '@/ui/shared/components/openLayers';
 
 interface Props {
   navigation: { goBack(): void };
@@ -12,6 +13,10 @@ interface Props {
 /** Wraps each screen that lies over another. */
 export function Layer({ navigation, children }: Props): ReactNode {
   useBrowserBack(navigation.goBack);
+  useEffect(() => {
+    openLayers.setState((count) => count + 1);
+    return () => openLayers.setState((count) => count - 1);
+  }, []);
   return (
     <>
       {children}

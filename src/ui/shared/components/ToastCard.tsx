@@ -1,24 +1,32 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import type { Toast } from '@/stores/toasts';
 import { AppText } from '@/ui/shared/components/AppText';
 import { keyframes, MovingView } from '@/ui/shared/components/Moving';
 import { styles } from '@/ui/shared/components/styles/ToastCard.styles';
 import { Tap } from '@/ui/shared/components/Tap';
+import { openLayers } from '@/ui/shared/components/openLayers';
 
 const FADE_IN = [keyframes({ from: { opacity: 0 } }), { animationDuration: '150ms' }];
 
 export function ToastCard({ title, detail, isProblem, action }: Toast): ReactNode {
   const { top } = useSafeAreaInsets();
+  const hasChevron = useStore(openLayers, (count) => count > 0);
   const tone = isProblem ? 'warning' : 'text';
   return (
     <MovingView
       motion={FADE_IN}
       testID="toast"
       role="alert"
-      style={[styles.toast, isProblem && styles.problem, { marginTop: top }]}
+      style={[
+        styles.toast,
+        hasChevron && styles.besideChevron,
+        isProblem && styles.problem,
+        { marginTop: top },
+      ]}
     >
       <View style={styles.words}>
         <AppText variant="chip" tone={tone}>

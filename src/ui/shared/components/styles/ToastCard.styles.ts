@@ -6,9 +6,9 @@ import { palette } from '@/ui/shared/styles/palette';
 export const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    // Over the title and beside the back chevron: clear of the keyboard, the position and any notice.
+    // Over the title: clear of the keyboard, the position and any notice.
     top: 2,
-    left: MIN_TOUCH,
+    left: gaps.sm,
     right: gaps.sm,
     minHeight: 52,
     flexDirection: 'row',
@@ -21,6 +21,7 @@ export const styles = StyleSheet.create({
     backgroundColor: palette.teal,
     pointerEvents: 'box-none',
   },
+  besideChevron: { left: MIN_TOUCH },
   words: { flex: 1, paddingVertical: 6, pointerEvents: 'none' },
   problem: { borderColor: palette.rose, backgroundColor: palette.warningFill },
 });
