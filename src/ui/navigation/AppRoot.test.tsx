@@ -1,10 +1,14 @@
+import { act } from '@testing-library/react-native';
+
 import * as display from '@/lib/money/display';
 import { ROOT_KEY } from '@/lib/storage/keys';
+import { done } from '@/types/outcome';
 import {
   byId,
   count,
   launch,
   sees,
+  start,
   startHolding,
   tap,
   tapLabel,
@@ -65,4 +69,16 @@ test('a render error shows a way back', async () => {
   await tapLabel('Back to the start');
   await tap('tab-portfolio');
   expect(byId('portfolio-cash')).toHaveTextContent('$9,900.00');
+});
+
+test('a bug during a save opens the error screen, and the record is as it was', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const app = await start();
+  const unbalanced = (book) =>
+    done({ book: { ...book, portfolio: { ...book.portfolio, cash: 1 } } });
+  await act(() => app.simulator.record.commit('routine', unbalanced));
+  expect([sees('Something went wrong'), sees('Storage may be full')]).toEqual([true, false]);
+  await tapLabel('Back to the start');
+  await tap('tab-portfolio');
+  expect(byId('portfolio-cash')).toHaveTextContent('$10,000.00');
 });
