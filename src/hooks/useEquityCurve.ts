@@ -8,6 +8,7 @@ import { equityChange, type EquityChange } from '@/lib/review/equityChange';
 import { curveMoments } from '@/lib/review/curveMoments';
 import { equityCurve, type Curve } from '@/lib/review/equityCurve';
 import { rangeStartMs, type Range } from '@/lib/review/ranges';
+import { swingMoments } from '@/lib/review/swings';
 import type { Totals } from '@/lib/trading/marks';
 import type { AllTrips } from '@/stores/review';
 
@@ -23,7 +24,8 @@ export interface LiveCurve extends Curve {
 export function useEquityCurve(
   all: Work<AllTrips>,
   range: Range,
-  { equityCents, unpricedCount }: Totals
+  { equityCents, unpricedCount }: Totals,
+  { withSwings = false } = {}
 ): Work<LiveCurve> {
   const { connection, clock, exits } = useSimulator();
   const { pricesAt } = connection.market;
@@ -42,7 +44,11 @@ export function useEquityCurve(
         const untilMs = clock.now();
         // A position must not be drawn past a stop that has already sold it.
         await exits.settle();
-        const moments = curveMoments(history.trips, rangeStartMs(range, untilMs), untilMs);
+        const sinceMs = rangeStartMs(range, untilMs);
+        const swings = withSwings
+          ? await swingMoments(history.trips, [sinceMs, untilMs], connection.market, pace)
+          : [];
+        const moments = curveMoments(history.trips, sinceMs, untilMs, swings);
         const curve = await equityCurve(history.trips, moments, pricesAt, pace);
         const isWhole = history.damagedPages === 0;
         const start = curve.points.find(({ atMs }) => isWhole && atMs === moments[0]);

@@ -14,9 +14,9 @@ export interface TripGroup {
 
 const AGES = [
   { name: 'Under an hour old', underMs: millisecondsInHour },
-  { name: 'An hour to a day old', underMs: millisecondsInDay },
-  { name: 'A day to a month old', underMs: 30 * millisecondsInDay },
-  { name: 'Over a month old', underMs: Infinity },
+  { name: '1 to 24 hours old', underMs: millisecondsInDay },
+  { name: '1 to 30 days old', underMs: 30 * millisecondsInDay },
+  { name: 'Over 30 days old', underMs: Infinity },
 ];
 export const UNKNOWN_AGE = 'Age unknown';
 const [WITH_STOP, WITHOUT_STOP] = ['With a stop', 'Without a stop'];

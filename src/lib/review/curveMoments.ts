@@ -20,7 +20,12 @@ function gridOver(fromMs: number, untilMs: number, maxSteps: number): number[] {
  * The moments of a curve before `untilMs`: its start, a grid, and more around trades while they are
  * few. It starts just before the first trade at the earliest.
  */
-export function curveMoments(trips: readonly Trip[], sinceMs: number, untilMs: number): number[] {
+export function curveMoments(
+  trips: readonly Trip[],
+  sinceMs: number,
+  untilMs: number,
+  swingsMs: readonly number[] = []
+): number[] {
   const firstMs = trips.reduce((least, { first }) => Math.min(least, first.atMs), untilMs);
   const fromMs = Math.max(sinceMs, firstMs - 1);
   const isInside = (atMs: number): boolean => atMs > fromMs && atMs < untilMs;
@@ -35,6 +40,7 @@ export function curveMoments(trips: readonly Trip[], sinceMs: number, untilMs: n
     ...gridOver(fromMs, untilMs, MAX_STEPS),
     ...(traded.length <= MAX_TRADE_MOMENTS ? traded : []),
     ...within,
+    ...swingsMs,
   ];
   return [fromMs, ...new Set(moments.filter(isInside))].sort((a, b) => a - b);
 }

@@ -31,8 +31,9 @@ export async function hindsightOf(
   untilMs: number
 ): Promise<Hindsight> {
   const { first, last, isOpen } = trip;
-  const heldUntilMs = isOpen ? Math.max(first.atMs, untilMs) : last.atMs;
-  const quoted = await priceRange?.(first.pool, first.atMs, Math.min(heldUntilMs, untilMs));
+  // Only a clock set back does this, and part of a span would pass for the whole.
+  if (!isOpen && untilMs < last.atMs) return { range: null, later: [] };
+  const quoted = await priceRange?.(first.pool, first.atMs, isOpen ? untilMs : last.atMs);
   // The entry was priced at the tick before it, which the span leaves out.
   const entryUsd = entries[0]?.trade.quotePriceUsd;
   const range =

@@ -12,6 +12,7 @@ import { equityCurve } from '@/lib/review/equityCurve';
 import { flatteryOf } from '@/lib/review/flattery';
 import { hindsightOf } from '@/lib/review/hindsight';
 import { createPace } from '@/lib/review/pace';
+import { swingMoments } from '@/lib/review/swings';
 import { heldMs, tripsOf } from '@/lib/review/trips';
 import { isoOf } from '@/lib/text/time';
 import { listing, NOW_MS } from '@testing/orders';
@@ -85,6 +86,20 @@ describe('the equity curve', () => {
     expect(drawdownOf(points).fallCents).toBe(5062n);
   });
 
+  test.each([2, 1000])('reaches a trip’s best and worst quote within %d hours', async (hours) => {
+    const untilMs = NOW_MS + hours * HOUR_MS;
+    const market = createSampleMarket(() => untilMs);
+    const { pools } = await createSampleMarket(() => NOW_MS).listPools('base', 'new', 1);
+    for (const pool of pools.slice(0, 4)) {
+      const player = createPlayer();
+      player.buy(pool, 10_000, '0.5', NOW_MS);
+      const swings = await swingMoments(tripsBy(player), [-Infinity, untilMs], market, unpaced);
+      const moments = curveMoments(tripsBy(player), -Infinity, untilMs, swings);
+      const { high, low } = await market.priceRange(pool, NOW_MS + 1, untilMs - 1);
+      expect(await market.pricesAt(pool, moments)).toEqual(expect.arrayContaining([high, low]));
+    }
+  });
+
   test('leaves out a moment with no price, and never values it at $0', async () => {
     const trips = tripsBy(roundTrip());
     const curve = await equityCurve(trips, [NOW_MS - 1, NOW_MS], flat(null));
@@ -140,8 +155,8 @@ test('each breakdown shares out every closed trip and every cent', async () => {
 
 test.each([
   [isoOf(NOW_MS - HOUR_MS + 1), 'Under an hour old'],
-  [isoOf(NOW_MS - HOUR_MS), 'An hour to a day old'],
-  [isoOf(NOW_MS - 720 * HOUR_MS), 'Over a month old'],
+  [isoOf(NOW_MS - HOUR_MS), '1 to 24 hours old'],
+  [isoOf(NOW_MS - 720 * HOUR_MS), 'Over 30 days old'],
   [null, 'Age unknown'],
 ])('a pool launched at %s is "%s" at entry', async (createdAt, name) => {
   const groups = await byPoolAge(tripsBy(roundTrip()), async () => ({ createdAt }));
@@ -163,6 +178,13 @@ test.each([
     range: { low: '0.5', high: '0.7' },
     later: names.map((name) => ({ name, priceUsd: '0.9' })),
   });
+});
+
+test('a trip dated after the present has no best or worst quote yet', async () => {
+  const player = roundTrip();
+  const found = { trip: tripsBy(player)[0], entries: player.entries };
+  const { range } = await hindsightOf(found, { priceRange: async () => null }, NOW_MS - HOUR_MS);
+  expect(range).toBeNull();
 });
 
 describe('a flattered result', () => {

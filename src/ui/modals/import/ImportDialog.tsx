@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function ImportDialog({ file, root, onClose }: Props): ReactNode {
-  const { importer, exporter, toasts, clock } = useSimulator();
+  const { importer, exporter, toasts } = useSimulator();
   const exportFirst = useProgressTask(root ? exporter.record : exporter.raw);
   const { isRunning, percent, result, run } = useWipe(
     (onProgress) => importer.replaceWith(file, onProgress),
@@ -71,7 +71,7 @@ export function ImportDialog({ file, root, onClose }: Props): ReactNode {
       )}
       <RecordCounts here={root} file={{ book: file.book, roundCount: file.rounds.length }} />
       <AppText>
-        {`The file, exported ${momentText(file.exportedAt, clock.now())}, takes the place of all this and of your pack rules. Nothing is merged, and this cannot be undone. `}
+        {`The file, from ${momentText(file.exportedAt)}, replaces all this, your pack rules and any replay in progress. Nothing is merged, and this cannot be undone. `}
         {root
           ? 'The pack and any running pause stay.'
           : 'If you own the pack, Restore purchase brings it back.'}

@@ -18,6 +18,7 @@ import {
   startHolding,
   tap,
   tapRow,
+  type,
 } from '@testing/screenDriver';
 
 const HOUR_MS = 3_600_000;
@@ -56,6 +57,28 @@ test('a realized gain does not hide a loser that is still held', async () => {
   expect(count('trip-row')).toBe(1);
   await tap('trip-row');
   expect(byId('trip-result')).toHaveTextContent('+$17.04');
+});
+
+test('the drawdown counts a peak of seconds in a position held for months', async () => {
+  const app = await startHolding();
+  await quote(app, '1.5');
+  await quote(app, '0.5');
+  await tap('nav-back');
+  jest.setSystemTime(Date.now() + 20 * WEEK_MS);
+  await openReview();
+  expect(byId('review-drawdown')).toHaveTextContent('$197.53');
+});
+
+test('a trip that a stop ended shows the level and the fill', async () => {
+  const app = await start();
+  await tap('pool-row', 'token-buy', 'ticket-exits', 'ticket-verified');
+  await type('ticket-amount', '100');
+  await type('exit-stop', '20');
+  await tap('ticket-confirm');
+  await quote(app, '0.02');
+  await tap('token-trip');
+  expect(byId('trip-ending')).toHaveTextContent('Stop at $0.40');
+  expect(byId('trip-fill')).toHaveTextContent('$0.0198');
 });
 
 test('a trip opens so far while held, from the sell that closes it, and from any trade', async () => {

@@ -38,7 +38,7 @@ test('a record that was traded, exported and erased comes back by import', async
   await tap('tab-settings', 'settings-import');
   expect(byId('import-here')).toHaveTextContent(/0 trades/);
   expect(byId('import-file')).toHaveTextContent(/2 trades/);
-  expect(app.trades()).toEqual([]);
+  expect([app.trades(), sees('any replay in progress')]).toEqual([[], true]);
   await tap('dialog-confirm');
   expect(byId('toast')).toHaveTextContent(/Record imported/);
   expect(app.trades()).toEqual(trades);

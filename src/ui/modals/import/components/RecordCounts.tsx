@@ -15,8 +15,8 @@ const linesOf = ({ book, roundCount }: Counted): string[] => [
   countText(Object.keys(book.positions).length, 'position'),
   countText(book.counts.trades, 'trade'),
   countText(book.counts.notes, 'note'),
-  `${countText(Object.keys(book.watchlist).length, 'token')} starred`,
-  countText(roundCount, 'replay'),
+  countText(Object.keys(book.watchlist).length, 'watchlist item'),
+  countText(roundCount, 'replay round'),
 ];
 
 /** The record on this device beside the one in the file. */

@@ -11,7 +11,7 @@ export function portfolioLines({ book, roundCount }: Root): string[] {
   const { portfolio, positions, counts } = book;
   return [
     `${countText(Object.keys(positions).length, 'position')}, ${countText(counts.trades, 'trade')} and ${countText(counts.notes, 'note')}`,
-    `${countText(roundCount, 'replay round')}, and any that is in progress`,
+    `${countText(roundCount, 'replay round')}, and any round in progress`,
     `Your cash of ${usdText(portfolio.cash)}, realized P&L, past pauses and cap hits`,
   ];
 }

@@ -16,7 +16,7 @@ interface Props<Figures> {
   testID: string;
 }
 
-const [THIS_WEEK, LAST_WEEK] = ['Last 7 days', '7 before'];
+const [THIS_WEEK, LAST_WEEK] = ['Last 7 days', 'Previous 7'];
 
 export function WeekTable<Figures>({ title, figures, weeks, testID }: Props<Figures>): ReactNode {
   return (

@@ -39,7 +39,7 @@ export function Statements({ range, all, totals }: Props): ReactNode {
   const { realizedPnl } = useBook(({ portfolio }) => portfolio);
   const isClockChanged = useBook(({ clockChanges }) => clockChanges > 0);
   const marked = useTotals();
-  const curve = useEquityCurve(all, range, marked);
+  const curve = useEquityCurve(all, range, marked, { withSwings: true });
   const changeCents = useEquityChange(curve, range, marked)?.changeCents;
   const damagedPages = all.result?.damagedPages ?? 0;
   // The book has the whole record's result, so that needs no history.

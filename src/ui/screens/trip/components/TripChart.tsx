@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useSimulator } from '@/hooks/useSimulator';
 import { intervalFor } from '@/lib/chart/intervalChoice';
 import type { TripWithEntries } from '@/lib/review/tripEntries';
+import { ChartMessage } from '@/ui/chart/ChartStatus';
 import { PoolChart } from '@/ui/chart/PoolChart';
 
 const MIN_MARGIN_MS = 15 * millisecondsInMinute;
@@ -19,8 +20,8 @@ export function TripChart({ found: { trip, entries } }: { found: TripWithEntries
   const marginMs = Math.max(MIN_MARGIN_MS, Math.round((endMs - first.atMs) * MARGIN_SHARE));
   const earliestMs = first.atMs - marginMs;
   const untilMs = Math.min(endMs + marginMs, shownAtMs);
-  // A trip is dated after the present only where the clock was set back.
-  if (untilMs <= earliestMs) return null;
+  if (untilMs <= earliestMs)
+    return <ChartMessage text="This device’s clock is behind this trip, so it has no chart yet." />;
   return (
     <PoolChart
       pool={first.pool}

@@ -2,12 +2,12 @@ import { useMemo, type ReactNode } from 'react';
 
 import { useTicking } from '@/hooks/useLive';
 import { useKnownPrice } from '@/hooks/useQuote';
-import { NO_FIGURE, signedUsdText, usdText } from '@/lib/money/display';
+import { NO_FIGURE, priceText, signedUsdText, usdText } from '@/lib/money/display';
 import { costsOf } from '@/lib/review/costs';
 import type { TripWithEntries } from '@/lib/review/tripEntries';
 import { heldMs } from '@/lib/review/trips';
 import { durationText } from '@/lib/text/time';
-import { exitFillText, exitsText } from '@/lib/trading/exitWords';
+import { EXIT_NAMES, exitsText } from '@/lib/trading/exitWords';
 import { markOf, unrealizedText } from '@/lib/trading/marks';
 import type { Holding } from '@/types/book';
 import type { Trade } from '@/types/records';
@@ -37,8 +37,20 @@ export function HeldFacts({ holding }: { holding: Holding }): ReactNode {
   );
 }
 
-const endingOf = (trade: Trade): string =>
-  exitFillText(trade) ?? (trade.usedLastKnown ? 'Sold at the last known price' : 'Sold by hand');
+function EndingFacts({ closing }: { closing: Trade }): ReactNode {
+  const { trigger, levelUsd = null, effectivePriceUsd, usedLastKnown } = closing;
+  if (trigger === 'manual') {
+    const ending = usedLastKnown ? 'Sold at the last known price' : 'Sold by hand';
+    return <FactRow label="Ended" testID="trip-ending" value={ending} />;
+  }
+  const ending = `${EXIT_NAMES[trigger]} at ${priceText(levelUsd)}`;
+  return (
+    <>
+      <FactRow label="Ended" testID="trip-ending" value={ending} />
+      <FactRow label="Filled at" testID="trip-fill" value={priceText(effectivePriceUsd)} />
+    </>
+  );
+}
 
 export function TripFacts({ found: { trip, entries } }: { found: TripWithEntries }): ReactNode {
   const { totalCents } = useMemo(() => costsOf(trip.trades), [trip]);
@@ -48,7 +60,7 @@ export function TripFacts({ found: { trip, entries } }: { found: TripWithEntries
     <>
       {closing && (
         <>
-          <FactRow label="Ended" testID="trip-ending" value={endingOf(closing)} />
+          <EndingFacts closing={closing} />
           <FactRow label="Held for" value={durationText(heldMs(trip))} />
         </>
       )}
