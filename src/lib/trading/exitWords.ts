@@ -15,9 +15,9 @@ export function exitsText(exits: ExitLevels | null): string | null {
   return parts.filter(Boolean).join(' · ') || null;
 }
 
-/** "Stop $0.40, filled at $0.0198", which shows a gap. Null for a manual trade. */
+/** "Stop $0.40, filled at $0.0198 after slippage", which shows a gap. Null for a manual trade. */
 export function exitFillText({ trigger, levelUsd, effectivePriceUsd }: Trade): string | null {
   if (trigger === 'manual') return null;
   const level = `${EXIT_NAMES[trigger]} ${priceText(levelUsd ?? null)}`;
-  return `${level}, filled at ${priceText(effectivePriceUsd)}`;
+  return `${level}, filled at ${priceText(effectivePriceUsd)} after slippage`;
 }

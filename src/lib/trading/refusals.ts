@@ -49,6 +49,9 @@ export const NOT_SAVED: Required<Pick<RefusalWords, 'title' | 'detail'>> = {
 
 const amount = (title: string): RefusalWords => ({ title, aboutAmount: true });
 
+export const capReachedText = (roomCents: number): string =>
+  `Cap reached: ${briefUsdText(roomCents)} left`;
+
 export function refusalWords(refusal: Refusal): RefusalWords {
   switch (refusal.reason) {
     case 'paused':
@@ -75,7 +78,7 @@ export function refusalWords(refusal: Refusal): RefusalWords {
         detail: 'Sell one to open another.',
       };
     case 'cap-reached':
-      return amount(`Cap reached: ${briefUsdText(refusal.roomCents)} left`);
+      return amount(capReachedText(refusal.roomCents));
     case 'notes':
       return { title: 'Finish your notes to buy' };
     case 'price-moved': {

@@ -103,6 +103,7 @@ test('Max at a full cap names the cap, and focuses the field once it has unlocke
   await buy('100');
   await fillBuy('1');
   await tap('ticket-preset-max');
+  expect(alerts()).toEqual(['Cap reached: $0 left']);
   const lockedAtFocus = [];
   jest.spyOn(TextInput.prototype, 'focus').mockImplementation(function focus() {
     lockedAtFocus.push([this.props.testID, this.props.readOnly]);

@@ -11,7 +11,8 @@ export function ChipRow<Key extends string>({
   options,
   chosen,
   onChoose,
-}: ChoiceProps<Key>): ReactNode {
+  isTight = false,
+}: ChoiceProps<Key> & { isTight?: boolean }): ReactNode {
   return (
     <View role="radiogroup" aria-label={label}>
       <FlatList
@@ -19,7 +20,7 @@ export function ChipRow<Key extends string>({
         showsHorizontalScrollIndicator={false}
         initialNumToRender={6}
         windowSize={3}
-        contentContainerStyle={styles.row}
+        contentContainerStyle={[styles.row, isTight && styles.tightRow]}
         data={options}
         renderItem={({ item: { key, text, testID } }) => (
           <Tap
@@ -29,7 +30,9 @@ export function ChipRow<Key extends string>({
             aria-checked={key === chosen}
             onPress={() => onChoose(key)}
           >
-            <View style={[styles.chip, key === chosen && styles.chosen]}>
+            <View
+              style={[styles.chip, isTight && styles.tightChip, key === chosen && styles.chosen]}
+            >
               <AppText variant="chip" tone={key === chosen ? 'page' : 'muted'}>
                 {text}
               </AppText>

@@ -24,7 +24,7 @@ export function FormField<Fields extends FieldValues, Values>({
           value={value}
           onChangeText={onChange}
           onBlur={onBlur}
-          error={error?.message}
+          error={error?.message ?? rest.error}
         />
       )}
     />

@@ -4,6 +4,7 @@ import { MIN_BUY_CENTS } from '@/constants/limits';
 import type { TicketFacts } from '@/hooks/useTicketFacts';
 import type { TicketForm } from '@/hooks/useTicketForm';
 import { briefUsdText, plainUsd, usdText } from '@/lib/money/display';
+import { capReachedText } from '@/lib/trading/refusals';
 import { Presets } from '@/ui/modals/shared/Presets';
 import { FormField } from '@/ui/shared/components/FormField';
 
@@ -31,6 +32,7 @@ export const AmountInput = memo(function AmountInput(props: Props): ReactNode {
     (text: string) => form.setValue('amount', text, { shouldValidate: true }),
     [form]
   );
+  const isCapFull = roomCents !== null && roomCents < MIN_BUY_CENTS;
   const room = roomCents === null ? '' : ` · ${briefUsdText(roomCents)} left under your cap`;
   return (
     <>
@@ -43,6 +45,7 @@ export const AmountInput = memo(function AmountInput(props: Props): ReactNode {
         placeholder="0.00"
         inputMode="decimal"
         readOnly={isLocked}
+        error={isCapFull && typed !== '' ? capReachedText(roomCents) : undefined}
       />
       <Presets
         label="Amounts"

@@ -29,7 +29,6 @@ export function SortChips({
     return (
       <SmallChip
         key={by}
-        repeats
         testID={`sort-${by}`}
         text={way ? `${text} ${way.arrow}` : text}
         label={way ? `Sorted by ${text}, ${way.words}` : `Sort by ${text}`}

@@ -19,7 +19,7 @@ export const ChartPanel = memo(function ChartPanel({ pool }: { pool: PoolRef }):
   const room = useWindowDimensions().height - top - bottom - AROUND;
   return (
     <>
-      <ChipRow label="Chart interval" options={CHIPS} chosen={interval} onChoose={choose} />
+      <ChipRow isTight label="Chart interval" options={CHIPS} chosen={interval} onChoose={choose} />
       <View style={{ height: Math.min(HEIGHT.max, Math.max(HEIGHT.min, room)) }}>
         <PoolChart pool={pool} interval={interval} />
       </View>

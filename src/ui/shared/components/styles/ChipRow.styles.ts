@@ -13,5 +13,8 @@ export const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: palette.hairline,
   },
+  // Six short chips then fit the narrowest phone.
+  tightRow: { gap: gaps.xs },
+  tightChip: { paddingHorizontal: 6 },
   chosen: { backgroundColor: palette.mint },
 });
