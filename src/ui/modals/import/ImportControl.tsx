@@ -11,13 +11,9 @@ export function ImportControl({ root }: { root: Root | null }): ReactNode {
   const { percent, checked, choose, dismiss } = useFileChoice();
   return (
     <>
-      {/* Above the row, as the space under it may be off screen. */}
+      {/* Above the row and under a one-line title, as the space below may be off screen. */}
       {checked?.ok === false && (
-        <Notice
-          kind="problem"
-          title="That file cannot be imported, so nothing changed"
-          detail={checked.refusal}
-        />
+        <Notice kind="problem" title="That file was not imported" detail={checked.refusal} />
       )}
       <OptionRow
         testID="settings-import"
