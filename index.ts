@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-// Steps back over the history that a reload left behind.
+// Hears Back from the start, since a reload leaves entries in the history.
 import '@/lib/device/browserBack';
 
 import { App } from './App';
