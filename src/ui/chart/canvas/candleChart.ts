@@ -116,7 +116,9 @@ export function createCandleChart(
         shiftMs = originMs ?? new Date(startOf(drawn.bars.length)).getTimezoneOffset() * 60_000;
         clearPick();
       }
-      series.priceScale().applyOptions({ mode: PriceScaleMode[isLog ? 'Logarithmic' : 'Normal'] });
+      // Any option that is applied lays the whole chart out again.
+      const mode = PriceScaleMode[isLog ? 'Logarithmic' : 'Normal'];
+      if (series.priceScale().options().mode !== mode) series.priceScale().applyOptions({ mode });
       if (changedSlot === null) series.setData(drawn.bars.map(itemOf));
       else
         drawn.bars

@@ -29,7 +29,8 @@ export function createFramer(host: HTMLElement, timeScale: ITimeScaleApi<Time>):
     if (isMovedByUser && !isNewInterval) return;
     const fitting = (host.clientWidth - PRICE_AXIS_WIDTH - RIGHT_ROOM) / barCount;
     const barSpacing = Math.min(CANDLE_WIDTH.widest, Math.max(CANDLE_WIDTH.usual, fitting));
+    const isSame = !isNewInterval && barSpacing === framed.barSpacing;
     framed = { barCount, barSpacing, rightOffset: RIGHT_ROOM / barSpacing };
-    timeScale.applyOptions({ barSpacing, rightOffset: framed.rightOffset });
+    if (!isSame) timeScale.applyOptions({ barSpacing, rightOffset: framed.rightOffset });
   };
 }

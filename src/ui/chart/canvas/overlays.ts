@@ -25,14 +25,20 @@ export type DrawOverlays = (drawing: Drawing, unit: number, timeOf: (slot: numbe
 export function createOverlays(series: ISeriesApi<'Candlestick'>): DrawOverlays {
   const markers = createSeriesMarkers(series, [], { zOrder: 'top' });
   let lines: IPriceLine[] = [];
+  let drawnKey = '';
 
   return ({ marks, levels }, unit, timeOf) => {
+    // Most redraws only add a candle.
+    const key = JSON.stringify([marks, levels, unit, timeOf(0), timeOf(1)]);
+    if (key === drawnKey) return;
+    drawnKey = key;
+
     const labelled = new Set<string>();
     markers.setMarkers(
       marks.map(({ slot, side, label, price }): SeriesMarker<Time> => {
-        const key = `${slot} ${side}`;
-        const text = marks.length > MAX_LABELLED_MARKS || labelled.has(key) ? '' : label;
-        labelled.add(key);
+        const place = `${slot} ${side}`;
+        const text = marks.length > MAX_LABELLED_MARKS || labelled.has(place) ? '' : label;
+        labelled.add(place);
         return { ...ARROWS[side], time: timeOf(slot), price: price / unit, text };
       })
     );

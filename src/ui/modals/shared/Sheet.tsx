@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, type ReactNode, type Ref } from 'react';
+import { memo, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -53,8 +53,11 @@ export function Sheet(props: Props): ReactNode {
   const { goBack } = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const { toasts } = useSimulator();
-  // An earlier toast would cover the header.
-  useEffect(() => toasts.dismiss(), [toasts]);
+  // A toast would cover the header, and on iOS lie under the sheet.
+  useLayoutEffect(() => {
+    toasts.dismiss();
+    return toasts.hold();
+  }, [toasts]);
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -65,6 +65,15 @@ test('finishing early sells, debriefs, counts, and leads to the next round', asy
   expect(byId('replay-total')).toHaveTextContent('-$24.69');
 });
 
+test('the portfolio’s toast waits until the round is left', async () => {
+  const app = await startRound();
+  act(() => app.simulator.toasts.show({ title: 'Your stop sold 5 FROG' }));
+  await pass(10_000);
+  expect(count('toast')).toBe(0);
+  await tap('nav-back');
+  expect(sees('Your stop sold 5 FROG')).toBe(true);
+});
+
 test('a round that cannot be read is dropped with a message', async () => {
   const app = await start();
   app.device.disk.values.set(sideKey(app.book().generation, 'round'), '{');

@@ -26,8 +26,8 @@ export function RoundScreen({ navigation }: StackProps<'Round'>): ReactNode {
   useEffect(() => {
     const stops: (() => void)[] = [];
     let isShown = true;
-    function tell({ reason }: { reason: keyof typeof PROBLEMS }): void {
-      if (PROBLEMS[reason]) host.toasts.show({ ...PROBLEMS[reason], isProblem: true });
+    function tell({ reason }: { reason: keyof typeof PROBLEMS }, { toasts } = host): void {
+      if (PROBLEMS[reason]) toasts.show({ ...PROBLEMS[reason], isProblem: true });
     }
     void openRound(host).then((opened) => {
       if (!isShown) return;
@@ -39,8 +39,9 @@ export function RoundScreen({ navigation }: StackProps<'Round'>): ReactNode {
       if (round.opened.finished)
         return navigation.replace('Debrief', { round: round.opened.finished });
       const player = createPlayer(round, (refusal) => {
+        if (refusal.reason === 'not-saved') return tell(refusal, round.simulator);
         tell(refusal);
-        if (isShown && refusal.reason === 'superseded') navigation.popToTop();
+        if (isShown) navigation.popToTop();
       });
       stops.push(
         player.pause,

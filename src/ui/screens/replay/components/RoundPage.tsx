@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useHolding } from '@/hooks/useHolding';
 import { useSimulator } from '@/hooks/useSimulator';
-import { ROUND_KINDS } from '@/lib/replay/kinds';
+import { playedMs, ROUND_KINDS } from '@/lib/replay/kinds';
 import { symbolText } from '@/lib/text/symbol';
 import type { Player } from '@/stores/replay/player';
 import type { Round } from '@/stores/replay/round';
@@ -29,7 +29,7 @@ const TALL_WINDOW = 660;
 
 /** The token page, fitted to one screen above a time bar. */
 export function RoundPage({ round, player }: { round: Round; player: Player }): ReactNode {
-  const { pool, kind } = round;
+  const { pool, kind, startMs } = round;
   const { quotes } = useSimulator();
   const { name, interval } = ROUND_KINDS[kind];
   const holding = useHolding(pool);
@@ -49,7 +49,7 @@ export function RoundPage({ round, player }: { round: Round; player: Player }): 
       title={symbolText(pool)}
       subtitle={subtitle}
       isPushed
-      accessory={<HeadPrice pool={pool} />}
+      accessory={<HeadPrice pool={pool} isStill />}
     >
       <Scroller contentContainerStyle={styles.content}>
         <View style={layout.gutter}>
@@ -58,7 +58,7 @@ export function RoundPage({ round, player }: { round: Round; player: Player }): 
         {isTall && <StatStrip pool={pool} />}
         <CollapseNotice pool={pool} />
         <View style={styles.chart}>
-          <PoolChart pool={pool} interval={interval} />
+          <PoolChart pool={pool} interval={interval} earliestMs={startMs - playedMs(kind)} />
         </View>
         <View style={styles.position}>
           {holding ? (

@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider, useQueryClient } from '@tanstack/reac
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useSaveBug } from '@/hooks/useSaveBug';
-import { SimulatorContext } from '@/hooks/useSimulator';
+import { SimulatorContext, useSimulator } from '@/hooks/useSimulator';
 import type { Simulator } from '@/stores/simulator';
 import { Stack, STACK_OPTIONS, TRADING_SCREENS } from '@/ui/navigation/tradingScreens';
 import { ToastHost } from '@/ui/shared/connected/ToastHost';
@@ -22,6 +22,9 @@ function SaveBugs(): ReactNode {
 export function RoundStack({ simulator, children }: Props): ReactNode {
   const defaultOptions = useQueryClient().getDefaultOptions();
   const [client] = useState(() => new QueryClient({ defaultOptions }));
+  // The portfolio's news would read as the round's, so it waits.
+  const { toasts } = useSimulator();
+  useEffect(() => toasts.hold(), [toasts]);
   useEffect(() => () => client.clear(), [client]);
   return (
     <SimulatorContext value={simulator}>

@@ -27,7 +27,13 @@ function Footnote({ pool }: { pool: PoolRef }): ReactNode {
   );
 }
 
-export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): ReactNode {
+interface Props {
+  pool: PoolRef;
+  /** For a price that changes too often for a flash to mean anything. */
+  isStill?: boolean;
+}
+
+export const HeadPrice = memo(function HeadPrice({ pool, isStill }: Props): ReactNode {
   const priceUsd = useKnownPrice(pool);
   const price = priceText(priceUsd);
   const room = useContentWidth() * WIDTH_SHARE;
@@ -35,7 +41,7 @@ export const HeadPrice = memo(function HeadPrice({ pool }: { pool: PoolRef }): R
     <View style={[styles.block, { maxWidth: room }]}>
       <FlashText
         testID="token-price"
-        level={priceUsd === null ? null : Number(priceUsd)}
+        level={priceUsd === null || isStill ? null : Number(priceUsd)}
         fadeMs={600}
         style={[styles.figure, fitted(price, room, 18)]}
       >
