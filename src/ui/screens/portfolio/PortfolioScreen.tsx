@@ -8,6 +8,7 @@ import { HoldingRow } from '@/ui/screens/portfolio/components/HoldingRow';
 import { PortfolioHead } from '@/ui/screens/portfolio/components/PortfolioHead';
 import { RecordLinks } from '@/ui/screens/portfolio/components/RecordLinks';
 import { styles } from '@/ui/screens/portfolio/styles/PortfolioScreen.styles';
+import { Deferred } from '@/ui/shared/components/Deferred';
 import { DiscoverPrompt } from '@/ui/shared/components/DiscoverPrompt';
 import { ListTools } from '@/ui/shared/components/ListTools';
 import { Page } from '@/ui/shared/components/Page';
@@ -16,7 +17,9 @@ import { ReplayRow } from '@/ui/shared/connected/ReplayRow';
 
 const REPLAY = (
   <View style={styles.replay}>
-    <ReplayRow testID="portfolio-replay" />
+    <Deferred>
+      <ReplayRow testID="portfolio-replay" />
+    </Deferred>
   </View>
 );
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import type { Toast } from '@/stores/toasts';
 import { AppText } from '@/ui/shared/components/AppText';
 import { keyframes, MovingView } from '@/ui/shared/components/Moving';
@@ -14,7 +15,7 @@ const FADE_IN = [keyframes({ from: { opacity: 0 } }), { animationDuration: '150m
 
 export function ToastCard({ title, detail, isProblem, action }: Toast): ReactNode {
   const { top } = useSafeAreaInsets();
-  const hasChevron = useStore(openLayers, (count) => count > 0);
+  const hasChevron = useAfterFrame(useStore(openLayers, (count) => count > 0));
   const tone = isProblem ? 'warning' : 'text';
   return (
     <MovingView

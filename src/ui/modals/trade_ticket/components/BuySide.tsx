@@ -13,11 +13,11 @@ import type { PoolRef } from '@/types/market';
 import { TermsLine } from '@/ui/modals/shared/TermsLine';
 import { AmountInput } from '@/ui/modals/trade_ticket/components/AmountInput';
 import { BuyDetails } from '@/ui/modals/trade_ticket/components/BuyDetails';
-import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
 import { ExitsFold } from '@/ui/modals/trade_ticket/components/ExitsFold';
 import { LeadFact } from '@/ui/modals/trade_ticket/components/LeadFact';
 import { NoteInputs } from '@/ui/modals/trade_ticket/components/NoteInputs';
 import { ThinPoolLine } from '@/ui/modals/trade_ticket/components/ThinPoolLine';
+import { Deferred } from '@/ui/shared/components/Deferred';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
 

@@ -8,10 +8,10 @@ import { NO_FIGURE, quantityText, signedUsdText, usdText } from '@/lib/money/dis
 import { leavesDust } from '@/lib/trading/pricing';
 import type { Holding } from '@/types/book';
 import { Presets } from '@/ui/modals/shared/Presets';
-import { Deferred } from '@/ui/modals/trade_ticket/components/Deferred';
 import { LeadFact } from '@/ui/modals/trade_ticket/components/LeadFact';
 import { SellDetails } from '@/ui/modals/trade_ticket/components/SellDetails';
 import { ThinPoolLine } from '@/ui/modals/trade_ticket/components/ThinPoolLine';
+import { Deferred } from '@/ui/shared/components/Deferred';
 import { FactCard } from '@/ui/shared/components/FactCard';
 import { FactRow } from '@/ui/shared/components/FactRow';
 import { Field } from '@/ui/shared/components/Field';

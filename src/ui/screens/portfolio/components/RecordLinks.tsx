@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { styles } from '@/ui/screens/portfolio/styles/RecordLinks.styles';
 import { AppText } from '@/ui/shared/components/AppText';
+import { Deferred } from '@/ui/shared/components/Deferred';
 import { Icon } from '@/ui/shared/components/Icon';
 import { Tap } from '@/ui/shared/components/Tap';
 
@@ -18,14 +19,16 @@ export function RecordLinks(): ReactNode {
   const navigation = useNavigation();
   return (
     <View style={styles.links}>
-      {LINKS.map(({ route, icon, ...rest }) => (
-        <Tap key={route} {...rest} onPress={() => navigation.navigate(route)} style={styles.link}>
-          <Icon name={icon} size={14} tone="mint" />
-          <AppText variant="chip" maxFontSizeMultiplier={1.6}>
-            {route}
-          </AppText>
-        </Tap>
-      ))}
+      <Deferred>
+        {LINKS.map(({ route, icon, ...rest }) => (
+          <Tap key={route} {...rest} onPress={() => navigation.navigate(route)} style={styles.link}>
+            <Icon name={icon} size={14} tone="mint" />
+            <AppText variant="chip" maxFontSizeMultiplier={1.6}>
+              {route}
+            </AppText>
+          </Tap>
+        ))}
+      </Deferred>
     </View>
   );
 }

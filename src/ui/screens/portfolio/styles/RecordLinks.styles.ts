@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps } from '@/ui/shared/styles/gaps';
+import { gaps, MIN_TOUCH } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
 
 export const styles = StyleSheet.create({
   links: {
+    minHeight: MIN_TOUCH + 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     paddingHorizontal: gaps.sm,
