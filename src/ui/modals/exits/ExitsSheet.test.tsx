@@ -108,6 +108,8 @@ test.each([
   await pass(TICKET_POLL_MS);
   expect(sees('An exit has just changed this position')).toBe(true);
   expect(byId('ticket-confirm')).toBeDisabled();
+  expect(count('toast')).toBe(0);
+  await tap('ticket-close');
   expect(byId('toast')).toHaveTextContent(/Your target sold.*Target \$0.75, filled at \$0.792/);
 });
 
