@@ -28,7 +28,9 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   const { pool, interval, earliestMs, untilMs } = request;
   const simulator = useSimulator();
   const client = useQueryClient();
-  const quote = useLastKnownQuote(pool, (held) => (untilMs === undefined ? held : undefined));
+  const quote = useLastKnownQuote(pool, (held) => (untilMs === undefined ? held : undefined), {
+    isLate: true,
+  });
   const stepMs = INTERVAL_MS[interval];
   const toMs = untilMs ?? (quote && Date.parse(quote.fetchedAt));
   const launchMs = quote?.createdAt ? Date.parse(quote.createdAt) : 0;
@@ -38,7 +40,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     untilMs === undefined ? wantedSpan(whole, held, view) : whole;
 
   const queryKey = ['candles', poolKey(pool), interval, earliestMs, untilMs];
-  const { data, isError, errorUpdateCount, isFetching, isPlaceholderData, refetch } = useQuery({
+  const query = useQuery({
     queryKey,
     async queryFn({ signal }) {
       // The price, or a trade's toast, is drawn first.
@@ -58,6 +60,8 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     gcTime: millisecondsInMinute,
   });
 
+  // Reading a field subscribes to it, so `isFetching` is read only after a failure.
+  const { data, isError, errorUpdateCount, isPlaceholderData, refetch } = query;
   const loaded = isPlaceholderData ? undefined : data;
   // A first load that is tried again is no longer an error to the library.
   const hasFailed = loaded ? isError || loaded.fault !== null : errorUpdateCount > 0;
@@ -77,7 +81,11 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
   return {
     series,
     status:
-      toMs === undefined ? 'no-quote' : hasFailed && (series || !isFetching) ? 'failed' : 'live',
+      toMs === undefined
+        ? 'no-quote'
+        : hasFailed && (series || !query.isFetching)
+          ? 'failed'
+          : 'live',
     retry: refetch,
   };
 }

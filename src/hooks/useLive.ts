@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useSimulator } from '@/hooks/useSimulator';
 import { assert } from '@/lib/assert';
+import { afterFrame } from '@/lib/delay';
 import type { Root } from '@/lib/storage/format';
 import type { Simulator } from '@/stores/simulator';
 import type { Book } from '@/types/book';
@@ -12,23 +13,26 @@ export type Feed = 'record' | 'quotes' | 'connection' | 'clock';
 
 /**
  * Reads from the stores, and redraws when the result changes, compared shallowly. A hidden screen
- * hears nothing, and catches up when it is shown. `feeds` must be a constant.
+ * hears nothing, and catches up when it is shown. `feeds` must be a constant. With `isLate`, a
+ * change is heard once the rest of the screen has drawn it.
  */
 export function useLive<Value>(
   feeds: readonly Feed[],
-  read: (simulator: Simulator) => Value
+  read: (simulator: Simulator) => Value,
+  { isLate = false } = {}
 ): Value {
   const simulator = useSimulator();
   const navigation = useNavigation();
   const select = useShallow(read);
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const ifShown = (): void => void (navigation.isFocused() && onChange());
+      const hear = isLate ? () => afterFrame().then(onChange) : onChange;
+      const ifShown = (): void => void (navigation.isFocused() && hear());
       const stops = feeds.map((feed) => simulator[feed].store.subscribe(ifShown));
       stops.push(navigation.addListener('focus', onChange));
       return () => stops.forEach((stop) => stop());
     },
-    [feeds, navigation, simulator]
+    [feeds, isLate, navigation, simulator]
   );
   return useSyncExternalStore(subscribe, () => select(simulator));
 }

@@ -22,9 +22,14 @@ export function useBadge(pool: PoolRef): { status: QuoteStatus; text: string } {
 
 export function useLastKnownQuote<Value>(
   pool: PoolRef,
-  select: (held: LastKnownQuote | undefined) => Value
+  select: (held: LastKnownQuote | undefined) => Value,
+  options?: { isLate: boolean }
 ): Value {
-  return useLive(QUOTES, ({ quotes }) => select(quotes.store.getState().held[poolKey(pool)]));
+  return useLive(
+    QUOTES,
+    ({ quotes }) => select(quotes.store.getState().held[poolKey(pool)]),
+    options
+  );
 }
 
 export function useKnownPrice(pool: PoolRef): string | null {

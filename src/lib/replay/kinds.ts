@@ -41,3 +41,6 @@ export interface Stretch {
 /** The last millisecond of the candles played, so that the next one has not begun. All by default. */
 export const playheadMs = ({ kind, startMs }: Stretch, candles?: number): number =>
   startMs + playedMs(kind, candles) - 1;
+
+export const candlesPlayed = (stretch: Stretch, atMs: number): number =>
+  (atMs - playheadMs(stretch, 0)) / playedMs(stretch.kind, 1);

@@ -1,8 +1,10 @@
 import { CHAINS } from '@/constants/chains';
 import { tokenKey } from '@/lib/market/identity';
+import { NO_FIGURE, roughUsdText } from '@/lib/money/display';
 import { shortAddress } from '@/lib/text/address';
 import { safeText, shortSymbolText, symbolKey } from '@/lib/text/symbol';
-import type { Pool, PoolRef } from '@/types/market';
+import { ageText } from '@/lib/text/time';
+import type { Pool, PoolRef, Quote } from '@/types/market';
 
 const CHAIN_COIN = /^W?(?:SOL|ETH|BNB)$/;
 
@@ -34,4 +36,12 @@ export function distinctCaptions(tokens: readonly PoolRef[]): { key: string; tex
       ? `${shortSymbolText(token)} · ${CHAINS[token.chainId].badge} ${shortAddress(token.tokenAddress)}`
       : shortSymbolText(token),
   }));
+}
+
+export function liquidityAndAge(
+  { createdAt, liquidityUsd }: Pick<Quote, 'createdAt' | 'liquidityUsd'>,
+  at: string
+): string {
+  const age = createdAt ? ageText(Date.parse(at) - Date.parse(createdAt)) : NO_FIGURE;
+  return `Liq ${roughUsdText(liquidityUsd)} · Age ${age}`;
 }

@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { afterFrame } from '@/lib/delay';
 import type { WriteRefusal } from '@/stores/recordQueue';
 import type { Played, Round, Stepped } from '@/stores/replay/round';
 
 /** Candles a second. */
-const SPEEDS = [1, 2, 4] as const;
+const SPEEDS = [0.5, 1, 2] as const;
 
-interface PlayerState extends Omit<Stepped, 'hasFilled'> {
+interface PlayerState extends Pick<Stepped, 'finished'> {
   isPlaying: boolean;
   speed: number;
 }
@@ -24,12 +25,10 @@ export interface Player {
 
 export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) => void): Player {
   const { toasts } = round.simulator;
-  const { step, finished } = round.opened;
   const store = createStore<PlayerState>(() => ({
-    step,
-    finished,
+    finished: round.opened.finished,
     isPlaying: false,
-    speed: SPEEDS[0],
+    speed: 1,
   }));
   let timer: ReturnType<typeof setInterval> | undefined;
   let isStepping = false;
@@ -44,14 +43,14 @@ export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) =>
       pause();
       return onRefusal(played.refusal);
     }
-    const { hasFilled, ...shown } = played.value;
-    if (hasFilled || shown.finished) pause();
-    store.setState(shown);
+    const { hasFilled, finished } = played.value;
+    if (hasFilled || finished) pause();
+    if (finished) store.setState({ finished });
   }
 
   /** A slow device skips a beat, so that no candle is waiting to be played after a pause. */
   async function beat(): Promise<void> {
-    if (isStepping) return;
+    if (isStepping || !store.getState().isPlaying) return;
     isStepping = true;
     show(await round.advance());
     isStepping = false;
@@ -61,7 +60,8 @@ export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) =>
     // A toast lies over the price, which is about to move.
     toasts.dismiss();
     clearInterval(timer);
-    timer = setInterval(() => void beat(), 1000 / store.getState().speed);
+    // Just after a frame, a candle has the most time before the next.
+    timer = setInterval(() => void afterFrame().then(beat), 1000 / store.getState().speed);
     store.setState({ isPlaying: true });
   }
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { playheadMs, ROUND_KINDS } from '@/lib/replay/kinds';
+import { candlesPlayed, playheadMs, ROUND_KINDS } from '@/lib/replay/kinds';
 import { sideKey } from '@/lib/storage/keys';
 import { createPlayer } from '@/stores/replay/player';
 import { openRound } from '@/stores/replay/round';
@@ -13,6 +13,8 @@ import { valueOf } from '@testing/orders';
 import { auditRound, placeOrder, seededRandom } from '@testing/replay';
 
 freezeTime();
+// The player waits for frames, which Node lacks.
+globalThis.requestAnimationFrame = (draw) => setTimeout(draw, 16);
 
 async function begin(kind = 'fresh', seed = 1) {
   const disk = memoryDisk();
@@ -39,6 +41,8 @@ const script = fc.record({
     maxLength: 10,
   }),
 });
+
+const stepOf = (round) => candlesPlayed(round, round.simulator.clock.now());
 
 /** Each way of letting candles pass gives the round to go on with. */
 const WAYS = {
@@ -166,7 +170,8 @@ test('starting again does not throw the round away', async () => {
   const { app, round } = await begin();
   valueOf(await round.advance());
   valueOf(await startRound(app, 'young'));
-  expect(valueOf(await openRound(app))).toMatchObject({ pool: round.pool, opened: { step: 1 } });
+  const resumed = valueOf(await openRound(app));
+  expect([resumed.pool, stepOf(resumed)]).toEqual([round.pool, 1]);
 });
 
 test('of two rounds started at once, the first stands', async () => {
@@ -192,7 +197,7 @@ test('a second tab cannot turn time back', async () => {
   await WAYS.stepped({ round }, 5);
   expect((await behind.advance()).refusal).toEqual({ reason: 'superseded' });
   expect((await placeOrder(behind, { spendCents: 1000 })).ok).toBe(false);
-  expect(valueOf(await openRound(app)).opened.step).toBe(5);
+  expect(stepOf(valueOf(await openRound(app)))).toBe(5);
 });
 
 test.each(['reset', 'erase'])(

@@ -13,7 +13,6 @@ import { done, refused, type Outcome } from '@/types/outcome';
 import type { ReplayRound, RoundInProgress } from '@/types/replay';
 
 export interface Stepped {
-  step: number;
   hasFilled: boolean;
   /** Set once the round is over and recorded. */
   finished: ReplayRound | null;
@@ -43,8 +42,7 @@ async function resume(host: Simulator, root: Root, stored: StoredRound): Promise
   const queue = createQueue();
   let finished: ReplayRound | null = null;
 
-  const stepped = (hasFilled = false): Played =>
-    done({ step: stored.current().step, hasFilled, finished });
+  const stepped = (hasFilled = false): Played => done({ hasFilled, finished });
 
   async function moveTo(step: number): Promise<boolean> {
     nowMs = playheadMs(round, step);

@@ -9,14 +9,15 @@ import {
   type ReactNode,
   type WheelEvent,
 } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { ChartView, Drawing } from '@/lib/chart/drawing';
 import { afterFrame } from '@/lib/delay';
 import { createCandleChart, type CandleChart, type Framing } from '@/ui/chart/canvas/candleChart';
 import { Readout } from '@/ui/chart/canvas/Readout';
 
-const VIEW_EVERY_MS = 250;
+/** The view is reported once it has rested and been painted, and this often during a drag. */
+const [VIEW_REST_MS, VIEW_EVERY_MS] = [60, 250];
 const FILL: CSSProperties = {
   position: 'absolute',
   inset: 0,
@@ -44,13 +45,18 @@ export default function CandleCanvas(props: Props): ReactNode {
   const host = useRef<HTMLDivElement>(null);
   const chart = useRef<CandleChart>(null);
   const [pickedMs, onPick] = useState<number | null>(null);
-  const onView = useThrottledCallback(props.onView, VIEW_EVERY_MS, { leading: false });
+  const [failure, setFailure] = useState<unknown>(null);
+  const onView = useDebouncedCallback(props.onView, VIEW_REST_MS, { maxWait: VIEW_EVERY_MS });
 
   useEffect(() => {
-    if (!host.current || !drawing) return;
-    // Made with the first candles, since even an empty chart is costly to paint.
-    chart.current ??= createCandleChart(host.current, originMs, { onView, onPick });
-    chart.current.draw(drawing, { isLog, showsAll });
+    function draw(): void {
+      if (!host.current || !drawing) return;
+      // Made with the first candles, since even an empty chart is costly to paint.
+      chart.current ??= createCandleChart(host.current, originMs, { onView, onPick });
+      chart.current.draw(drawing, { isLog, showsAll });
+    }
+    // Rendering and painting together would overrun one frame.
+    afterFrame().then(draw).catch(setFailure);
   }, [drawing, originMs, isLog, showsAll, onView]);
 
   useEffect(
@@ -62,6 +68,7 @@ export default function CandleCanvas(props: Props): ReactNode {
     []
   );
 
+  if (failure) throw failure;
   return (
     <div
       aria-hidden

@@ -70,7 +70,7 @@ export function createCandleChart(
     },
     autoscaleInfoProvider: withOverlays,
   });
-  const drawOverlays = createOverlays(series);
+  const drawOverlays = createOverlays(chart, series);
 
   /** The axis makes room for the fills in view, and for the lines while the present is in view. */
   function withOverlays(ofCandles: () => AutoscaleInfo | null): AutoscaleInfo | null {
@@ -124,7 +124,7 @@ export function createCandleChart(
         drawn.bars
           .slice(changedSlot)
           .forEach((bar, index) => series.update(itemOf(bar, changedSlot + index)));
-      drawOverlays(drawn, unit, timeOf);
+      drawOverlays(drawn, unit);
       frame(drawn.bars.length, showsAll, isNewInterval);
       reportView();
     },

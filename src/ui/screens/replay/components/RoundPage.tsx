@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useHolding } from '@/hooks/useHolding';
 import { useSimulator } from '@/hooks/useSimulator';
@@ -9,7 +9,7 @@ import { symbolText } from '@/lib/text/symbol';
 import type { Player } from '@/stores/replay/player';
 import type { Round } from '@/stores/replay/round';
 import { PoolChart } from '@/ui/chart/PoolChart';
-import { PositionExits } from '@/ui/shared/connected/PositionExits';
+import { PoolLine } from '@/ui/screens/replay/components/PoolLine';
 import { RoundSoFar } from '@/ui/screens/replay/components/RoundSoFar';
 import { TimeBar } from '@/ui/screens/replay/components/TimeBar';
 import { styles } from '@/ui/screens/replay/styles/RoundPage.styles';
@@ -17,15 +17,12 @@ import { ActionBar } from '@/ui/screens/token_detail/components/ActionBar';
 import { HeadPrice } from '@/ui/screens/token_detail/components/HeadPrice';
 import { CollapseNotice } from '@/ui/screens/token_detail/components/PoolNotices';
 import { PositionResult } from '@/ui/screens/token_detail/components/PositionResult';
-import { StatStrip } from '@/ui/screens/token_detail/components/StatStrip';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Page } from '@/ui/shared/components/Page';
 import { Scroller } from '@/ui/shared/components/Scroller';
+import { PositionExits } from '@/ui/shared/connected/PositionExits';
 import { QuoteLine } from '@/ui/shared/connected/QuoteLine';
 import { layout } from '@/ui/shared/styles/layout';
-
-/** Below this, the pool's figures would take the chart's room. */
-const TALL_WINDOW = 660;
 
 /** The token page, fitted to one screen above a time bar. */
 export function RoundPage({ round, player }: { round: Round; player: Player }): ReactNode {
@@ -33,7 +30,6 @@ export function RoundPage({ round, player }: { round: Round; player: Player }): 
   const { quotes } = useSimulator();
   const { name, interval } = ROUND_KINDS[kind];
   const holding = useHolding(pool);
-  const isTall = useWindowDimensions().height >= TALL_WINDOW;
   // A ticket, or anything else that covers the chart, stops the round.
   useFocusEffect(useCallback(() => player.pause, [player]));
   const subtitle = (
@@ -54,8 +50,8 @@ export function RoundPage({ round, player }: { round: Round; player: Player }): 
       <Scroller contentContainerStyle={styles.content}>
         <View style={layout.gutter}>
           <QuoteLine testID="token-badge" pool={pool} />
+          <PoolLine pool={pool} />
         </View>
-        {isTall && <StatStrip pool={pool} />}
         <CollapseNotice pool={pool} />
         <View style={styles.chart}>
           <PoolChart pool={pool} interval={interval} earliestMs={startMs - playedMs(kind)} />
@@ -71,7 +67,7 @@ export function RoundPage({ round, player }: { round: Round; player: Player }): 
           )}
         </View>
       </Scroller>
-      <TimeBar kind={kind} player={player} />
+      <TimeBar round={round} player={player} />
       <ActionBar
         pool={pool}
         canSell={holding !== undefined}

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { playedMs, ROUND_KINDS } from '@/lib/replay/kinds';
+import { useTicking } from '@/hooks/useLive';
+import { candlesPlayed, playedMs, ROUND_KINDS, type Stretch } from '@/lib/replay/kinds';
 import { durationText } from '@/lib/text/time';
 import type { Player } from '@/stores/replay/player';
 import { FinishDialog } from '@/ui/screens/replay/components/FinishDialog';
@@ -10,16 +11,16 @@ import { styles } from '@/ui/screens/replay/styles/TimeBar.styles';
 import { AppText } from '@/ui/shared/components/AppText';
 import { Tap, type TapProps } from '@/ui/shared/components/Tap';
 import { layout } from '@/ui/shared/styles/layout';
-import type { RoundKind } from '@/types/market';
 
 interface Props {
-  kind: RoundKind;
+  round: Stretch;
   player: Player;
 }
 
 /** Apart from the buttons, so that a candle redraws only this. */
-function Elapsed({ kind, player }: Props): ReactNode {
-  const step = useStore(player.store, (state) => state.step);
+function Elapsed({ round }: { round: Stretch }): ReactNode {
+  const step = useTicking((nowMs) => candlesPlayed(round, nowMs));
+  const { kind } = round;
   const { candles } = ROUND_KINDS[kind];
   const text = `${step === 0 ? 'Start' : durationText(playedMs(kind, step))} of ${durationText(playedMs(kind))}`;
   return (
@@ -61,7 +62,7 @@ function Control({
   );
 }
 
-export function TimeBar({ kind, player }: Props): ReactNode {
+export function TimeBar({ round, player }: Props): ReactNode {
   const isPlaying = useStore(player.store, (state) => state.isPlaying);
   const speed = useStore(player.store, (state) => state.speed);
   const [isFinishing, setFinishing] = useState(false);
@@ -72,7 +73,7 @@ export function TimeBar({ kind, player }: Props): ReactNode {
   }
   return (
     <View style={styles.bar}>
-      <Elapsed kind={kind} player={player} />
+      <Elapsed round={round} />
       <View style={layout.row}>
         <Control
           isMain
