@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { priceLabel } from '@/lib/chart/labels';
+import { unfolded } from '@/lib/money/display';
 import { palette } from '@/ui/shared/styles/palette';
 
 import { NOW_MS } from '../testing/orders';
@@ -119,4 +121,17 @@ test('draws the fills and the position’s lines, and follows the quote in place
   await paints(page, '$0.6123');
   await expect(app.id('price-chart')).toHaveAccessibleName(/last \$0\.6123\./);
   expect(await canvas.evaluate((element) => element.isConnected)).toBe(true);
+});
+
+test('after quick steps of a replay, the last candle closes at the price on screen', async ({
+  app,
+  page,
+}) => {
+  await app.start(BUILDS.shipped);
+  await app.tap('replay-open', 'replay-start', ...Array(12).fill('replay-step'));
+  await expect(app.id('replay-time')).toHaveText('12m of 2h');
+  const shown = await app.id('token-price').textContent();
+  const price = unfolded(shown) ?? shown;
+  await expect.poll(() => summary(app)).toContain(`last ${price}.`);
+  await paints(page, priceLabel(Number(price.replace(/[$,]/g, '')), 4));
 });
