@@ -1,5 +1,5 @@
 import { comparableAddress } from '@/lib/market/identity';
-import { visibleText } from '@/lib/text/symbol';
+import { squeezed, visibleText } from '@/lib/text/symbol';
 import type { Listing, PoolRef } from '@/types/market';
 
 type Caption = Pick<Listing, 'symbol' | 'name'>;
@@ -15,8 +15,6 @@ function folded(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
-
-const squeezed = (text: string): string => text.replace(/^\$| /g, '');
 
 /** Gives how well a caption fits a term, whose words may come in any order. Lower is closer. */
 export function captionRanker(term: string): (caption: Caption) => number | null {

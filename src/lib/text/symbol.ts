@@ -56,6 +56,8 @@ export function shortSymbolText({ symbol, tokenAddress }: Named): string {
 export const nameText = ({ name }: Pick<Listing, 'name'>): string =>
   isolated(safeText(name) || 'No name');
 
+/** Without spaces, or the dollar sign that people put before a symbol. */
+export const squeezed = (text: string): string => text.replace(/^\$| /g, '');
+
 /** Equal for two symbols that a reader cannot tell apart by more than case. */
-export const symbolKey = (symbol: string): string =>
-  visibleText(symbol).replace(/^\$| /g, '').toLowerCase();
+export const symbolKey = (symbol: string): string => squeezed(visibleText(symbol)).toLowerCase();

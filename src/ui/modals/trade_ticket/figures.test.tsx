@@ -122,7 +122,12 @@ test.each([
   ['an invisible character', 'FROG', 'FR\u200bOG'],
 ])('a namesake is named through %s', async (_name, symbol, other) => {
   const app = await start();
-  app.market.setPools([{ symbol }, { symbol: other, name: symbol }]);
+  // Whole pools, or each other chain would list a plain namesake too.
+  const [first, second] = app.market.pools('solana');
+  app.market.setPools([
+    { ...first, symbol },
+    { ...second, symbol: other, name: symbol },
+  ]);
   await app.restart();
   await tap('pool-row', 'token-buy');
   expect(sees(`shares the symbol ${symbol}`)).toBe(true);

@@ -1,17 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps, radii } from '@/ui/shared/styles/gaps';
-import { palette } from '@/ui/shared/styles/palette';
+import { gaps } from '@/ui/shared/styles/gaps';
+import { LIT_TILE, TILE } from '@/ui/shared/styles/tiles';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: gaps.sm },
   preset: {
     flex: 1,
     alignItems: 'center',
-    borderWidth: 1,
-    borderColor: palette.teal,
-    borderRadius: radii.control,
-    backgroundColor: palette.card,
+    ...TILE,
   },
-  chosen: { borderColor: palette.mint, backgroundColor: palette.teal },
+  chosen: LIT_TILE,
 });

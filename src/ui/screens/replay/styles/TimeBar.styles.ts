@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps, radii } from '@/ui/shared/styles/gaps';
+import { gaps } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
+import { LIT_TILE, TILE } from '@/ui/shared/styles/tiles';
 
 export const styles = StyleSheet.create({
   bar: { gap: gaps.xs, paddingHorizontal: gaps.gutter, paddingBottom: gaps.sm },
@@ -11,10 +12,7 @@ export const styles = StyleSheet.create({
   control: {
     flex: 1,
     alignItems: 'center',
-    borderWidth: 1,
-    borderColor: palette.teal,
-    borderRadius: radii.control,
-    backgroundColor: palette.card,
+    ...TILE,
   },
-  main: { flex: 1.5, borderColor: palette.mint, backgroundColor: palette.teal },
+  main: { flex: 1.5, ...LIT_TILE },
 });

@@ -1,0 +1,11 @@
+import { radii } from '@/ui/shared/styles/gaps';
+import { palette } from '@/ui/shared/styles/palette';
+
+/** An outlined control in a set, such as a preset. */
+export const TILE = {
+  borderWidth: 1,
+  borderColor: palette.teal,
+  borderRadius: radii.control,
+  backgroundColor: palette.card,
+};
+export const LIT_TILE = { borderColor: palette.mint, backgroundColor: palette.teal };
