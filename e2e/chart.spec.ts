@@ -103,6 +103,21 @@ test('a drag pans back as far as the launch, and a pinch zooms', async ({ app, p
   await expect.poll(() => summary(app)).not.toBe(before);
 });
 
+test('follows the window’s width, and paints nothing once it is left', async ({ app, page }) => {
+  await openSample(app, (quote) => ageMs(quote) > DAY);
+  const drawnWidth = async () => (await app.id('price-chart').locator('table').boundingBox()).width;
+  const narrowerWidth = (await drawnWidth()) - 40;
+  const { width, height } = page.viewportSize();
+  await page.setViewportSize({ width: width - 40, height });
+  await expect.poll(drawnWidth).toBe(narrowerWidth);
+
+  await page.evaluate(() => addEventListener('click', () => globalThis.painted.clear(), true));
+  await app.tap('nav-back');
+  await expect(app.id('search-input')).toBeVisible();
+  await page.waitForTimeout(200);
+  expect(await painted(page)).toEqual([]);
+});
+
 test('draws the fills and the position’s lines, and follows the quote in place', async ({
   app,
   page,

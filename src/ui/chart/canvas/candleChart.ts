@@ -105,6 +105,11 @@ export function createCandleChart(
     onPick(time === undefined ? null : msOf(time))
   );
   const frame = createFramer(host, timeScale);
+  // The library's `autoSize` would repaint a chart that has just left the page, which delays Back.
+  const sizes = new ResizeObserver(() => {
+    if (host.clientWidth > 0) chart.resize(host.clientWidth, host.clientHeight, true);
+  });
+  sizes.observe(host);
 
   return {
     draw(drawing, { isLog, showsAll }) {
@@ -128,6 +133,9 @@ export function createCandleChart(
       frame(drawn.bars.length, showsAll, isNewInterval);
       reportView();
     },
-    remove: () => chart.remove(),
+    remove() {
+      sizes.disconnect();
+      chart.remove();
+    },
   };
 }

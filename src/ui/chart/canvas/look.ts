@@ -13,7 +13,6 @@ export const FONT = 'Inter-Regular, system-ui, sans-serif';
 const crosshairLine = { color: palette.muted, labelBackgroundColor: palette.hairline };
 
 export const CHART_LOOK: DeepPartial<ChartOptions> = {
-  autoSize: true,
   layout: {
     background: { color: palette.page },
     textColor: palette.muted,
