@@ -32,6 +32,7 @@ async function takeScreenshots(): Promise<void> {
     await byId('exit-stop').fill(stop);
     await byId('exit-target').fill(target);
     await tap('ticket-verified', 'ticket-confirm');
+    await byId('position-exits').waitFor();
   }
 
   await page.addInitScript(
