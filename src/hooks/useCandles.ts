@@ -78,14 +78,7 @@ export function useCandles(request: ChartRequest, view: ChartView | null): Candl
     () => (held && toMs !== undefined ? upTo(held, toMs) : null),
     [held, toMs]
   );
-  return {
-    series,
-    status:
-      toMs === undefined
-        ? 'no-quote'
-        : hasFailed && (series || !query.isFetching)
-          ? 'failed'
-          : 'live',
-    retry: refetch,
-  };
+  if (toMs === undefined) return { series, status: 'no-quote', retry: refetch };
+  const showsFailure = hasFailed && (series !== null || !query.isFetching);
+  return { series, status: showsFailure ? 'failed' : 'live', retry: refetch };
 }

@@ -38,10 +38,12 @@ export function distinctCaptions(tokens: readonly PoolRef[]): { key: string; tex
   }));
 }
 
+export const poolAgeText = (createdAt: Quote['createdAt'], atMs: number): string =>
+  createdAt ? ageText(atMs - Date.parse(createdAt)) : NO_FIGURE;
+
 export function liquidityAndAge(
   { createdAt, liquidityUsd }: Pick<Quote, 'createdAt' | 'liquidityUsd'>,
   at: string
 ): string {
-  const age = createdAt ? ageText(Date.parse(at) - Date.parse(createdAt)) : NO_FIGURE;
-  return `Liq ${roughUsdText(liquidityUsd)} · Age ${age}`;
+  return `Liq ${roughUsdText(liquidityUsd)} · Age ${poolAgeText(createdAt, Date.parse(at))}`;
 }

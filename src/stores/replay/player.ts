@@ -26,7 +26,7 @@ export interface Player {
 export function createPlayer(round: Round, onRefusal: (refusal: WriteRefusal) => void): Player {
   const { toasts } = round.simulator;
   const store = createStore<PlayerState>(() => ({
-    finished: round.opened.finished,
+    finished: round.finishedOnOpening,
     isPlaying: false,
     speed: 1,
   }));

@@ -22,8 +22,8 @@ export type Played = Outcome<Stepped, WriteRefusal>;
 /** A round in progress. Its time moves only here, a candle at a time, so speed changes no result. */
 export interface Round extends Pick<RoundInProgress, 'kind' | 'pool' | 'startMs'> {
   simulator: Simulator;
-  /** As it stood when it was opened. */
-  opened: Stepped;
+  /** Set if opening it completed a finish that had been cut short. */
+  finishedOnOpening: ReplayRound | null;
   advance(): Promise<Played>;
   finish(): Promise<Played>;
 }
@@ -110,7 +110,7 @@ async function resume(host: Simulator, root: Root, stored: StoredRound): Promise
     pool,
     startMs,
     simulator,
-    opened: opened.value,
+    finishedOnOpening: opened.value.finished,
     advance: () => queue(advance),
     finish: () => queue(finish),
   });

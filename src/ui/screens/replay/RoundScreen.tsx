@@ -36,8 +36,8 @@ export function RoundScreen({ navigation }: StackProps<'Round'>): ReactNode {
         return navigation.replace('Rounds');
       }
       const round = opened.value;
-      if (round.opened.finished)
-        return navigation.replace('Debrief', { round: round.opened.finished });
+      if (round.finishedOnOpening)
+        return navigation.replace('Debrief', { round: round.finishedOnOpening });
       const player = createPlayer(round, (refusal) => {
         if (refusal.reason === 'not-saved') return tell(refusal, round.simulator);
         tell(refusal);

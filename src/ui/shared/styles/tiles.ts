@@ -1,7 +1,7 @@
 import { radii } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
 
-/** An outlined control in a set, such as a preset. */
+/** An outlined surface, such as a preset or a field. */
 export const TILE = {
   borderWidth: 1,
   borderColor: palette.teal,

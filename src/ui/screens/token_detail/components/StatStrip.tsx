@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { useTicking } from '@/hooks/useLive';
 import { useLastKnownQuote } from '@/hooks/useQuote';
-import { NO_FIGURE, percentText, roughUsdText } from '@/lib/money/display';
-import { ageText } from '@/lib/text/time';
+import { percentText, roughUsdText } from '@/lib/money/display';
+import { poolAgeText } from '@/lib/text/captions';
 import type { PoolRef } from '@/types/market';
 import { styles } from '@/ui/screens/token_detail/styles/StatStrip.styles';
 import { FactRow } from '@/ui/shared/components/FactRow';
@@ -12,9 +12,7 @@ import { layout } from '@/ui/shared/styles/layout';
 import { changeTone } from '@/ui/shared/styles/palette';
 
 function Age({ createdAt }: { createdAt: string | null | undefined }): ReactNode {
-  const age = useTicking((nowMs) =>
-    createdAt ? ageText(nowMs - Date.parse(createdAt)) : NO_FIGURE
-  );
+  const age = useTicking((nowMs) => poolAgeText(createdAt, nowMs));
   return <FactRow isStacked testID="token-age" label="Age" value={age} />;
 }
 

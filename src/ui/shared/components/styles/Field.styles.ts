@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, type TextInputProps } from 'react-native';
 
-import { radii } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
+import { TILE } from '@/ui/shared/styles/tiles';
 
 export const INPUT_DEFAULTS: TextInputProps = {
   autoComplete: 'off',
@@ -18,10 +18,7 @@ export const styles = StyleSheet.create({
     minHeight: 48,
     paddingHorizontal: 12,
     paddingVertical: 10,
-    borderWidth: 1,
-    borderColor: palette.teal,
-    borderRadius: radii.control,
-    backgroundColor: palette.card,
+    ...TILE,
     color: palette.text,
   },
   tall: { minHeight: 76, textAlignVertical: 'top' },

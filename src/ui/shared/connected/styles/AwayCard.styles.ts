@@ -1,17 +1,15 @@
 import { StyleSheet } from 'react-native';
 
-import { gaps, radii } from '@/ui/shared/styles/gaps';
+import { gaps } from '@/ui/shared/styles/gaps';
 import { palette } from '@/ui/shared/styles/palette';
+import { TILE } from '@/ui/shared/styles/tiles';
 
 export const styles = StyleSheet.create({
   card: {
     marginHorizontal: gaps.gutter,
     marginVertical: gaps.sm,
     paddingLeft: 12,
-    borderWidth: 1,
-    borderColor: palette.teal,
-    borderRadius: radii.control,
-    backgroundColor: palette.card,
+    ...TILE,
   },
   // Three rows and the top of a fourth, which shows that it scrolls.
   rows: { maxHeight: 184 },
